@@ -1,0 +1,68 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.pegline';
+const CAMERA_REASON = 'Pegline uses the camera to scan artwork. The pictures stay on this device.';
+const MICROPHONE_REASON = 'Pegline uses the microphone to record the story behind a piece.';
+
+// A development build loads its code from Metro, so it alone may use the network.
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const unwantedPermissions = ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+
+const config: ExpoConfig = {
+  name: 'Pegline',
+  slug: 'pegline',
+  scheme: 'pegline',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: '#92634E',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: '#C9A89A',
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+    },
+    blockedPermissions: [...unwantedPermissions, ...(isDevelopment ? [] : ['INTERNET'])].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: '#FAF8F5',
+        dark: { backgroundColor: '#1A1614' },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: MICROPHONE_REASON,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Pegline imports the photos of artwork that you choose.',
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: MICROPHONE_REASON,
+      },
+    ],
+    ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
+    './plugins/without-ml-kit.js',
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;
