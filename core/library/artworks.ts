@@ -1,0 +1,74 @@
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
+import { z } from 'zod';
+
+import type { Storage } from '../pegline';
+import { turned } from '../pictures/geometry';
+import { derived } from '../storage/derived';
+import type { Table } from '../storage/records';
+import type { Transaction } from '../storage/transaction';
+import { COLLECTIONS, removeItem } from './collections';
+import { isMadeOn } from './made-on';
+import { checked, textRule } from './rules';
+
+export const artworkRule = z.object({
+  title: textRule(80),
+  note: textRule(1000),
+  tags: z.array(textRule(40, 'Enter a tag.')).transform((tags) => uniqBy(tags, (tag) => tag.toLowerCase())),
+  madeOn: z.string().refine(isMadeOn, 'Choose a date.'),
+  childId: z.string().nullable(),
+  favourite: z.boolean(),
+});
+
+export type ArtworkEdit = Partial<z.infer<typeof artworkRule>>;
+
+/** The pieces that have a picture to show, newest first. */
+export const listArtworks = derived(['artworks', 'pictures'], ({ artworks, pictures }) =>
+  orderBy(
+    [...artworks.values()].filter(({ id }) => pictures.has(id)),
+    'createdAt',
+    'desc',
+  ),
+);
+
+/** The id, or null if its record has gone since the user chose it. */
+export const existingId = (tx: Transaction, table: Table, id: string | null): string | null =>
+  id && tx.get(table, id) ? id : null;
+
+export function editArtworks({ store }: Storage, ids: string[], edit: ArtworkEdit): Promise<void> {
+  return store.write(
+    (tx) => {
+      const patch = checked(artworkRule.partial(), edit);
+      if (patch.childId) patch.childId = existingId(tx, 'children', patch.childId);
+      for (const id of ids) tx.update('artworks', id, patch);
+    },
+    { showAtOnce: true },
+  );
+}
+
+/** Turns pieces or drafts a quarter clockwise. The darkroom rewrites their files afterwards. */
+export function rotatePieces({ store }: Storage, table: 'artworks' | 'drafts', ids: string[]): Promise<void> {
+  return store.write(
+    (tx) => {
+      for (const id of ids) tx.update(table, id, { rotation: turned(tx.get(table, id)?.rotation ?? 0, 90) });
+    },
+    { showAtOnce: true },
+  );
+}
+
+/** Removes pieces with all that hangs on them: list items, covers, voice notes and files. */
+export function removeArtworks(tx: Transaction, ids: string[]): void {
+  const removed = new Set(ids);
+  for (const kind of COLLECTIONS) {
+    for (const item of tx.all(kind.table)) {
+      if (removed.has(item.artworkId)) removeItem(tx, kind, kind.ownerIdOf(item), item.artworkId);
+    }
+  }
+  for (const id of ids) {
+    for (const table of ['voiceNotes', 'pictures', 'artworks'] as const) tx.remove(table, id);
+  }
+}
+
+export function deleteArtworks({ store }: Storage, ids: string[]): Promise<void> {
+  return store.write((tx) => removeArtworks(tx, ids));
+}

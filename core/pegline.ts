@@ -1,0 +1,43 @@
+import { createDarkroom, type Darkroom } from './pictures/darkroom';
+import { createIntake, type Intake } from './scanning/intake';
+import type { CoreServices } from './services';
+import { migrate } from './storage/migrations';
+import { openSettings, type Settings } from './storage/settings';
+import { openStore, type Store } from './storage/store';
+import { createVault, type Vault } from './storage/vault';
+
+/** The user's records, files and settings. */
+export interface Storage {
+  services: CoreServices;
+  store: Store;
+  vault: Vault;
+  settings: Settings;
+}
+
+/** An open library with its background workers. Operations in `core/` take it as their first argument. */
+export interface Pegline extends Storage {
+  darkroom: Darkroom;
+  intake: Intake;
+}
+
+export async function openPegline(services: CoreServices): Promise<Pegline> {
+  const database = await services.openDatabase();
+  await migrate(database);
+  const settings = await openSettings(services);
+  const vault = createVault(services);
+  const store = await openStore({
+    database,
+    vault,
+    deviceId: settings.getState().deviceId,
+    now: services.now,
+  });
+  const storage = { services, store, vault, settings };
+  return { ...storage, darkroom: createDarkroom(storage), intake: createIntake(storage) };
+}
+
+/** Picks up after the last run: clears what a kill left behind, and finishes the work that it cut short. */
+export async function resumeWork({ store, vault, intake, darkroom }: Pegline): Promise<void> {
+  await vault.sweep(store.getState);
+  await intake.settled();
+  await darkroom.settled();
+}
