@@ -1,0 +1,20 @@
+import noop from 'lodash/noop';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { resumeWork } from '@/core/pegline';
+import { refreshEntitlement } from '@/core/pro/purchases';
+import { usePegline } from '@/hooks/pegline';
+
+/** What runs unasked, at launch and on each return to the app. Whatever fails is tried again next time. */
+export function BackgroundWork(): null {
+  const pegline = usePegline();
+  useEffect(() => {
+    const onForeground = (): void => void refreshEntitlement(pegline).catch(noop);
+    resumeWork(pegline).catch(noop);
+    onForeground();
+    const listener = AppState.addEventListener('change', (state) => state === 'active' && onForeground());
+    return () => listener.remove();
+  }, [pegline]);
+  return null;
+}

@@ -1,0 +1,3 @@
+import { BookEditorScreen } from './book-editor-screen';
+
+export const bookRoutes = { BookEditor: BookEditorScreen };

@@ -1,0 +1,46 @@
+import {
+  createStaticNavigation,
+  DarkTheme,
+  DefaultTheme,
+  type StaticParamList,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { OverlayHost } from '@/components/ui/overlays';
+import { ToastHost } from '@/components/ui/toast';
+import { useColors, useScheme } from '@/hooks/theme';
+
+import { bookRoutes } from '../books/routes';
+import { libraryRoutes } from '../library/routes';
+import { scannerRoutes } from '../scanner/routes';
+import { settingsRoutes } from '../settings/routes';
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => (
+    <>
+      <OverlayHost>{children}</OverlayHost>
+      <ToastHost />
+    </>
+  ),
+  screens: { ...libraryRoutes, ...scannerRoutes, ...bookRoutes, ...settingsRoutes },
+});
+
+type Routes = StaticParamList<typeof RootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's interface
+    interface RootParamList extends Routes {}
+  }
+}
+
+const Navigator = createStaticNavigation(RootStack);
+
+export function Navigation(): ReactNode {
+  const { page, card, accent, text, divider } = useColors();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = { ...base.colors, background: page, card, primary: accent, text, border: divider };
+  return <Navigator theme={{ ...base, colors }} documentTitle={{ enabled: false }} />;
+}

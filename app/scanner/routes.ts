@@ -1,0 +1,4 @@
+import { ReviewScreen } from './review-screen';
+import { ScannerScreen } from './scanner-screen';
+
+export const scannerRoutes = { Scanner: ScannerScreen, Review: ReviewScreen };

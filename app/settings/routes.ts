@@ -1,0 +1,3 @@
+import { UpgradeScreen } from '../upgrade/upgrade-screen';
+
+export const settingsRoutes = { Upgrade: UpgradeScreen };

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ADD_BUTTON_CLEARANCE, GAP, GUTTER } from '@/constants/theme';
+
+import { PegLine } from './peg-line';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  message: string;
+  /** The button that leads on. */
+  children?: ReactNode;
+}
+
+/** Fills its parent: use it in a `<Screen fill>`. */
+export function EmptyState({ title, message, children }: Props): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
+      <PegLine />
+      <Text role="heading" variant="sheetTitle" centred style={styles.apart}>
+        {title}
+      </Text>
+      <Text color="secondary" centred style={styles.message}>
+        {message}
+      </Text>
+      <View style={styles.apart}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    padding: GUTTER,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
+  message: { maxWidth: 320 },
+  apart: { marginTop: 16, gap: GAP, maxWidth: '100%' },
+});
