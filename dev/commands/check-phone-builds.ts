@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { scratchFolder } from '../node/services';
+import { ROOT, runExpo } from '../server/expo';
+import { command } from './command';
+
+const PLATFORMS = ['ios', 'android'];
+
+async function checkBundles(): Promise<void> {
+  const out = join(ROOT, '.cache/bundles');
+  await runExpo([
+    'export',
+    ...PLATFORMS.flatMap((platform) => ['-p', platform]),
+    '--source-maps',
+    '--output-dir',
+    out,
+  ]);
+  for (const platform of PLATFORMS) {
+    const folder = join(out, '_expo/static/js', platform);
+    const sources = readdirSync(folder)
+      .filter((name) => name.endsWith('.map'))
+      .flatMap(
+        (name) => (JSON.parse(readFileSync(join(folder, name), 'utf8')) as { sources: string[] }).sources,
+      );
+    assert(
+      sources.includes('/device/services.ts'),
+      `The ${platform} source map doesn’t list the app’s own files.`,
+    );
+    assert.deepEqual(
+      sources.filter((source) => /^\/(dev|test)\//.test(source)),
+      [],
+      `Unshipped code is in the ${platform} bundle.`,
+    );
+    console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
+  }
+}
+
+function checkAndroid(read: (path: string) => string): void {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const permissions = ['INTERNET', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+  for (const name of [
+    ...permissions.map((permission) => `android.permission.${permission}`),
+    'com.google.mlkit.vision.DEPENDENCIES',
+  ]) {
+    assert.match(manifest, new RegExp(`android:name="${name}"[^>]*tools:node="remove"`));
+  }
+  for (const name of ['CAMERA', 'RECORD_AUDIO'])
+    assert.match(manifest, new RegExp(`android.permission.${name}"/>`));
+  assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:scheme="pegline"/);
+  assert.doesNotMatch(manifest, /FOREGROUND_SERVICE/);
+  assert.match(read('android/gradle.properties'), /barcode-scanner-enabled=false/);
+
+  const autolinking = require.resolve('expo/bin/autolinking');
+  const linked = (...args: string[]): string =>
+    execFileSync(process.execPath, [autolinking, ...args, '--platform', 'android', '--json'], {
+      cwd: ROOT,
+      encoding: 'utf8',
+    });
+  assert.doesNotMatch(linked('react-native-config'), /document-scanner/);
+  assert.match(linked('resolve'), /"buildFromSource":\["expo-camera"\]/);
+}
+
+function checkIos(read: (path: string) => string): void {
+  const plist = read('ios/Pegline/Info.plist');
+  for (const use of ['Camera', 'Microphone'])
+    assert.match(plist, new RegExp(`NS${use}UsageDescription</key>\\s*<string>Pegline`));
+  assert.match(plist, /<string>pegline<\/string>/);
+  assert.doesNotMatch(plist, /UIBackgroundModes|NSLocation|NSUserTracking/);
+  assert.doesNotMatch(read('ios/Pegline/Pegline.entitlements'), /aps-environment/);
+}
+
+/** Generates the native projects in a copy, which leaves the developer's own `ios/` and `android/` alone. */
+async function checkNativeProjects(): Promise<void> {
+  const copy = scratchFolder();
+  try {
+    for (const name of readdirSync(ROOT)) {
+      if (name === 'node_modules') symlinkSync(join(ROOT, name), join(copy, name));
+      else if (!/^(\..*|ios|android|dev|test.*)$/.test(name))
+        cpSync(join(ROOT, name), join(copy, name), { recursive: true });
+    }
+    await runExpo(
+      ['prebuild', '--no-install', '--template', join(ROOT, 'node_modules/expo/template.tgz')],
+      copy,
+    );
+    const read = (path: string): string => readFileSync(join(copy, path), 'utf8');
+    checkAndroid(read);
+    checkIos(read);
+    console.log('The manifest, Info.plist and entitlements keep the privacy promise.');
+  } finally {
+    rmSync(copy, { recursive: true, force: true });
+  }
+}
+
+command(async () => {
+  await checkNativeProjects();
+  await checkBundles();
+});

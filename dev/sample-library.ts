@@ -1,0 +1,128 @@
+import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
+import range from 'lodash/range';
+
+import { CRAYONS } from '@/core/library/children';
+import { ALBUM, appendItems } from '@/core/library/collections';
+import { toMadeOn } from '@/core/library/made-on';
+import type { Storage } from '@/core/pegline';
+import { cropKeyOf } from '@/core/pictures/darkroom';
+import { WHOLE_PHOTO } from '@/core/pictures/geometry';
+import { isPro } from '@/core/pro/limits';
+import type { Transaction } from '@/core/storage/transaction';
+
+import { drawingSize, SUBJECTS, subjectOf, type SampleKind } from './art/catalogue';
+
+export type SampleSource = (kind: SampleKind, seed: number) => Promise<Uint8Array>;
+
+export interface SampleOptions {
+  pieces?: number;
+  /** At most three. By default two on Pro, and one otherwise. */
+  children?: number;
+  albums?: number;
+  /** Whether every fifth piece is a favourite. */
+  favourites?: boolean;
+}
+
+const CHILDREN = [
+  { name: 'Zoë', age: 8, colour: CRAYONS.Teal },
+  { name: 'Søren', age: 7, colour: CRAYONS.Orange },
+  { name: 'Mina', age: 6, colour: CRAYONS.Purple },
+];
+const ALBUMS = ['Fridge door', 'Kindergarten', 'Rainy days'];
+const DISTINCT_DRAWINGS = 2 * SUBJECTS.length;
+const DAY = 24 * 60 * 60 * 1000;
+const SPAN = 4 * 365 * DAY;
+
+function addChildren(tx: Transaction, count: number): string[] {
+  const year = new Date(tx.now).getFullYear();
+  return CHILDREN.slice(0, count).map(
+    ({ name, age, colour }, index) =>
+      tx.put('children', `sample-child-${index}`, {
+        name,
+        colour,
+        birthYear: year - age,
+        createdAt: tx.now + index,
+      }).id,
+  );
+}
+
+function addAlbums(tx: Transaction, count: number, artworkIds: string[]): void {
+  for (const index of range(count)) {
+    const name = ALBUMS[index] ?? `Album ${index + 1}`;
+    const { id } = tx.put('albums', `sample-album-${index}`, {
+      name,
+      childId: null,
+      coverArtworkId: null,
+      createdAt: tx.now,
+    });
+    appendItems(
+      tx,
+      ALBUM,
+      id,
+      artworkIds.filter((_, piece) => piece % (count + 1) === index),
+    );
+  }
+}
+
+/** Fills a library with generated drawings made over four years. Returns their ids, newest first. */
+export function loadSampleLibrary(
+  storage: Storage,
+  source: SampleSource,
+  options: SampleOptions = {},
+): Promise<string[]> {
+  const {
+    pieces = DISTINCT_DRAWINGS,
+    children = isPro(storage) ? 2 : 1,
+    albums = 3,
+    favourites = true,
+  } = options;
+  const drawing = memoize((seed: number) => Promise.all([source('drawing', seed), source('thumb', seed)]));
+
+  return storage.vault.withNewFiles(async (newFiles) => {
+    const writeFiles = async (index: number): Promise<string[]> => {
+      const [picture, thumb] = await drawing(index % DISTINCT_DRAWINGS);
+      return Promise.all([
+        newFiles.write('originals', 'jpg', picture),
+        newFiles.write('pictures', 'jpg', picture),
+        newFiles.write('thumbs', 'jpg', thumb),
+      ]);
+    };
+    const written: string[][] = [];
+    for (const batch of chunk(range(pieces), 16)) written.push(...(await Promise.all(batch.map(writeFiles))));
+
+    return storage.store.write((tx) => {
+      const childIds = addChildren(tx, children);
+      const ids = written.map(([originalPath, imagePath, thumbPath], index) => {
+        const { title, note, tags } = subjectOf(index);
+        const { width, height } = drawingSize(index);
+        const artwork = tx.put('artworks', storage.services.newId(), {
+          originalPath,
+          originalWidth: width,
+          originalHeight: height,
+          cropQuad: WHOLE_PHOTO,
+          rotation: 0,
+          brighten: false,
+          childId: childIds[index % childIds.length] ?? null,
+          title: index < SUBJECTS.length ? title : `${title} ${Math.floor(index / SUBJECTS.length) + 1}`,
+          note: index < SUBJECTS.length ? note : '',
+          tags: [...tags],
+          madeOn: toMadeOn(tx.now - 20 * DAY - (index / pieces) * SPAN, index % 4 === 3 ? 'month' : 'day'),
+          favourite: favourites && index % 5 === 0,
+          source: 'scan',
+          createdAt: tx.now - DAY - index * 1000,
+        });
+        return tx.put('pictures', artwork.id, {
+          imagePath,
+          thumbPath,
+          width,
+          height,
+          rotation: 0,
+          cropKey: cropKeyOf(artwork),
+        }).id;
+      });
+      addAlbums(tx, albums, ids);
+      return ids;
+    });
+  });
+}

@@ -1,0 +1,48 @@
+import { toast } from '@/components/ui/toast';
+import { portableServices } from '@/device/portable';
+import type { Services } from '@/hooks/services';
+
+import { createLocalBilling } from '../local-billing';
+import { createSkiaDecoder } from '../skia-decoder';
+import { captureServices } from './capture';
+import { DayPicker } from './day-picker';
+import { fileAt, files } from './files';
+import { pixels } from './pixels';
+
+// Escape stands in for Android's Back.
+const backHandlers = new Set<() => void>();
+window.addEventListener('keyup', ({ key }) => key === 'Escape' && [...backHandlers].at(-1)?.(), true);
+
+export const billing = createLocalBilling(portableServices.keyValues);
+
+export const webServices: Services = {
+  ...portableServices,
+  ...captureServices,
+  files,
+  pixels,
+  billing,
+  DayPicker,
+  decoder: createSkiaDecoder(files),
+  printer: {
+    async print(html, { width, height }) {
+      const response = await fetch(`/dev/print?width=${width}&height=${height}`, {
+        method: 'POST',
+        body: html,
+      });
+      if (!response.ok) throw new Error(await response.text());
+      return new Uint8Array(await response.arrayBuffer());
+    },
+  },
+  async share(path, type) {
+    const file = await fileAt(path);
+    // A copy, since the app may delete the file while the download is still running.
+    const href = URL.createObjectURL(new Blob([await file.arrayBuffer()], { type }));
+    Object.assign(document.createElement('a'), { href, download: file.name }).click();
+    URL.revokeObjectURL(href);
+  },
+  openSystemSettings: async () => toast('In a browser, allow access from the address bar.', { tone: 'info' }),
+  interceptBack(onBack) {
+    backHandlers.add(onBack);
+    return () => void backHandlers.delete(onBack);
+  },
+};

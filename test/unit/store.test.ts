@@ -1,0 +1,88 @@
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { createAlbum } from '@/core/library/albums';
+import { deleteArtworks, editArtworks } from '@/core/library/artworks';
+import { openPegline } from '@/core/pegline';
+import { LimitError } from '@/core/pro/limits';
+import { createNodeServices } from '@/dev/node/services';
+
+import { atEveryStep, FAULTS, faultyDisk } from '../support/faults';
+import { expectWhole, openLibrary, testFolder } from '../support/library';
+
+test('every record reads back as it was written, also after the folder has moved', async () => {
+  const { pegline, ids, records, folder, close } = await openLibrary({ samples: { pieces: 4 } });
+  await editArtworks(pegline, [ids[0]], {
+    title: `'); DROP TABLE artworks;--`,
+    note: '007\n"🦕"',
+    tags: ['1', 'null'],
+  });
+  await deleteArtworks(pegline, [ids[1]]);
+  await close();
+  const moved = join(testFolder(), 'elsewhere');
+  renameSync(folder, moved);
+
+  const reopened = await openLibrary({ folder: moved });
+  expect(reopened.records()).toEqual(records());
+  expect(reopened.pegline.store.tombstones()).toEqual(pegline.store.tombstones());
+  await expectWhole(reopened.pegline);
+});
+
+test.each([
+  ['from a newer version', (bytes) => bytes.writeUInt32BE(99, 60), /newer version of Pegline/],
+  ['that is damaged', (bytes) => bytes.fill(7, 0, 200), /not a database/],
+])('a database %s is refused and left untouched', async (_, spoil, message) => {
+  const { folder, close } = await openLibrary({ samples: { pieces: 1 } });
+  await close();
+  const file = join(folder, 'pegline.db');
+  const bytes = readFileSync(file);
+  spoil(bytes);
+  writeFileSync(file, bytes);
+
+  const services = createNodeServices(folder);
+  await expect(openPegline(services)).rejects.toThrow(message);
+  await services.close();
+  expect(readFileSync(file).equals(bytes)).toBe(true);
+  expect(await services.files.list('originals')).toHaveLength(1);
+});
+
+test('an edit that was shown at once is taken back when it can’t be stored', async () => {
+  const disk = faultyDisk('full');
+  const { pegline, ids, records } = await openLibrary({ samples: { pieces: 1 }, wrap: disk.wrap });
+  const titles = [];
+  pegline.store.subscribe(() => titles.push(records().artworks.get(ids[0]).title));
+  disk.arm(0);
+  await expect(editArtworks(pegline, ids, { title: 'New' })).rejects.toThrow('ENOSPC');
+  expect(titles).toEqual(['New', 'Our house']);
+});
+
+test('an edit stamps later than the version it replaces, even when the clock goes back', async () => {
+  let clock = Date.UTC(2026, 0, 1);
+  const { pegline, ids, records } = await openLibrary({
+    samples: { pieces: 1 },
+    wrap: () => ({ now: () => clock }),
+  });
+  clock -= 1e9;
+  await editArtworks(pegline, ids, { title: 'New' });
+  expect(records().artworks.get(ids[0]).updatedAt).toBe(Date.UTC(2026, 0, 1) + 1);
+});
+
+test('two creations at once can’t pass a free limit', async () => {
+  const { pegline, records } = await openLibrary({ samples: { pieces: 0, albums: 9 } });
+  const [first, second] = await Promise.allSettled(
+    ['A', 'B'].map((name) => createAlbum(pegline, { name, childId: null })),
+  );
+  expect(first.status).toBe('fulfilled');
+  expect(second.reason).toBeInstanceOf(LimitError);
+  expect(records().albums.size).toBe(10);
+});
+
+test.each(FAULTS)('a delete that meets a %s at any step happens wholly or not at all', (fault) =>
+  atEveryStep(fault, {
+    library: { samples: { pieces: 2 } },
+    act: ({ pegline, ids }) => deleteArtworks(pegline, [ids[0]]),
+    check: ({ records }, { error }) => expect(records().artworks.size).toBe(error ? 2 : 1),
+  }),
+);
