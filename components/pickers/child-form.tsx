@@ -108,7 +108,7 @@ export async function openChildForm(pegline: Pegline, child?: Child): Promise<st
 }
 
 const useStyles = themedStyles((colors) => ({
-  crayons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 6 },
+  crayons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 6, marginHorizontal: -6 },
   crayon: {
     width: TOUCH,
     height: TOUCH,
