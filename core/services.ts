@@ -1,5 +1,6 @@
 import type { PixelRunner } from './pictures/jobs';
 import type { Billing } from './pro/billing';
+import type { SyncStore } from './sync/sync-store';
 
 export type SqlValue = string | number | null;
 
@@ -65,6 +66,8 @@ export interface CoreServices {
   printer: Printer;
   /** Absent in a build whose publisher has plugged in no store. */
   billing?: Billing;
+  /** Absent where the platform has no private cloud. */
+  syncStore?: SyncStore;
 }
 
 /** How long work reports its progress and learns that it was cancelled. */

@@ -23,6 +23,9 @@ const schema = z.object({
   autoShutter: z.boolean().catch(false),
   syncEnabled: z.boolean().catch(false),
   lastSyncAt: z.number().nullable().catch(null),
+  lastBackupAt: z.number().nullable().catch(null),
+  /** The Library has suggested a backup since the last one, and was answered. */
+  backupSuggested: z.boolean().catch(false),
 });
 
 export type SettingValues = z.infer<typeof schema>;

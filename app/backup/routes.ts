@@ -1,0 +1,3 @@
+import { BackupScreen } from './backup-screen';
+
+export const keepingRoutes = { Backup: BackupScreen };
