@@ -91,3 +91,18 @@ export function project(m: Matrix, { x, y }: Point): Point {
   const depth = m[6] * x + m[7] * y + m[8];
   return { x: (m[0] * x + m[1] * y + m[2]) / depth, y: (m[3] * x + m[4] * y + m[5]) / depth };
 }
+
+/** Whether the corners run clockwise, with no crossing, dent or straight angle. */
+export function isConvex(quad: Quad): boolean {
+  'worklet';
+  return quad.every((a, index) => {
+    const b = quad[(index + 1) % 4];
+    const c = quad[(index + 2) % 4];
+    return (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x) > 0;
+  });
+}
+
+export function isWholePhoto(quad: Quad): boolean {
+  'worklet';
+  return quad.every((corner, index) => distance(corner, WHOLE_PHOTO[index]) < 1e-4);
+}

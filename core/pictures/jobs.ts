@@ -1,7 +1,17 @@
-import { findSheet, type Finding } from '../scanning/finder/find-sheet';
+import { findSheet, type Effort, type Finding } from '../scanning/finder/find-sheet';
 import type { Rotation } from '../storage/records';
-import type { Quad } from './geometry';
-import { atBench, decode, readPixels, shrink, toJpeg, type Jpeg, type SkiaApi } from './skia';
+import { WHOLE_PHOTO, type Quad, type Size } from './geometry';
+import {
+  atBench,
+  decode,
+  readPixels,
+  shrink,
+  sizeOf,
+  toJpeg,
+  transform,
+  type Jpeg,
+  type SkiaApi,
+} from './skia';
 import { straighten } from './straighten';
 
 export const ORIGINAL_LONG_SIDE = 4096;
@@ -16,6 +26,26 @@ function develop(skia: SkiaApi, photo: Uint8Array): { original: Jpeg; finding: F
     const original = shrink(bench, decode(bench, photo), ORIGINAL_LONG_SIDE);
     const finding = findSheet(readPixels(shrink(bench, original, FINDER_LONG_SIDE)), 'still');
     return { original: toJpeg(original, 93), finding };
+  });
+}
+
+export interface Sighting extends Size {
+  finding: Finding;
+  /** The sheet, or the whole frame where there is none, as 12 × 12 RGBA pixels. */
+  glance: Uint8Array;
+}
+
+/** A camera frame → the sheet in it. */
+function look(skia: SkiaApi, input: { photo: Uint8Array; effort: Effort }): Sighting {
+  'worklet';
+  return atBench(skia, (bench) => {
+    const photo = decode(bench, input.photo);
+    const small = shrink(bench, photo, FINDER_LONG_SIDE);
+    const finding = findSheet(readPixels(small), input.effort);
+    const sheet = straighten(bench, small, finding.quad ?? WHOLE_PHOTO, 0, 96);
+    const matrix = [12 / sheet.width(), 0, 0, 0, 12 / sheet.height(), 0, 0, 0, 1];
+    const glance = readPixels(transform(bench, sheet, { width: 12, height: 12 }, matrix)).data;
+    return { finding, glance, ...sizeOf(photo) };
   });
 }
 
@@ -46,7 +76,7 @@ function resize(skia: SkiaApi, input: { picture: Uint8Array; longSide: number })
  * All heavy pixel work. A job takes and returns plain data, and everything it calls is a worklet, so a runner
  * can carry it to another thread.
  */
-export const PIXEL_JOBS = { develop, render, resize };
+export const PIXEL_JOBS = { develop, look, render, resize };
 
 export type JobName = keyof typeof PIXEL_JOBS;
 export type JobInput<Name extends JobName> = Parameters<(typeof PIXEL_JOBS)[Name]>[1];
