@@ -26,6 +26,8 @@ export async function inTransaction(database: Database, work: () => Promise<void
 
 function asJson({ name, type }: Column): string {
   if (type === 'BOOLEAN') return `json(CASE ${name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
+  // SQLite's JSON rounds a number to 15 digits; `quote` keeps them all.
+  if (type === 'REAL') return `json(lower(quote(${name})))`;
   return type === 'JSON_TEXT' ? `json(${name})` : name;
 }
 

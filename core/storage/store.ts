@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createQueue } from '../queue';
@@ -49,17 +50,8 @@ function applied(
   return next as Snapshot;
 }
 
-function releasedFiles(before: Snapshot, changes: TableChanges[]): string[] {
-  const replaced = changes.flatMap(([table, changed]) =>
-    [...changed.keys()].map((id) => before[table].get(id)),
-  );
-  const written = changes.flatMap(([, changed]) => [...changed.values()]);
-  const kept = new Set(written.filter(isLive).flatMap(filesOf));
-  return replaced
-    .filter(isLive)
-    .flatMap(filesOf)
-    .filter((path) => !kept.has(path));
-}
+const filesIn = (records: (AnyRecord | null | undefined)[]): string[] =>
+  records.filter(isLive).flatMap(filesOf);
 
 async function persist(database: Database, changes: TableChanges[]): Promise<void> {
   for (const [table, changed] of changes) {
@@ -105,9 +97,14 @@ export async function openStore({ database, vault, deviceId, now }: Dependencies
           setState(snapshot, true);
           throw error;
         }
+        const written = filesIn(changes.flatMap(([, changed]) => [...changed.values()]));
+        const replaced = filesIn(
+          changes.flatMap(([table, changed]) => [...changed.keys()].map((id) => snapshot[table].get(id))),
+        );
+        vault.handOver(written);
         tombstones = applied(tombstones, changes, isTombstone);
         setState(next, true);
-        await vault.discard(releasedFiles(snapshot, changes));
+        await vault.discard(difference(replaced, written));
         return result;
       }),
   };

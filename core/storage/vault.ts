@@ -25,8 +25,10 @@ export interface NewFiles {
  * deleted only after that record is gone. So a kill can leave a spare file, never a record without its file.
  */
 export interface Vault {
-  /** Runs work that writes files and ends by committing their record. If it fails, the files are removed. */
+  /** Runs work that writes files and commits their record. If it fails, files that no record took are removed. */
   withNewFiles<Result>(work: (newFiles: NewFiles) => Promise<Result>): Promise<Result>;
+  /** The store's word that a committed record now owns these files. */
+  handOver(paths: Iterable<string>): void;
   requireSpace(bytes: number): Promise<void>;
   /** Never fails: what can't be deleted now is swept at the next start. */
   discard(paths: string[]): Promise<void>;
@@ -78,12 +80,15 @@ export function createVault({ files, newId }: Pick<CoreServices, 'files' | 'newI
   return {
     requireSpace,
     discard,
+    handOver(paths) {
+      for (const path of paths) unfinished.delete(path);
+    },
     async withNewFiles(work) {
       const made: string[] = [];
       try {
         return await work(newFilesInto(made));
       } catch (error) {
-        await discard(made);
+        await discard(made.filter((path) => unfinished.has(path)));
         throw error;
       } finally {
         for (const path of made) unfinished.delete(path);

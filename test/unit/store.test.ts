@@ -69,6 +69,27 @@ test('an edit stamps later than the version it replaces, even when the clock goe
   expect(records().artworks.get(ids[0]).updatedAt).toBe(Date.UTC(2026, 0, 1) + 1);
 });
 
+test('a fractional position reads back to its last digit', async () => {
+  const { pegline, records, reopen } = await openLibrary({ samples: { pieces: 1 } });
+  const [{ id }] = records().albumItems.values();
+  await pegline.store.write((tx) => tx.update('albumItems', id, { position: 0.1 + 0.2 }));
+  expect((await reopen()).records().albumItems.get(id).position).toBe(0.30000000000000004);
+});
+
+test('work that fails after a commit keeps the files that were committed', async () => {
+  const { pegline, ids } = await openLibrary({ samples: { pieces: 1 } });
+  const work = pegline.vault.withNewFiles(async (newFiles) => {
+    const filePath = await newFiles.write('voice', 'm4a', new Uint8Array(4));
+    await pegline.store.write((tx) =>
+      tx.put('voiceNotes', ids[0], { artworkId: ids[0], filePath, durationMs: 1, createdAt: 1 }),
+    );
+    await newFiles.write('voice', 'm4a', new Uint8Array(4));
+    throw new Error('later');
+  });
+  await expect(work).rejects.toThrow('later');
+  await expectWhole(pegline);
+});
+
 test('two creations at once can’t pass a free limit', async () => {
   const { pegline, records } = await openLibrary({ samples: { pieces: 0, albums: 9 } });
   const [first, second] = await Promise.allSettled(
