@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import type { Widget } from 'react-native-android-widget';
 
 import { version } from './package.json';
 
@@ -10,6 +11,20 @@ const MICROPHONE_REASON = 'Pegline uses the microphone to record the story behin
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const unwantedPermissions = ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
 
+const androidWidget = (size: 'Small' | 'Medium', cells: number): Widget => ({
+  name: `Art${size}`,
+  label: `On the line (${size.toLowerCase()})`,
+  description: 'A different piece every hour, from your favourites or your newest.',
+  previewImage: `./assets/widget-${size.toLowerCase()}.png`,
+  minWidth: `${70 * cells - 30}dp`,
+  minHeight: '110dp',
+  targetCellWidth: cells,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  // Android's shortest period. Updates aren't on the hour, so an hourly one could skip a piece.
+  updatePeriodMillis: 30 * 60 * 1000,
+});
+
 const config: ExpoConfig = {
   name: 'Pegline',
   slug: 'pegline',
@@ -20,7 +35,17 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: '#92634E',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.security.application-groups': [`group.${APP_ID}`],
+      'com.apple.developer.icloud-services': ['CloudKit'],
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${APP_ID}`],
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -60,6 +85,14 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
+    [
+      'react-native-android-widget',
+      {
+        fonts: ['./node_modules/@expo-google-fonts/lora/400Regular_Italic/Lora_400Regular_Italic.ttf'],
+        widgets: [androidWidget('Small', 2), androidWidget('Medium', 4)],
+      },
+    ],
+    '@bacons/apple-targets',
     './plugins/without-ml-kit.js',
   ],
   experiments: { reactCompiler: true },

@@ -1,7 +1,5 @@
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-
 import { App } from '@/app/app';
-import { deviceServices } from '@/device/services';
+import { launchOnPhone } from '@/device/launch';
 
-registerRootComponent(() => createElement(App, { services: deviceServices }));
+// To sell Pro, pass the store's `Billing` as the second argument. See docs/pro.md.
+launchOnPhone(App);

@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
 import type { CoreServices } from '@/core/services';
+import type { WidgetHost } from '@/core/widget/publisher';
 
 import type { CaptureServices } from './capture-services';
 
@@ -17,6 +18,8 @@ export interface Services extends CoreServices, CaptureServices {
   openSystemSettings(): Promise<void>;
   /** Takes over the system's Back until the returned function is called. */
   interceptBack(onBack: () => void): () => void;
+  /** Absent where there is no home screen. */
+  widgetHost?: WidgetHost;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -52,6 +52,8 @@ function checkAndroid(read: (path: string) => string): void {
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /android:scheme="pegline"/);
   assert.doesNotMatch(manifest, /FOREGROUND_SERVICE/);
+  for (const size of ['Small', 'Medium'])
+    assert.match(manifest, new RegExp(`<receiver android:name="[\\w.]*Art${size}"`));
   assert.match(read('android/gradle.properties'), /barcode-scanner-enabled=false/);
 
   const autolinking = require.resolve('expo/bin/autolinking');
@@ -70,7 +72,19 @@ function checkIos(read: (path: string) => string): void {
     assert.match(plist, new RegExp(`NS${use}UsageDescription</key>\\s*<string>Pegline`));
   assert.match(plist, /<string>pegline<\/string>/);
   assert.doesNotMatch(plist, /UIBackgroundModes|NSLocation|NSUserTracking/);
-  assert.doesNotMatch(read('ios/Pegline/Pegline.entitlements'), /aps-environment/);
+
+  const app = read('ios/Pegline/Pegline.entitlements');
+  assert.doesNotMatch(app, /aps-environment/);
+  assert.match(app, /icloud-services<\/key>\s*<array>\s*<string>CloudKit/);
+  assert.match(app, /icloud-container-identifiers<\/key>\s*<array>\s*<string>iCloud\./);
+
+  const project = read('ios/Pegline.xcodeproj/project.pbxproj');
+  const entitlementFiles = new Set(
+    [...project.matchAll(/CODE_SIGN_ENTITLEMENTS = "?([^";]+)/g)].map(([, path]) => path),
+  );
+  const groups = [...entitlementFiles].map((path) => /<string>(group\.[^<]+)/.exec(read(`ios/${path}`))?.[1]);
+  assert(groups[0], 'The app has no App Group.');
+  assert.deepEqual(groups, [groups[0], groups[0]], 'The app and its widget must share an App Group.');
 }
 
 /** Generates the native projects in a copy, which leaves the developer's own `ios/` and `android/` alone. */

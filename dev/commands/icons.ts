@@ -1,11 +1,14 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createCanvas, Path2D } from '@napi-rs/canvas';
+import { createCanvas, GlobalFonts, Path2D } from '@napi-rs/canvas';
+import mapValues from 'lodash/mapValues';
 
 import { SHEETS, type MarkPath } from '@/constants/mark';
-import { PALETTES } from '@/constants/theme';
+import { PALETTES, SERIF } from '@/constants/theme';
 
+import { subjectOf } from '../art/catalogue';
+import { drawArt } from '../art/drawing';
 import { ROOT } from '../server/expo';
 import { command } from './command';
 
@@ -14,21 +17,22 @@ interface Look {
   scale: number;
   /** Half the length of the line, in those units. */
   reach: number;
+  side?: number;
   ground?: string;
   /** Only the outline counts, so the drawing is cut out of the sheet. */
   stencil?: boolean;
 }
 
-const SIDE = 1024;
 const LOOKS: Record<string, Look> = {
   icon: { scale: 7.6, reach: 80, ground: PALETTES.light.rose },
   'adaptive-icon': { scale: 4.9, reach: 120 },
   'adaptive-icon-monochrome': { scale: 4.9, reach: 120, stencil: true },
   splash: { scale: 6, reach: 56 },
+  'widget-mark': { scale: 3, reach: 46, side: 320 },
 };
 
-function drawMark({ scale, reach, ground, stencil }: Look): Promise<Buffer> {
-  const canvas = createCanvas(SIDE, SIDE);
+function drawMark({ scale, reach, side = 1024, ground, stencil }: Look): Promise<Buffer> {
+  const canvas = createCanvas(side, side);
   const context = canvas.getContext('2d');
   const draw = ({ d, colour, stroke }: MarkPath): void => {
     Object.assign(context, {
@@ -42,8 +46,8 @@ function drawMark({ scale, reach, ground, stencil }: Look): Promise<Buffer> {
     if (stroke) context.stroke(new Path2D(d));
     else context.fill(new Path2D(d));
   };
-  if (ground) draw({ d: `M0 0H${SIDE}V${SIDE}H0z`, colour: ground });
-  context.translate(SIDE / 2 - 3 * scale, SIDE / 2 - 38 * scale);
+  if (ground) draw({ d: `M0 0H${side}V${side}H0z`, colour: ground });
+  context.translate(side / 2 - 3 * scale, side / 2 - 38 * scale);
   context.scale(scale, scale);
   context.rotate(-0.07);
   draw({
@@ -55,7 +59,30 @@ function drawMark({ scale, reach, ground, stencil }: Look): Promise<Buffer> {
   return canvas.encode('png');
 }
 
+/** What Android's widget gallery shows. */
+function drawWidget(wide: boolean): Promise<Buffer> {
+  const canvas = createCanvas(wide ? 680 : 320, 320);
+  const context = canvas.getContext('2d');
+  context.fillStyle = PALETTES.light.inset;
+  context.roundRect(0, 0, canvas.width, canvas.height, 48);
+  context.fill();
+  const art = drawArt(0, wide ? 340 : 272);
+  context.drawImage(art, 24, (canvas.height - art.height) / 2);
+  GlobalFonts.registerFromPath(
+    require.resolve(`@expo-google-fonts/lora/400Regular_Italic/${SERIF}.ttf`),
+    SERIF,
+  );
+  Object.assign(context, { font: `38px ${SERIF}`, textAlign: 'center', fillStyle: PALETTES.light.title });
+  if (wide) context.fillText(subjectOf(0).title, 520, 172);
+  return canvas.encode('png');
+}
+
 command(async () => {
-  for (const [name, look] of Object.entries(LOOKS))
-    await writeFile(join(ROOT, 'assets', `${name}.png`), await drawMark(look));
+  const pictures = {
+    ...mapValues(LOOKS, drawMark),
+    'widget-small': drawWidget(false),
+    'widget-medium': drawWidget(true),
+  };
+  for (const [name, png] of Object.entries(pictures))
+    await writeFile(join(ROOT, 'assets', `${name}.png`), await png);
 });

@@ -1,11 +1,7 @@
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-
 import { App } from '@/app/app';
-import { deviceServices } from '@/device/services';
+import { launchOnPhone } from '@/device/launch';
+import { portableServices } from '@/device/portable';
 
 import { createLocalBilling } from '../local-billing';
 
-const services = { ...deviceServices, billing: createLocalBilling(deviceServices.keyValues) };
-
-registerRootComponent(() => createElement(App, { services }));
+launchOnPhone(App, createLocalBilling(portableServices.keyValues));
