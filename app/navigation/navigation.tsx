@@ -2,22 +2,20 @@ import {
   createStaticNavigation,
   DarkTheme,
   DefaultTheme,
-  useNavigationContainerRef,
   type StaticParamList,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { OverlayHost } from '@/components/ui/overlays';
 import { ToastHost } from '@/components/ui/toast';
-import { usePegline } from '@/hooks/pegline';
 import { useColors, useScheme } from '@/hooks/theme';
 
 import { bookRoutes } from '../books/routes';
 import { libraryRoutes } from '../library/routes';
 import { scannerRoutes } from '../scanner/routes';
 import { settingsRoutes } from '../settings/routes';
-import { followLinks } from './deep-links';
+import { DeepLinks } from './deep-links';
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -25,6 +23,7 @@ const RootStack = createNativeStackNavigator({
     <>
       <OverlayHost>{children}</OverlayHost>
       <ToastHost />
+      <DeepLinks />
     </>
   ),
   screens: { ...libraryRoutes, ...scannerRoutes, ...bookRoutes, ...settingsRoutes },
@@ -42,12 +41,8 @@ declare global {
 const Navigator = createStaticNavigation(RootStack);
 
 export function Navigation(): ReactNode {
-  const { store } = usePegline();
-  const navigation = useNavigationContainerRef();
-  useEffect(() => followLinks(navigation, store), [navigation, store]);
-
   const { page, card, accent, text, divider } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background: page, card, primary: accent, text, border: divider };
-  return <Navigator ref={navigation} theme={{ ...base, colors }} documentTitle={{ enabled: false }} />;
+  return <Navigator theme={{ ...base, colors }} documentTitle={{ enabled: false }} />;
 }
