@@ -14,7 +14,7 @@ export function LibraryScreen(): ReactNode {
   return (
     <Screen tab fill title="Library">
       {ids.length > 0 ? (
-        <ArtGrid ids={ids} />
+        <ArtGrid ids={ids} onPress={(id) => navigation.navigate('Artwork', { id })} />
       ) : (
         <EmptyState
           title="No artwork yet"

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import { z } from 'zod';
+
+import { messageOf } from '@/core/errors';
+
+import { Field } from './ui/field';
+
+interface Props extends Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur'> {
+  label: string;
+  /** The stored text. Give the field a `key` if it can come to show another record. */
+  value: string;
+  rule: z.ZodType<string, string>;
+  onSave(text: string): Promise<unknown>;
+  /** Told whether the field holds text that broke the rule or failed to save. */
+  onUnsaved?: (unsaved: boolean) => void;
+}
+
+/** A text field that saves every keystroke, with no delay in which leaving or a kill could lose one. */
+export function SavingField({ value, rule, onSave, onUnsaved, ...input }: Props): ReactNode {
+  const { control, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(z.object({ text: rule })),
+    defaultValues: { text: value },
+    reValidateMode: 'onSubmit',
+  });
+  const {
+    field: { value: typed, onChange },
+    fieldState: { error, invalid },
+  } = useController({ control, name: 'text' });
+
+  // A change from elsewhere, such as sync, shows here unless it would overwrite what is being typed.
+  const typing = useRef(false);
+  const follow = useEffectEvent((text: string) => !typing.current && !invalid && reset({ text }));
+  useEffect(() => void follow(value), [value]);
+
+  const tell = useEffectEvent((unsaved: boolean) => onUnsaved?.(unsaved));
+  useEffect(() => {
+    if (!invalid) return;
+    tell(true);
+    return () => tell(false);
+  }, [invalid]);
+
+  const save = (): Promise<unknown> =>
+    handleSubmit(({ text }) => onSave(text))().catch((failure: unknown) =>
+      setError('text', { message: messageOf(failure) }),
+    );
+
+  return (
+    <Field
+      {...input}
+      value={typed}
+      error={error?.message}
+      onChangeText={(text) => {
+        typing.current = true;
+        onChange(text);
+        void save();
+      }}
+      onBlur={() => {
+        typing.current = false;
+        if (invalid) void save();
+      }}
+    />
+  );
+}
