@@ -11,6 +11,9 @@ export interface Finding {
 /** A live frame is searched quickly, a still thoroughly. */
 export type Effort = 'live' | 'still';
 
+/** Callers shrink a photo to this size first. Any size works, but more pixels add nothing. */
+export const FINDER_LONG_SIDE: Record<Effort, number> = { live: 384, still: 768 };
+
 const DIFFERENCE_FROM_TABLE = 70;
 
 /** Takes the photo's rim for the table, and the outermost points that differ from it for the corners. */
