@@ -1,14 +1,24 @@
+import debounce from 'lodash/debounce';
+import partition from 'lodash/partition';
+
+import { UserError } from '../errors';
 import type { Storage } from '../pegline';
 import { createQueue } from '../queue';
 import type { Picture, Recipe, Rotation } from '../storage/records';
 import type { Snapshot } from '../storage/transaction';
 import { createWorker } from '../worker';
 import { turned } from './geometry';
+import { isWholeJpeg } from './jpeg';
+
+/** A turn shows at once without its rewrite, so that waits this long for further taps. */
+const TURN_REST_MS = 400;
 
 /** Keeps every draft's and artwork's picture in step with its recipe, always starting from the original. */
 export interface Darkroom {
   /** The up-to-date picture, made now if need be, ahead of the background work. Null if the piece is gone. */
   finish(id: string): Promise<Picture | null>;
+  /** As `finish`, but reads the picture's files too, and makes them again if one is missing or cut off. */
+  repair(id: string): Promise<Picture | null>;
   /** Resolves once nothing is left to do. */
   settled(): Promise<void>;
 }
@@ -30,59 +40,114 @@ export function cropKeyOf(recipe: Recipe): string {
 export const pendingTurn = (recipe: Recipe, picture: Picture): Rotation =>
   turned(recipe.rotation, -picture.rotation);
 
-const isCurrent = (recipe: Recipe, picture: Picture | undefined): boolean =>
-  picture?.rotation === recipe.rotation && picture.cropKey === cropKeyOf(recipe);
+type Made = Pick<Picture, 'cropKey' | 'rotation'>;
 
-export function createDarkroom({ services, store, vault }: Storage): Darkroom {
+const hasCrop = (recipe: Recipe, picture: Made | undefined): boolean =>
+  picture?.cropKey === cropKeyOf(recipe);
+
+const isCurrent = (recipe: Recipe, picture: Made | undefined): boolean =>
+  picture?.rotation === recipe.rotation && hasCrop(recipe, picture);
+
+/** The piece's recipe, if its picture doesn't follow it yet. */
+function outdatedRecipe(records: Snapshot, id: string): Recipe | undefined {
+  const recipe = recipeOf(records, id);
+  return recipe && !isCurrent(recipe, records.pictures.get(id)) ? recipe : undefined;
+}
+
+/** The pieces that need work, the most urgent last: new arrivals, then edited pieces, then the cards in Review. */
+function backlogOf({ artworks, drafts, pictures }: Snapshot): string[] {
+  const outdated = (pieces: Iterable<Recipe & { id: string }>): string[] =>
+    [...pieces].filter((piece) => !isCurrent(piece, pictures.get(piece.id))).map(({ id }) => id);
+  const [edited, arrived] = partition(outdated(artworks.values()), (id) => pictures.has(id));
+  return [...arrived, ...edited, ...outdated(drafts.values()).reverse()];
+}
+
+export function createDarkroom({ services: { files, pixels }, store, vault }: Storage): Darkroom {
   const enqueue = createQueue();
   /** Recipes that failed in the background. An edit, `finish` or the next start tries them again. */
   const failed = new WeakSet<Recipe>();
+  /** Null once a piece has changed. A long backlog is thus listed once, and not once a picture. */
+  let backlog: string[] | null = null;
+  let stillTapping = false;
+
+  const pictureOf = (id: string): Picture | undefined => store.getState().pictures.get(id);
 
   async function render(id: string, recipe: Recipe): Promise<void> {
-    const { cropQuad, rotation } = recipe;
-    const original = await services.files.read(recipe.originalPath);
-    const { image, thumb } = await services.pixels.run('render', { original, cropQuad, rotation });
+    const { cropQuad, rotation, brighten } = recipe;
+    const original = await files.read(recipe.originalPath);
+    // Half an original must never replace a whole picture.
+    if (!isWholeJpeg(original)) throw new UserError('The original photo of this piece is damaged.');
+    const { image, thumb } = await pixels.run('render', { original, cropQuad, rotation, brighten });
+    const made = { width: image.width, height: image.height, rotation, cropKey: cropKeyOf(recipe) };
+
+    const latest = recipeOf(store.getState(), id);
+    const overtaken = !latest || (!isCurrent(latest, made) && hasCrop(latest, pictureOf(id)));
+    if (overtaken) return;
     await vault.withNewFiles(async (newFiles) => {
       const imagePath = await newFiles.write('pictures', 'jpg', image.bytes);
       const thumbPath = await newFiles.write('thumbs', 'jpg', thumb.bytes);
-      const picture = {
-        imagePath,
-        thumbPath,
-        width: image.width,
-        height: image.height,
-        rotation,
-        cropKey: cropKeyOf(recipe),
-      };
+      const picture = { ...made, imagePath, thumbPath };
       const kept = await store.write((tx) => recipeOf(tx.before, id) && tx.put('pictures', id, picture));
       if (!kept) await vault.discard([imagePath, thumbPath]);
     });
   }
 
-  const finish: Darkroom['finish'] = async (id) => {
-    const outdated = (): Recipe | undefined => {
-      const recipe = recipeOf(store.getState(), id);
-      return recipe && !isCurrent(recipe, store.getState().pictures.get(id)) ? recipe : undefined;
-    };
-    while (outdated()) {
-      await enqueue(async () => {
-        const recipe = outdated();
-        if (recipe) await render(id, recipe);
+  /** One attempt, at the recipe as it is when its turn comes. */
+  const update = (id: string): Promise<void> =>
+    enqueue(async () => {
+      const recipe = outdatedRecipe(store.getState(), id);
+      if (!recipe) return;
+      await render(id, recipe).catch((error: unknown) => {
+        // A piece deleted or retaken meanwhile took its original along.
+        if (recipeOf(store.getState(), id)?.originalPath === recipe.originalPath) throw error;
       });
-    }
-    return store.getState().pictures.get(id) ?? null;
+    });
+
+  const finish: Darkroom['finish'] = async (id) => {
+    while (outdatedRecipe(store.getState(), id)) await update(id);
+    return pictureOf(id) ?? null;
   };
 
-  const settled = createWorker(async () => {
-    const { drafts, artworks, pictures } = store.getState();
-    const next = [...drafts.values(), ...artworks.values()].find(
-      (piece) => !isCurrent(piece, pictures.get(piece.id)) && !failed.has(piece),
-    );
-    if (next) await finish(next.id).catch(() => failed.add(next));
-    return !!next;
+  const repair: Darkroom['repair'] = async (id) => {
+    const isSound = (path: string): Promise<boolean> => files.read(path).then(isWholeJpeg, () => false);
+    await enqueue(async () => {
+      const picture = pictureOf(id);
+      if (!picture || ((await isSound(picture.imagePath)) && (await isSound(picture.thumbPath)))) return;
+      const recipe = recipeOf(store.getState(), id);
+      if (recipe) await render(id, recipe);
+    });
+    return finish(id);
+  };
+
+  const wake = createWorker(async () => {
+    const id = (backlog ??= backlogOf(store.getState())).pop();
+    if (id === undefined) return false;
+    const recipe = outdatedRecipe(store.getState(), id);
+    const due = recipe && !failed.has(recipe) && !(stillTapping && hasCrop(recipe, pictureOf(id)));
+    if (due) await update(id).catch(() => failed.add(recipe));
+    return true;
   });
 
+  function review(tapping: boolean): void {
+    stillTapping = tapping;
+    backlog = null;
+    void wake();
+  }
+  const afterLastTap = debounce(() => review(false), TURN_REST_MS);
+
   store.subscribe((now, before) => {
-    if (now.artworks !== before.artworks || now.drafts !== before.drafts) void settled();
+    const lostPicture = now.pictures.size < before.pictures.size;
+    if (now.artworks === before.artworks && now.drafts === before.drafts && !lostPicture) return;
+    review(true);
+    afterLastTap();
   });
-  return { finish, settled };
+
+  async function settled(): Promise<void> {
+    do {
+      afterLastTap.flush();
+      await wake();
+    } while (stillTapping);
+  }
+
+  return { finish, repair, settled };
 }

@@ -106,3 +106,21 @@ export function isWholePhoto(quad: Quad): boolean {
   'worklet';
   return quad.every((corner, index) => distance(corner, WHOLE_PHOTO[index]) < 1e-4);
 }
+
+/** The same corners, listed from another one. */
+export function startingAt(quad: Quad, first: number): Quad {
+  'worklet';
+  return quad.map((_, index) => quad[(first + index) % 4]) as Quad;
+}
+
+/** Where a rectangle on the sheet lies in the photo. Its sides are given as fractions of the sheet. */
+export function partOf(
+  sheet: Quad,
+  sides: { left: number; top: number; right: number; bottom: number },
+): Quad {
+  'worklet';
+  const toPhoto = squareToQuad(sheet);
+  return WHOLE_PHOTO.map(({ x, y }) =>
+    project(toPhoto, { x: x ? sides.right : sides.left, y: y ? sides.bottom : sides.top }),
+  ) as Quad;
+}

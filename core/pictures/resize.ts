@@ -1,17 +1,28 @@
 import type { CoreServices } from '../services';
-import type { Jpeg } from './skia';
+import { isWholeJpeg, jpegFrame } from './jpeg';
+import { UNDECODABLE, type Jpeg } from './skia';
 
-export const isWholeJpeg = (bytes: Uint8Array): boolean =>
-  bytes[0] === 0xff &&
-  bytes[1] === 0xd8 &&
-  bytes[bytes.length - 2] === 0xff &&
-  bytes[bytes.length - 1] === 0xd9;
+export { isWholeJpeg };
 
-/** A stored picture with its long side at most `longSide`. Never enlarges. */
+function measured(bytes: Uint8Array): Jpeg {
+  const frame = isWholeJpeg(bytes) && jpegFrame(bytes);
+  if (!frame) throw new Error(UNDECODABLE);
+  return { bytes, width: frame.width, height: frame.height };
+}
+
+/**
+ * A stored picture with its long side at most `longSide`: the file itself if that is small enough. Throws if the
+ * file is missing or cut off, which `darkroom.repair` mends.
+ */
 export async function resizePicture(
-  { files, pixels }: Pick<CoreServices, 'files' | 'decoder' | 'pixels'>,
+  { files, decoder, pixels }: Pick<CoreServices, 'files' | 'decoder' | 'pixels'>,
   path: string,
   { longSide }: { longSide: number },
 ): Promise<Jpeg> {
-  return pixels.run('resize', { picture: await files.read(path), longSide });
+  const fits = ({ width, height }: Jpeg): boolean => Math.max(width, height) <= longSide;
+  const stored = measured(await files.read(path));
+  if (fits(stored)) return stored;
+  const bounded = measured(await decoder.decode(path, { longSide, keepTransparency: false }));
+  // A decoder takes the bound as a hint.
+  return fits(bounded) ? bounded : pixels.run('resize', { picture: stored.bytes, longSide });
 }

@@ -1,6 +1,6 @@
-import type { Skia, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { Skia, SkCanvas, SkData, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 
-import { capped, type Matrix, type Size } from './geometry';
+import type { Size } from './geometry';
 
 export type SkiaApi = typeof Skia;
 
@@ -19,13 +19,23 @@ export interface Bench {
   own<T extends { dispose(): void }>(resource: T): T;
 }
 
+type Draw = (canvas: SkCanvas) => void;
+
+/** Only an error's message survives the way back from another thread. */
+export const UNDECODABLE = 'The picture can’t be decoded.';
+const NO_MEMORY = 'There is not enough memory for this picture.';
+
 // The values of Skia's enums, which can't be imported without its native module.
-const FILTER_LINEAR = 1;
-const MIPMAP_LINEAR = 2;
-const TILE_CLAMP = 0;
+export const FILTER = { nearest: 0, linear: 1 };
+export const MIPMAP = { none: 0, nearest: 1 };
+export const TILE = { clamp: 0, decal: 3 };
+export const BLEND = { replace: 1, over: 3, under: 4, dodge: 18 };
 const FORMAT_JPEG = 3;
-const COLOUR_RGBA_8888 = 4;
-const ALPHA_UNPREMULTIPLIED = 3;
+const ALPHA_OPAQUE = 1;
+const UNPREMULTIPLIED_RGBA = { colorType: 4, alphaType: 3 };
+
+/** Skia draws a recorded picture at full resolution up to this many pixels. */
+const MAX_RECORDED_PIXELS = 2048 * 2048;
 
 export function atBench<Result>(skia: SkiaApi, work: (bench: Bench) => Result): Result {
   'worklet';
@@ -43,72 +53,122 @@ export function atBench<Result>(skia: SkiaApi, work: (bench: Bench) => Result): 
   }
 }
 
-export function decode({ skia, own }: Bench, bytes: Uint8Array): SkImage {
-  'worklet';
-  const image = skia.Image.MakeImageFromEncoded(own(skia.Data.fromBytes(bytes)));
-  if (!image) throw new Error('The picture can’t be decoded.');
-  return own(image);
-}
-
 export function sizeOf(image: SkImage): Size {
   'worklet';
   return { width: image.width(), height: image.height() };
 }
 
-/** A new picture, painted on white. */
-export function paint({ skia, own }: Bench, size: Size, draw: (canvas: SkCanvas) => void): SkImage {
+function toData({ skia, own }: Bench, bytes: Uint8Array): SkData {
   'worklet';
-  const surface = skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error('There is not enough memory for this picture.');
-  const canvas = own(surface).getCanvas();
-  canvas.clear(skia.Color('white'));
-  draw(canvas);
-  return own(surface.makeImageSnapshot());
+  // On phones Skia takes the whole buffer behind a view.
+  return own(skia.Data.fromBytes(bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes)));
 }
 
-/** The image, carried through `matrix` into a picture of the given size. */
-export function transform(bench: Bench, image: SkImage, size: Size, matrix: Matrix): SkImage {
+/** On phones the image is decoded anew each time it is drawn. To draw it more than once, use `decode`. */
+export function open(bench: Bench, bytes: Uint8Array): SkImage {
   'worklet';
-  const { skia, own } = bench;
-  return paint(bench, size, (canvas) => {
-    const brush = own(skia.Paint());
-    brush.setShader(
-      own(image.makeShaderOptions(TILE_CLAMP, TILE_CLAMP, FILTER_LINEAR, MIPMAP_LINEAR, skia.Matrix(matrix))),
-    );
-    canvas.drawPaint(brush);
+  const image = bench.skia.Image.MakeImageFromEncoded(toData(bench, bytes));
+  if (!image) throw new Error(UNDECODABLE);
+  return bench.own(image);
+}
+
+export function fromPixels(bench: Bench, { data, width, height }: Pixels): SkImage {
+  'worklet';
+  const format = { width, height, ...UNPREMULTIPLIED_RGBA };
+  const image = bench.skia.Image.MakeImage(format, toData(bench, data), 4 * width);
+  if (!image) throw new Error(NO_MEMORY);
+  return bench.own(image);
+}
+
+export function brushOf({ skia, own }: Bench, shader: SkShader, blend: number): SkPaint {
+  'worklet';
+  const brush = own(skia.Paint());
+  brush.setShader(own(shader));
+  brush.setBlendMode(blend);
+  return brush;
+}
+
+/** A new picture, which starts transparent. */
+export function paint({ skia, own }: Bench, size: Size, draw: Draw): SkImage {
+  'worklet';
+  const surface = skia.Surface.Make(size.width, size.height);
+  if (!surface) throw new Error(NO_MEMORY);
+  try {
+    draw(surface.getCanvas());
+    return own(surface.makeImageSnapshot());
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** Reads from a canvas, since on phones reading from an image starts a GPU context. */
+function readCanvas(canvas: SkCanvas, { width, height }: Size): Pixels {
+  'worklet';
+  const data = canvas.readPixels(0, 0, { width, height, ...UNPREMULTIPLIED_RGBA });
+  if (!data) throw new Error(NO_MEMORY);
+  return { data: data as Uint8Array, width, height };
+}
+
+/** The pixels that a brush leaves on a picture of that size. */
+export function readBrush({ skia, own }: Bench, size: Size, brush: SkPaint): Pixels {
+  'worklet';
+  const surface = skia.Surface.Make(size.width, size.height);
+  if (!surface) throw new Error(NO_MEMORY);
+  const canvas = own(surface).getCanvas();
+  canvas.drawPaint(brush);
+  return readCanvas(canvas, size);
+}
+
+/** Draws an opened image once and frees it. Where decoding fails, phones draw nothing and report no error. */
+function rasterize(
+  bench: Bench,
+  bytes: Uint8Array,
+  draw: (scratch: Bench, canvas: SkCanvas, image: SkImage) => void,
+): SkImage {
+  'worklet';
+  return atBench(bench.skia, (scratch) => {
+    const image = open(scratch, bytes);
+    return paint(bench, sizeOf(image), (canvas) => {
+      if (image.getImageInfo().alphaType !== ALPHA_OPAQUE) canvas.clear(Float32Array.of(1, 1, 1, 1));
+      draw(scratch, canvas, image);
+      const column = readCanvas(canvas, { width: 1, height: image.height() }).data;
+      for (let alpha = 3; alpha < column.length; alpha += 4)
+        if (column[alpha] === 0) throw new Error(NO_MEMORY);
+    });
   });
 }
 
-export function shrink(bench: Bench, image: SkImage, longSide: number): SkImage {
+/** An sRGB picture, held in memory. */
+export function decode(bench: Bench, bytes: Uint8Array): SkImage {
   'worklet';
-  const size = capped(sizeOf(image), longSide);
-  return transform(bench, image, size, [
-    size.width / image.width(),
-    0,
-    0,
-    0,
-    size.height / image.height(),
-    0,
-    0,
-    0,
-    1,
-  ]);
+  return rasterize(bench, bytes, (_, canvas, image) => canvas.drawImage(image, 0, 0));
+}
+
+/**
+ * A picture with any colour profile, in sRGB and flattened on white. A surface on a phone has no colour space, so
+ * Display P3 drawn straight on it would fade. A recorded picture's shader is drawn in sRGB there too.
+ */
+export function decodeToSrgb(bench: Bench, bytes: Uint8Array): SkImage {
+  'worklet';
+  return rasterize(bench, bytes, (scratch, canvas, image) => {
+    const { width, height } = sizeOf(image);
+    const rows = Math.floor(MAX_RECORDED_PIXELS / width);
+    for (let top = 0; top < height; top += rows) {
+      const strip = { x: 0, y: 0, width, height: Math.min(rows, height - top) };
+      const recorder = scratch.own(bench.skia.PictureRecorder());
+      recorder.beginRecording(strip).drawImage(image, 0, -top);
+      const recorded = scratch.own(recorder.finishRecordingAsPicture());
+      const shader = recorded.makeShader(TILE.clamp, TILE.clamp, FILTER.nearest);
+      canvas.drawRect(strip, brushOf(scratch, shader, BLEND.over));
+      canvas.translate(0, rows);
+    }
+  });
 }
 
 export function toJpeg(image: SkImage, quality: number): Jpeg {
   'worklet';
-  return { bytes: image.encodeToBytes(FORMAT_JPEG, quality), width: image.width(), height: image.height() };
-}
-
-export function readPixels(image: SkImage): Pixels {
-  'worklet';
-  const { width, height } = sizeOf(image);
-  const data = image.readPixels(0, 0, {
-    width,
-    height,
-    colorType: COLOUR_RGBA_8888,
-    alphaType: ALPHA_UNPREMULTIPLIED,
-  });
-  if (!data) throw new Error('The picture’s pixels can’t be read.');
-  return { data: data as Uint8Array, width, height };
+  // On phones a failure gives null, whatever the types say.
+  const bytes: Uint8Array | null = image.encodeToBytes(FORMAT_JPEG, quality);
+  if (!bytes) throw new Error(NO_MEMORY);
+  return { bytes, width: image.width(), height: image.height() };
 }

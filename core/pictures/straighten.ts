@@ -1,41 +1,65 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Rotation } from '../storage/records';
+import type { Recipe } from '../storage/records';
 import {
   capped,
-  distance,
-  invert,
+  isConvex,
+  isWholePhoto,
   scaleQuad,
-  squareToQuad,
+  startingAt,
   turnedSize,
   type Quad,
   type Size,
 } from './geometry';
-import { sizeOf, transform, type Bench } from './skia';
+import { blankSheet, CELLS, isWhite, surveyPaper, whiteningDodge } from './paper';
+import { sheetSize } from './proportions';
+import { cornersOf, reachesOutside, sketch, stretchBrush, warp } from './resample';
+import { insideRim } from './rim';
+import { BLEND, fromPixels, paint, sizeOf, type Bench, type Pixels } from './skia';
 
-function sheetSize([a, b, c, d]: Quad): Size {
+export type Treatment = Pick<Recipe, 'cropQuad' | 'rotation' | 'brighten'>;
+
+/** Which of the photo's pixels to keep, and how large they are when flat. An impossible outline keeps them all. */
+function cutOf(bench: Bench, photo: SkImage, quad: Quad): { corners: Quad; size: Size } {
   'worklet';
-  return { width: (distance(a, b) + distance(d, c)) / 2, height: (distance(a, d) + distance(b, c)) / 2 };
+  const frame = sizeOf(photo);
+  if (isWholePhoto(quad) || !isConvex(quad)) return { corners: cornersOf(photo), size: frame };
+  const corners = insideRim(bench, photo, scaleQuad(quad, frame));
+  return { corners, size: sheetSize(corners, frame) };
 }
 
-/** Cuts the quad out of a photo as a flat, turned rectangle. */
+/** Fills what lay outside the photo with bare paper and, if asked, makes white paper white. */
+function retouch(bench: Bench, sheet: SkImage, wanted: { fill: boolean; brighten: boolean }): SkImage {
+  'worklet';
+  const size = sizeOf(sheet);
+  const paper = surveyPaper(sketch(bench, sheet, { width: CELLS, height: CELLS }));
+  return paint(bench, size, (canvas) => {
+    const lay = (layer: Pixels, blend: number): void =>
+      canvas.drawPaint(stretchBrush(bench, fromPixels(bench, layer), size, blend));
+    canvas.drawImage(sheet, 0, 0);
+    if (wanted.fill) lay(blankSheet(paper), BLEND.under);
+    if (wanted.brighten && isWhite(paper)) lay(whiteningDodge(paper), BLEND.dodge);
+  });
+}
+
+/** Cuts the sheet out of a photo as a flat, turned rectangle. Gives the photo itself if there is nothing to do. */
 export function straighten(
   bench: Bench,
   photo: SkImage,
-  quad: Quad,
-  rotation: Rotation,
+  { cropQuad, rotation, brighten }: Treatment,
   longSide: number,
 ): SkImage {
   'worklet';
-  const corners = scaleQuad(quad, sizeOf(photo));
-  const size = capped(turnedSize(sheetSize(corners), rotation), longSide);
-  const turnedCorners = corners.map((_, index) => corners[(index + 4 - rotation / 90) % 4]) as Quad;
-  const toSquare = invert(squareToQuad(turnedCorners));
-  const rowScales = [size.width, size.height, 1];
-  return transform(
-    bench,
-    photo,
-    size,
-    toSquare.map((value, index) => value * rowScales[Math.floor(index / 3)]),
-  );
+  const { corners, size } = cutOf(bench, photo, cropQuad);
+  const asItIs = isWholePhoto(cropQuad) && rotation === 0 && Math.max(size.width, size.height) <= longSide;
+  const sheet = asItIs
+    ? photo
+    : warp(
+        bench,
+        photo,
+        startingAt(corners, 4 - rotation / 90),
+        capped(turnedSize(size, rotation), longSide),
+      );
+  const fill = reachesOutside(corners, sizeOf(photo));
+  return fill || brighten ? retouch(bench, sheet, { fill, brighten }) : sheet;
 }

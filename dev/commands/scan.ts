@@ -1,15 +1,57 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { basename, join, parse } from 'node:path';
+import { lstatSync, statSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { basename, dirname, join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import uniq from 'lodash/uniq';
+
 import { messageOf } from '@/core/errors';
-import { discardCards } from '@/core/scanning/batch';
+import { developPhoto } from '@/core/pictures/develop';
+import { WHOLE_PHOTO, type Quad } from '@/core/pictures/geometry';
+import type { Jpeg } from '@/core/pictures/skia';
 
-import { withScratchLibrary } from '../node/services';
+import { createNodeDecoder } from '../node/decoder';
+import { createNodeFiles } from '../node/files';
+import { pixels } from '../node/pixels';
 import { command } from './command';
-import { fromCaller, photosAt, takeIn } from './photos';
+import { fromCaller, photosAt } from './photos';
 
-type Answer = { corners: number[][] | null; width: number; height: number } | { error: string };
+/** `file` is given where the picture could not have its usual name. */
+type Answer =
+  { corners: number[][] | null; width: number; height: number; file?: string } | { error: string };
+
+const usualName = (photo: string): string => `${parse(photo).name}.jpg`;
+
+async function scan(photo: string, crop: boolean): Promise<{ quad: Quad | null; image: Jpeg }> {
+  const files = createNodeFiles(dirname(photo));
+  const name = basename(photo);
+  const services = { files, pixels, decoder: createNodeDecoder(files) };
+  const { original, finding } = await developPhoto(services, { path: name, name });
+  const quad = crop ? finding.quad : null;
+  const treatment = { cropQuad: quad ?? WHOLE_PHOTO, rotation: 0, brighten: false } as const;
+  const { image } = await pixels.run('render', { original: original.bytes, ...treatment });
+  return { quad, image };
+}
+
+/** Never replaces a file: where the name holds something else, the picture gets the next free number. */
+async function save(
+  folder: string,
+  photo: string,
+  bytes: Uint8Array,
+  reserved: Set<string>,
+): Promise<string> {
+  for (let number = 1; ; number++) {
+    const name = number === 1 ? usualName(photo) : `${parse(photo).name}-${number}.jpg`;
+    if (number > 1 && reserved.has(name)) continue;
+    const path = join(folder, name);
+    if (!lstatSync(path, { throwIfNoEntry: false })) {
+      await writeFile(path, bytes, { flag: 'wx' });
+      return name;
+    }
+    const sameSize = statSync(path, { throwIfNoEntry: false })?.size === bytes.length;
+    if (sameSize && (await readFile(path)).equals(bytes)) return name;
+  }
+}
 
 command(async () => {
   const { values, positionals } = parseArgs({
@@ -18,27 +60,23 @@ command(async () => {
   });
   if (!values.out || positionals.length === 0)
     throw new Error('usage: npm run -s scan -- PHOTO_OR_FOLDER... --out DIR [--no-crop]');
+  const photos = uniq(positionals.map(fromCaller).flatMap(photosAt));
+  const reserved = new Set(photos.map(usualName));
   const out = fromCaller(values.out);
   await mkdir(out, { recursive: true });
 
-  const answers: Record<string, Answer> = {};
-  await withScratchLibrary('free', async (pegline) => {
-    for (const file of positionals.map(fromCaller).flatMap(photosAt)) {
-      try {
-        const draft = await takeIn(pegline, file, values['no-crop'] ? 'import' : 'scan');
-        const picture = await pegline.darkroom.finish(draft.id);
-        if (!picture) throw new Error('The picture was not made.');
-        await writeFile(
-          join(out, `${parse(file).name}.jpg`),
-          await pegline.services.files.read(picture.imagePath),
-        );
-        const corners = values['no-crop'] ? null : (draft.foundQuad?.map(({ x, y }) => [x, y]) ?? null);
-        answers[basename(file)] = { corners, width: picture.width, height: picture.height };
-        await discardCards(pegline, [draft.id]);
-      } catch (error) {
-        answers[basename(file)] = { error: messageOf(error) };
-      }
-    }
-  });
-  console.log(JSON.stringify(answers));
+  async function answerFor(photo: string): Promise<Answer> {
+    const { quad, image } = await scan(photo, !values['no-crop']);
+    const file = await save(out, photo, image.bytes, reserved);
+    const corners = quad?.map(({ x, y }) => [x, y]) ?? null;
+    return { corners, width: image.width, height: image.height, ...(file !== usualName(photo) && { file }) };
+  }
+
+  const answers = new Map<string, Answer>();
+  for (const photo of photos) {
+    const answer = await answerFor(photo).catch((error: unknown) => ({ error: messageOf(error) }));
+    // A second photo of the same name, from another folder, goes by its whole path.
+    answers.set(answers.has(basename(photo)) ? photo : basename(photo), answer);
+  }
+  console.log(JSON.stringify(Object.fromEntries(answers)));
 });

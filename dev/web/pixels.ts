@@ -1,11 +1,21 @@
 import { wrap } from 'comlink';
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 
-import type { PixelRunner } from '@/core/pictures/jobs';
+import { laneOf, type Lane, type PixelRunner } from '@/core/pictures/jobs';
+import type { Decoder } from '@/core/services';
 
-const worker = once(
-  () => wrap<PixelRunner>(new Worker(new URL('./pixel-worker', window.location.href))) as PixelRunner,
+import { fileAt } from './files';
+import type { PixelWorker } from './pixel-worker';
+
+const workerFor = memoize(
+  (_thread: Lane | 'decoder') =>
+    wrap<PixelWorker>(new Worker(new URL('./pixel-worker', window.location.href))) as PixelWorker,
 );
 
-/** A web worker stands in for the phone's worklet thread. */
-export const pixels: PixelRunner = { run: (name, input) => worker().run(name, input) };
+/** Web workers stand in for the phone's worklet threads. */
+export const pixels: PixelRunner = { run: (name, input) => workerFor(laneOf(name)).run(name, input) };
+
+/** The browser's own decoder stands in for the phone's. */
+export const decoder: Decoder = {
+  decode: async (path, options) => workerFor('decoder').decode(await fileAt(path), options),
+};

@@ -1,0 +1,136 @@
+import type { SkImage, SkPaint } from '@shopify/react-native-skia';
+
+import {
+  capped,
+  invert,
+  scaleQuad,
+  squareToQuad,
+  WHOLE_PHOTO,
+  type Matrix,
+  type Quad,
+  type Size,
+} from './geometry';
+import {
+  BLEND,
+  brushOf,
+  FILTER,
+  MIPMAP,
+  paint,
+  readBrush,
+  sizeOf,
+  TILE,
+  type Bench,
+  type Pixels,
+} from './skia';
+
+/** From this stride on, a cubic filter lets fine lines alias. */
+const MAX_CUBIC_STRIDE = 1.6;
+/** In a picture this large a pixel is finer than the lens resolves, and a linear filter does at half the cost. */
+const OVERSAMPLED_PIXELS = 4e6;
+const MAX_LINEAR_STRIDE = 1.25;
+
+/** Takes the corners, in the image's pixels, to those of a picture of that size. */
+function quadToSize(corners: Quad, { width, height }: Size): Matrix {
+  'worklet';
+  return invert(squareToQuad(corners)).map(
+    (value, index) => value * [width, height, 1][Math.floor(index / 3)],
+  );
+}
+
+/** The most image pixels that one pixel of the result spans. In a perspective that is at a corner. */
+function strideOf(corners: Quad, { width, height }: Size): number {
+  'worklet';
+  const [a, b, , d, e, , g, h] = squareToQuad(corners);
+  const strides = corners.map(({ x, y }, index) => {
+    const depth = g * WHOLE_PHOTO[index].x + h * WHOLE_PHOTO[index].y + 1;
+    return (
+      Math.max(Math.hypot(a - g * x, d - g * y) / width, Math.hypot(b - h * x, e - h * y) / height) / depth
+    );
+  });
+  return Math.max(...strides);
+}
+
+export function cornersOf(image: SkImage): Quad {
+  'worklet';
+  return scaleQuad(WHOLE_PHOTO, sizeOf(image));
+}
+
+export function reachesOutside(corners: Quad, { width, height }: Size): boolean {
+  'worklet';
+  return corners.some(({ x, y }) => x < -0.5 || y < -0.5 || x > width + 0.5 || y > height + 0.5);
+}
+
+/** Paints the whole image over a picture of that size, quickly. */
+export function stretchBrush(bench: Bench, image: SkImage, size: Size, blend: number): SkPaint {
+  'worklet';
+  const scales = [size.width / image.width(), 0, 0, 0, size.height / image.height(), 0, 0, 0, 1];
+  const matrix = bench.own(bench.skia.Matrix(scales));
+  return brushOf(
+    bench,
+    image.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.linear, MIPMAP.nearest, matrix),
+    blend,
+  );
+}
+
+/** A rough copy at another size, for measuring and not for keeping. */
+export function sketch(bench: Bench, image: SkImage, size: Size): Pixels {
+  'worklet';
+  return readBrush(bench, size, stretchBrush(bench, image, size, BLEND.replace));
+}
+
+/** Point samples on a grid laid over the corners, for measuring. Transparent outside the image. */
+export function probe(bench: Bench, image: SkImage, corners: Quad, grid: Size): Pixels {
+  'worklet';
+  const matrix = bench.own(bench.skia.Matrix(quadToSize(corners, grid)));
+  const shader = image.makeShaderOptions(TILE.decal, TILE.decal, FILTER.linear, MIPMAP.none, matrix);
+  return readBrush(bench, grid, brushOf(bench, shader, BLEND.replace));
+}
+
+function stretch(bench: Bench, image: SkImage, size: Size): SkImage {
+  'worklet';
+  return paint(bench, size, (canvas) => canvas.drawPaint(stretchBrush(bench, image, size, BLEND.replace)));
+}
+
+function doubled({ width, height }: Size): Size {
+  'worklet';
+  return { width: 2 * width, height: 2 * height };
+}
+
+/** One pass, with the cheapest filter that loses nothing visible. */
+function filtered(bench: Bench, image: SkImage, corners: Quad, size: Size): SkImage {
+  'worklet';
+  const stride = strideOf(corners, size);
+  const matrix = bench.own(bench.skia.Matrix(quadToSize(corners, size)));
+  const tile = reachesOutside(corners, sizeOf(image)) ? TILE.decal : TILE.clamp;
+  const pixelForPixel =
+    stride === 1 && corners.every(({ x, y }) => Number.isInteger(x) && Number.isInteger(y));
+  const linear =
+    pixelForPixel || (stride <= MAX_LINEAR_STRIDE && size.width * size.height >= OVERSAMPLED_PIXELS);
+  // The cubic widens with the stride: from Catmull-Rom, the sharpest, to the B-spline.
+  const softness = Math.min(1, Math.max(0, 2.5 * (stride - 1.05)));
+  const shader = linear
+    ? image.makeShaderOptions(tile, tile, FILTER.linear, MIPMAP.none, matrix)
+    : image.makeShaderCubic(tile, tile, softness, (1 - softness) / 2, matrix);
+  return paint(bench, size, (canvas) => canvas.drawPaint(brushOf(bench, shader, BLEND.replace)));
+}
+
+/** What lies between the corners, as a sharp picture of that size. Transparent outside the image. */
+export function warp(bench: Bench, image: SkImage, corners: Quad, size: Size): SkImage {
+  'worklet';
+  if (strideOf(corners, size) <= MAX_CUBIC_STRIDE) return filtered(bench, image, corners, size);
+  return stretch(bench, filtered(bench, image, corners, doubled(size)), size);
+}
+
+/** The whole image at any smaller size, with every pixel counted. */
+export function reduce(bench: Bench, image: SkImage, size: Size): SkImage {
+  'worklet';
+  if (strideOf(cornersOf(image), size) < 2) return warp(bench, image, cornersOf(image), size);
+  return stretch(bench, stretch(bench, image, doubled(size)), size);
+}
+
+/** The image itself, if its long side is within the bound. */
+export function shrink(bench: Bench, image: SkImage, longSide: number): SkImage {
+  'worklet';
+  if (Math.max(image.width(), image.height()) <= longSide) return image;
+  return reduce(bench, image, capped(sizeOf(image), longSide));
+}
