@@ -46,7 +46,9 @@ function explain(error: unknown, { format }: PictureFile, name: string): unknown
   if (format.systemOnly)
     return refusal(name, `is in ${format.name} format, which this device can’t open. ${SAVE_AS_JPEG}`);
   if (String(error).includes(UNDECODABLE)) return refusal(name, 'is damaged.');
-  return new UserError(`“${name}” couldn’t be opened just now.`, { cause: error });
+  return new UserError(`“${name}” couldn’t be opened. It may be damaged, or memory may have run short.`, {
+    cause: error,
+  });
 }
 
 /** A photo as it came → an upright sRGB original with no metadata, the sheet in it, and the day it was taken. */
