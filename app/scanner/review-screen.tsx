@@ -15,7 +15,8 @@ import { Screen } from '@/components/ui/screen';
 import { useAction } from '@/components/use-action';
 import { rotatePieces } from '@/core/library/artworks';
 import { toMadeOn } from '@/core/library/made-on';
-import { cropToFoundEdges, discardCards, listCards, saveBatch } from '@/core/scanning/batch';
+import { discardCards, listCards, saveBatch } from '@/core/scanning/batch';
+import { cropToFoundEdges } from '@/core/scanning/drafts';
 import { counted } from '@/core/words';
 import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
 

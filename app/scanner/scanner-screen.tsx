@@ -62,7 +62,14 @@ export function ScannerScreen({ route }: StaticScreenProps<{ mode: 'single' | 'b
         }
       >
         <View style={styles.viewfinder}>
-          {allowed && <camera.View ref={view} onReady={() => setReady(true)} />}
+          {allowed && (
+            <camera.View
+              ref={view}
+              torch={false}
+              onError={() => setAllowed(false)}
+              onReady={() => setReady(true)}
+            />
+          )}
         </View>
       </Screen>
     </ForcedScheme>

@@ -1,87 +1,122 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
+import { isOutOfSpace, NoSpaceError, throwIfCancelled, UserError } from '../errors';
 import { existingId } from '../library/artworks';
 import { ALBUM, appendItems } from '../library/collections';
 import type { MadeOn } from '../library/made-on';
 import type { Pegline, Storage } from '../pegline';
 import type { WorkOptions } from '../services';
 import { derived } from '../storage/derived';
+import type { Draft } from '../storage/records';
 import type { Transaction } from '../storage/transaction';
+import { counted } from '../words';
+import { emptyBin, removeCards } from './drafts';
+import type { IncomingPhoto } from './intake';
 
-export interface BatchDetails {
+interface BatchDetails {
   childId: string | null;
   albumId: string | null;
   madeOn: MadeOn;
+  /** `madeOn` is then only for photos that carry no date. */
+  ownDates?: boolean;
 }
 
 /** Everything in Review, in the order that it was taken. */
-export const listCards = derived(['shots', 'drafts'], ({ shots, drafts }) =>
-  sortBy([...shots.values(), ...drafts.values()], 'position'),
+export const listCards = derived(['shots', 'drafts'], ({ shots, drafts }) => {
+  const retaken = new Set([...shots.values()].map(({ replaces }) => replaces));
+  const shown = [...drafts.values()].filter(({ id, binned }) => !binned && !retaken.has(id));
+  return sortBy([...shots.values(), ...shown], 'position');
+});
+
+export const listCardIds = derived(['shots', 'drafts'], (records) => listCards(records).map(({ id }) => id));
+
+/** The cards that are ready to be edited. */
+export const listDrafts = derived(['shots', 'drafts'], (records) =>
+  listCards(records).filter((card) => 'cropQuad' in card),
 );
 
+/** Takes in every photo that it can, in order, and then fails with the names of those it couldn't. */
+export async function addPhotos(
+  { intake }: Pegline,
+  photos: IncomingPhoto[],
+  onAdded?: () => void,
+): Promise<void> {
+  const missed: { name: string; error: unknown }[] = [];
+  for (const photo of photos)
+    await intake.add(photo).then(onAdded, (error: unknown) => missed.push({ name: photo.name, error }));
+  if (missed.length === 0) return;
+  const names = missed.slice(0, 3).map(({ name }) => `“${name}”`);
+  const others = missed.length > names.length ? ` and ${counted(missed.length - names.length, 'other')}` : '';
+  const advice = missed.some(({ error }) => isOutOfSpace(error))
+    ? new NoSpaceError().message
+    : 'Please try again.';
+  throw new UserError(`${names.join(', ')}${others} couldn’t be added. ${advice}`);
+}
+
 export function discardCards({ store }: Storage, ids: string[]): Promise<void> {
-  return store.write((tx) => {
-    for (const id of ids) for (const table of ['shots', 'drafts', 'pictures'] as const) tx.remove(table, id);
-  });
+  return store.write((tx) => removeCards(tx, ids));
+}
+
+export function discardBatch({ store }: Storage): Promise<void> {
+  return store.write((tx) => removeCards(tx, [...tx.before.shots.keys(), ...tx.before.drafts.keys()]));
 }
 
 /** The artwork takes over the draft's id, original and picture, so no file moves. */
-function keepDraft(
-  tx: Transaction,
-  id: string,
-  { childId, albumId, madeOn }: BatchDetails,
-  createdAt: number,
-): void {
-  const draft = tx.get('drafts', id);
-  if (!draft) return;
-  const { originalPath, originalWidth, originalHeight, cropQuad, rotation, brighten, source } = draft;
+function keepDraft(tx: Transaction, draft: Draft, details: BatchDetails, createdAt: number): string {
+  const { id, position, foundQuad, doubtful, takenOn, binned, ...recipeAndSource } = draft;
   tx.remove('drafts', id);
-  tx.put('artworks', id, {
-    ...{
-      originalPath,
-      originalWidth,
-      originalHeight,
-      cropQuad,
-      rotation,
-      brighten,
-      source,
-      madeOn,
-      createdAt,
-    },
-    childId: existingId(tx, 'children', childId),
+  return tx.put('artworks', id, {
+    ...recipeAndSource,
+    childId: existingId(tx, 'children', details.childId),
+    madeOn: (details.ownDates && takenOn) || details.madeOn,
     title: '',
     note: '',
     tags: [],
     favourite: false,
-  });
-  if (albumId) appendItems(tx, ALBUM, albumId, [id]);
+    createdAt,
+  }).id;
 }
 
-/** Saves piece by piece, and returns their ids. After a failure, the unsaved ones are still drafts. */
+function keepDrafts(tx: Transaction, ids: string[], details: BatchDetails): string[] {
+  emptyBin(tx);
+  const kept = ids
+    .flatMap((id) => tx.get('drafts', id) ?? [])
+    // A millisecond apart, so that `createdAt` holds the capture order.
+    .map((draft, index) => keepDraft(tx, draft, details, tx.now + index));
+  if (details.albumId) appendItems(tx, ALBUM, details.albumId, kept);
+  return kept;
+}
+
+/**
+ * Finishes each card's picture, commits them together and returns their ids. If one fails, those before it are
+ * saved and the rest stay in the batch. Files that Review has already named as unreadable are dropped; one that
+ * only now turns out so stays, to be named.
+ */
 export async function saveBatch(
   pegline: Pegline,
   details: BatchDetails,
-  { onProgress }: WorkOptions = {},
+  { signal, onProgress }: WorkOptions = {},
 ): Promise<string[]> {
-  const { store, intake, darkroom, settings, services } = pegline;
-  await intake.settled();
-  const ids = sortBy([...store.getState().drafts.values()], 'position').map(({ id }) => id);
-  const startedAt = services.now();
+  const { store, intake, darkroom, settings } = pegline;
+  const [unreadable, ids] = partition(listCardIds(store.getState()), intake.isHopeless);
   await settings.update({ lastChildId: details.childId });
-  for (const [index, id] of ids.entries()) {
-    onProgress?.(index, ids.length);
-    await darkroom.finish(id);
-    // A millisecond apart, so that `createdAt` holds the capture order.
-    await store.write((tx) => keepDraft(tx, id, details, startedAt + index));
-  }
-  return ids;
-}
-
-export function cropToFoundEdges({ store }: Storage, ids: string[]): Promise<void> {
-  return store.write((tx) => {
-    for (const id of ids) {
-      const cropQuad = tx.get('drafts', id)?.foundQuad;
-      if (cropQuad) tx.update('drafts', id, { cropQuad });
+  await discardCards(pegline, unreadable);
+  const finished: string[] = [];
+  const commit = (): Promise<string[]> => store.write((tx) => keepDrafts(tx, finished, details));
+  for (const id of ids) {
+    throwIfCancelled(signal);
+    onProgress?.(finished.length, ids.length);
+    try {
+      await intake.finish(id);
+      await darkroom.finish(id);
+      finished.push(id);
+    } catch (error) {
+      if (intake.isHopeless(id)) continue;
+      await commit();
+      throw error;
     }
-  });
+  }
+  throwIfCancelled(signal);
+  return commit();
 }

@@ -1,80 +1,119 @@
+import minBy from 'lodash/minBy';
+import noop from 'lodash/noop';
+import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { messageOf } from '../errors';
 import type { Storage } from '../pegline';
+import { developPhoto, UnreadablePhotoError } from '../pictures/develop';
 import { WHOLE_PHOTO } from '../pictures/geometry';
-import { ORIGINAL_LONG_SIDE } from '../pictures/jobs';
+import { createQueue } from '../queue';
 import type { Shot, Source } from '../storage/records';
 import { createWorker } from '../worker';
+import { forgetChoices } from './choices';
+import { removeCards } from './drafts';
 
 export interface IncomingPhoto {
   uri: string;
   name: string;
   source: Source;
+  precropped?: boolean;
+  /** The draft whose place it takes. */
+  replaces?: string;
 }
 
 /** Takes photos in at once, and turns them into drafts in the background, one at a time. */
 export interface Intake {
   /** Resolves, with the shot's id, as soon as the photo is safe on disk. */
   add(photo: IncomingPhoto): Promise<string>;
+  /** Turns a shot into a draft ahead of the others, even if that has failed before. */
+  finish(id: string): Promise<void>;
   /** Why a shot could not become a draft, by its id. */
   problems: StoreApi<Record<string, string>>;
+  /** True of an imported file that is known to be no picture. A photo from the camera is never given up on. */
+  isHopeless(id: string): boolean;
   /** Resolves once every shot has become a draft or a problem. */
   settled(): Promise<void>;
 }
 
-export function createIntake({ services, store, vault }: Storage): Intake {
-  const problems = createStore<Record<string, string>>(() => ({}));
-
-  async function develop({ id, position, source, rawPath }: Shot): Promise<void> {
-    const photo = await services.decoder.decode(rawPath, {
-      longSide: ORIGINAL_LONG_SIDE,
-      keepTransparency: source === 'import',
-    });
-    const { original, finding } = await services.pixels.run('develop', photo);
-    await vault.withNewFiles(async (newFiles) => {
-      const originalPath = await newFiles.write('originals', 'jpg', original.bytes);
-      await store.write((tx) => {
-        if (!tx.get('shots', id)) throw new Error('The shot was discarded.');
-        tx.remove('shots', id);
-        tx.put('drafts', id, {
-          position,
-          source,
-          originalPath,
-          originalWidth: original.width,
-          originalHeight: original.height,
-          cropQuad: (source === 'scan' && finding.quad) || WHOLE_PHOTO,
-          rotation: 0,
-          brighten: false,
-          foundQuad: finding.quad,
-          doubtful: finding.doubtful,
-          takenOn: null,
-        });
+async function develop({ services, store, vault }: Storage, shot: Shot): Promise<void> {
+  const { id, position, source, name, rawPath, precropped, replaces } = shot;
+  const { original, finding, takenOn } = await developPhoto(services, { path: rawPath, name });
+  const foundQuad = precropped ? null : finding.quad;
+  await vault.withNewFiles(async (newFiles) => {
+    const originalPath = await newFiles.write('originals', 'jpg', original.bytes);
+    const kept = await store.write((tx) => {
+      if (!tx.get('shots', id)) return null;
+      const brighten = !!replaces && !!tx.get('drafts', replaces)?.brighten;
+      removeCards(tx, replaces ? [id, replaces] : [id]);
+      return tx.put('drafts', id, {
+        position,
+        source,
+        originalPath,
+        originalWidth: original.width,
+        originalHeight: original.height,
+        cropQuad: (source === 'scan' && foundQuad) || WHOLE_PHOTO,
+        rotation: 0,
+        brighten,
+        foundQuad,
+        doubtful: !precropped && finding.doubtful,
+        takenOn: source === 'import' ? takenOn : null,
+        binned: false,
       });
     });
-  }
+    if (!kept) await vault.discard([originalPath]);
+  });
+}
+
+export function createIntake(storage: Storage): Intake {
+  const { services, store, vault } = storage;
+  const problems = createStore<Record<string, string>>(() => ({}));
+  const hopeless = new Set<string>();
+  const enqueue = createQueue();
+  const binnedLastTime = [...store.getState().drafts.values()].flatMap(({ id, binned }) =>
+    binned ? id : [],
+  );
+
+  const finish: Intake['finish'] = async (id) => {
+    if (!store.getState().shots.has(id)) return;
+    await enqueue(async () => {
+      const shot = store.getState().shots.get(id);
+      if (!shot) return;
+      if (id in problems.getState()) problems.setState(omit(problems.getState(), id), true);
+      try {
+        await develop(storage, shot);
+      } catch (error) {
+        if (!store.getState().shots.has(id)) return;
+        if (error instanceof UnreadablePhotoError && shot.source === 'import') hopeless.add(id);
+        problems.setState({ [id]: messageOf(error) });
+        throw error;
+      }
+    });
+  };
 
   const settled = createWorker(async () => {
-    const shot = [...store.getState().shots.values()].find(({ id }) => !problems.getState()[id]);
-    if (shot)
-      await develop(shot).catch((error: unknown) => problems.setState({ [shot.id]: messageOf(error) }));
-    return !!shot;
+    if (binnedLastTime.length > 0)
+      await store.write((tx) => removeCards(tx, binnedLastTime.splice(0))).catch(noop);
+    const waiting = [...store.getState().shots.values()].filter(({ id }) => !(id in problems.getState()));
+    const next = minBy(waiting, 'position');
+    if (next) await finish(next.id).catch(noop);
+    return !!next;
   });
 
-  const add: Intake['add'] = ({ uri, name, source }) =>
+  const add: Intake['add'] = ({ uri, name, source, precropped = false, replaces }) =>
     vault.withNewFiles(async (newFiles) => {
       const id = services.newId();
       const rawPath = await newFiles.adopt('inbox', 'photo', uri);
       await store.write((tx) => {
-        const position = Math.max(
-          0,
-          ...[...tx.all('shots'), ...tx.all('drafts')].map((card) => card.position + 1),
-        );
-        tx.put('shots', id, { position, source, name, rawPath });
+        const cards = [...tx.all('shots'), ...tx.all('drafts')];
+        if (cards.length === 0) forgetChoices(tx);
+        const replaced = replaces ? tx.get('drafts', replaces) : undefined;
+        const position = replaced?.position ?? Math.max(0, ...cards.map((card) => card.position + 1));
+        tx.put('shots', id, { position, source, name, rawPath, precropped, replaces: replaced?.id ?? null });
       });
       void settled();
       return id;
     });
 
-  return { add, problems, settled };
+  return { add, finish, problems, settled, isHopeless: (id) => hopeless.has(id) };
 }

@@ -31,9 +31,11 @@ const MIGRATIONS = [
     durationMs INTEGER NOT NULL, createdAt INTEGER NOT NULL);
 
   CREATE TABLE shots (id TEXT PRIMARY KEY NOT NULL, position REAL NOT NULL, source TEXT NOT NULL,
-    name TEXT NOT NULL, rawPath TEXT NOT NULL);
+    name TEXT NOT NULL, rawPath TEXT NOT NULL, precropped BOOLEAN NOT NULL, replaces TEXT);
   CREATE TABLE drafts (id TEXT PRIMARY KEY NOT NULL, ${RECIPE}, position REAL NOT NULL, source TEXT NOT NULL,
-    foundQuad JSON_TEXT, doubtful BOOLEAN NOT NULL, takenOn TEXT);
+    foundQuad JSON_TEXT, doubtful BOOLEAN NOT NULL, takenOn TEXT, binned BOOLEAN NOT NULL);
+  CREATE TABLE batchChoices (id TEXT PRIMARY KEY NOT NULL, childId TEXT, albumId TEXT, madeOn TEXT,
+    ownDates BOOLEAN NOT NULL);
   CREATE TABLE pictures (id TEXT PRIMARY KEY NOT NULL, imagePath TEXT NOT NULL, thumbPath TEXT NOT NULL,
     width INTEGER NOT NULL, height INTEGER NOT NULL, rotation INTEGER NOT NULL, cropKey TEXT NOT NULL);
   CREATE TABLE syncMarks (id TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);

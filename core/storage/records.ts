@@ -107,6 +107,10 @@ export interface Shot {
   /** What the user knows it by, should it turn out unreadable. */
   name: string;
   rawPath: string;
+  /** The system's scanner has cropped it already. */
+  precropped: boolean;
+  /** The draft that this retake replaces. That draft is kept until the retake has proved readable. */
+  replaces: string | null;
 }
 
 /** A shot in Review. It keeps the shot's id, and hands that id and its files on to the artwork. */
@@ -119,6 +123,19 @@ export interface Draft extends Recipe {
   doubtful: boolean;
   /** The day that the photo's metadata gave. */
   takenOn: string | null;
+  /** Deleted in Review, and kept for now so that this can be undone. */
+  binned: boolean;
+}
+
+/** What was chosen in Review for the whole batch. There is at most one. */
+export interface BatchChoices {
+  id: string;
+  childId: string | null;
+  albumId: string | null;
+  /** Null stands for the day of saving. */
+  madeOn: string | null;
+  /** A photo that says when it was taken gets that date. */
+  ownDates: boolean;
 }
 
 /** The straightened picture and thumbnail of the draft or artwork with the same id. */
@@ -144,6 +161,7 @@ export interface SyncMark {
 export interface Records extends SyncedRecords {
   shots: Shot;
   drafts: Draft;
+  batchChoices: BatchChoices;
   pictures: Picture;
   syncMarks: SyncMark;
 }
@@ -151,7 +169,7 @@ export interface Records extends SyncedRecords {
 export type Table = keyof Records;
 
 export const SYNCED_TABLES = Object.keys(syncedSchemas) as SyncedTable[];
-export const TABLES: Table[] = [...SYNCED_TABLES, 'shots', 'drafts', 'pictures', 'syncMarks'];
+export const TABLES: Table[] = [...SYNCED_TABLES, 'shots', 'drafts', 'batchChoices', 'pictures', 'syncMarks'];
 
 export const isSynced = (table: Table): table is SyncedTable => table in syncedSchemas;
 

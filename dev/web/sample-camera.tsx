@@ -12,8 +12,13 @@ function SampleView({ ref, onReady }: CameraProps): ReactNode {
   const { top } = usePile();
   useImperativeHandle(ref, () => ({
     async capture() {
-      usePile.setState({ top: top + 1 });
-      return photoOf(top);
+      const sheet = usePile.getState().top;
+      usePile.setState({ top: sheet + 1 });
+      return photoOf(sheet);
+    },
+    async sample() {
+      const response = await fetch(photoOf(usePile.getState().top));
+      return { photo: new Uint8Array(await response.arrayBuffer()), turn: 0 };
     },
   }));
   return (
@@ -27,4 +32,8 @@ function SampleView({ ref, onReady }: CameraProps): ReactNode {
 }
 
 /** A camera for machines that have none. It looks at a pile of generated drawings, one for each shot. */
-export const sampleCamera: Camera = { requestAccess: async () => true, View: SampleView };
+export const sampleCamera: Camera = {
+  requestAccess: async () => true,
+  hasAccess: async () => true,
+  View: SampleView,
+};
