@@ -1,21 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { useIsPro } from '@/hooks/pegline';
+import { Section } from '@/components/ui/section';
+import { Segments } from '@/components/ui/segments';
+import { Text } from '@/components/ui/text';
+import { useReportError } from '@/components/use-action';
+import { PAPER_NAMES } from '@/core/books/paper';
+import { listChildren } from '@/core/library/children';
+import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
+import { version } from '@/package.json';
+
+import { BackupRow } from '../backup/backup-row';
+import { SyncRow } from '../sync/sync-row';
+import { Panel } from './panel';
+import { PlanCard } from './plan-card';
+import { StorageCard } from './storage-card';
+import { SupportRow } from './support-row';
+
+const PRIVACY_NOTE = [
+  'Pictures, names and voice notes are kept on this device. Pegline collects nothing, and removes the location from every photo.',
+  Platform.OS === 'ios'
+    ? 'They leave only when you share them, make a backup or turn on sync. Your own iPhone or iPad backup includes them too.'
+    : 'They leave only when you share them or make a backup. The system’s own backup leaves them out, so make one here now and then.',
+];
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const isPro = useIsPro();
+  const { settings } = usePegline();
+  const reportError = useReportError();
+  const children = useRecords(listChildren);
+  const paper = useSetting('defaultPaper');
   return (
     <Screen tab title="Settings">
+      <PlanCard />
       <Row
-        icon="sparkles-outline"
-        label="Pegline Pro"
-        detail={isPro ? 'Active' : 'You have the free version'}
-        onPress={() => navigation.navigate('Upgrade', {})}
+        icon="happy-outline"
+        label="Children"
+        detail={children.map(({ name }) => name).join(', ') || 'Add your first artist'}
+        onPress={() => navigation.navigate('Children')}
       />
+      <Panel icon="document-outline" title="Default paper" detail="For new art books">
+        <Segments
+          label="Default paper"
+          options={PAPER_NAMES}
+          value={paper}
+          onChange={(defaultPaper) => settings.update({ defaultPaper }).catch(reportError)}
+        />
+      </Panel>
+
+      <Section title="Keeping it safe">
+        <BackupRow />
+        <SyncRow />
+        <StorageCard />
+      </Section>
+
+      <Section title="About">
+        <Panel icon="shield-checkmark-outline" title="Privacy" detail="No account, no tracking">
+          {PRIVACY_NOTE.map((paragraph) => (
+            <Text key={paragraph} variant="small">
+              {paragraph}
+            </Text>
+          ))}
+        </Panel>
+        <SupportRow />
+        <Text variant="meta" color="secondary" centred>
+          Pegline {version}
+        </Text>
+      </Section>
     </Screen>
   );
 }

@@ -1,36 +1,40 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
+import { PegLine } from '@/components/ui/peg-line';
 import { Screen } from '@/components/ui/screen';
-import { useAction } from '@/components/use-action';
+import { Text } from '@/components/ui/text';
 import { LIMIT_MESSAGES, type Limit } from '@/core/pro/limits';
-import { purchasePro, restorePro } from '@/core/pro/purchases';
-import { usePegline } from '@/hooks/pegline';
+import { useIsPro } from '@/hooks/pegline';
+
+import { Benefits } from './benefits';
+import { Checkout } from './checkout';
 
 export function UpgradeScreen({ route }: StaticScreenProps<{ limit?: Limit }>): ReactNode {
-  const navigation = useNavigation();
-  const pegline = usePegline();
-  const { run, busy } = useAction();
+  const isPro = useIsPro();
   const { limit } = route.params;
-  const unlock = (how: typeof purchasePro): void => run(() => how(pegline).then(navigation.goBack));
   return (
-    <Screen
-      title="Upgrade"
-      footer={
-        <ButtonRow
-          buttons={[
-            { label: 'Restore', kind: 'quiet', onPress: () => unlock(restorePro) },
-            { label: 'Purchase', busy, onPress: () => unlock(purchasePro) },
-          ]}
-        />
-      }
-    >
-      {limit && <Notice message={LIMIT_MESSAGES[limit]} />}
-      <Row icon="infinite-outline" label="No limits" detail="Children, albums, exhibitions and art books" />
-      <Row icon="print-outline" label="Print-ready books" detail="300 dpi, with no watermark" />
+    <Screen title={isPro ? 'Your plan' : 'Upgrade'} footer={!isPro && <Checkout />}>
+      {limit && !isPro && <Notice icon="lock-closed-outline" message={LIMIT_MESSAGES[limit]} />}
+      <View style={styles.hero}>
+        <PegLine width={220} />
+        <Text role="heading" variant="tabTitle" centred>
+          Pegline Pro
+        </Text>
+        <Text color="secondary" centred>
+          {isPro ? 'Thank you. All of this is yours.' : 'Room for every artist in the house.'}
+        </Text>
+      </View>
+      <Benefits owned={isPro} />
+      <Text variant="meta" color="secondary" centred>
+        Scanning is always free. If Pro ends, everything you made stays yours.
+      </Text>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', paddingBottom: 8 },
+});

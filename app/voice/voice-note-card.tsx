@@ -1,17 +1,86 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 
-import { Row } from '@/components/ui/row';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { confirm } from '@/components/ui/dialogs';
+import { Notice } from '@/components/ui/notice';
+import { useAction } from '@/components/use-action';
+import { requirePro } from '@/core/pro/limits';
+import { deleteVoiceNote } from '@/core/voice/voice-notes';
+import { useIsPro, usePegline, useRecords } from '@/hooks/pegline';
+import { useServices } from '@/hooks/services';
 
+import { NotePlayer } from './note-player';
+import { NoteRecorder } from './note-recorder';
+import { ProLock } from './pro-lock';
+import { startRecording, stopRecording, useRecording } from './recording';
+
+const REPLACE = {
+  title: 'Replace this voice note?',
+  message: 'The note you have now stays until the new one is saved.',
+  confirmLabel: 'Record',
+};
+const DELETE = {
+  title: 'Delete this voice note?',
+  message: 'The recording can’t be brought back. The artwork stays.',
+  confirmLabel: 'Delete',
+  danger: true,
+};
+
+/** A piece's voice note: the Pro lock, the recorder or the player. */
 export function VoiceNoteCard({ artworkId }: { artworkId: string }): ReactNode {
-  const navigation = useNavigation();
+  const pegline = usePegline();
+  const { openSystemSettings } = useServices();
+  const isPro = useIsPro();
+  const note = useRecords((records) => records.voiceNotes.get(artworkId));
+  // An unsaved note holds the microphone, so every piece shows it until it is settled.
+  const phase = useRecording((recording) =>
+    recording.artworkId === artworkId || recording.phase?.name === 'unsaved' ? recording.phase : null,
+  );
+  const { run } = useAction();
+  useFocusEffect(useCallback(() => () => stopRecording(artworkId), [artworkId]));
+
+  const record = (): void =>
+    run(async () => {
+      requirePro(pegline, 'voiceNotes');
+      if (!note || (await confirm(REPLACE))) startRecording(artworkId);
+    });
+  const remove = (): void => run(async () => (await confirm(DELETE)) && deleteVoiceNote(pegline, artworkId));
+
+  if (phase?.name === 'unsaved') {
+    const discard = (): void => run(async () => (await confirm(DELETE)) && phase.retry(false));
+    return (
+      <Card>
+        <Notice tone="error" message={`Your last recording isn’t saved yet. ${phase.reason}`} />
+        <ButtonRow
+          buttons={[
+            { label: 'Discard', kind: 'quiet', onPress: discard },
+            { label: 'Try again', onPress: () => phase.retry(true) },
+          ]}
+        />
+      </Card>
+    );
+  }
+
+  const busy = !!phase && phase.name !== 'refused';
+  if (!isPro && !note && !busy) return <ProLock onPress={record} />;
   return (
-    <Row
-      key={artworkId}
-      icon="lock-closed-outline"
-      label="Voice note"
-      detail="Part of Pro"
-      onPress={() => navigation.navigate('Upgrade', { limit: 'voiceNotes' })}
-    />
+    <Card>
+      {note && !busy ? (
+        <NotePlayer key={note.filePath} note={note} locked={!isPro} onReplace={record} onDelete={remove} />
+      ) : (
+        <NoteRecorder phase={phase} onRecord={record} onStop={() => stopRecording(artworkId)} />
+      )}
+      {phase?.name === 'refused' && (
+        <Notice
+          tone="error"
+          icon="mic-off-outline"
+          message="Pegline needs the microphone to record. Allow it in Settings, then try again."
+        >
+          <Button kind="soft" label="Open Settings" onPress={() => run(openSystemSettings)} />
+        </Notice>
+      )}
+    </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { UserError } from '../errors';
 import type { Storage } from '../pegline';
-import type { Billing, Product } from './billing';
+import type { Settings } from '../storage/settings';
+import type { Billing, Entitlement, Product } from './billing';
 
 async function askStore<Answer>(
   { services }: Storage,
@@ -14,24 +15,35 @@ async function askStore<Answer>(
   }
 }
 
+/** The latest entitlement that a purchase or a restore gave. */
+const confirmations = new WeakMap<Settings, Entitlement>();
+
+function confirm({ settings }: Storage, entitlement: Entitlement): Promise<void> {
+  confirmations.set(settings, entitlement);
+  return settings.update({ entitlement });
+}
+
 export const proProduct = (storage: Storage): Promise<Product> =>
   askStore(storage, (billing) => billing.getProduct());
 
 /** When the store can't be reached, the last verified entitlement stays. */
 export async function refreshEntitlement({ services, settings }: Storage): Promise<void> {
+  const before = confirmations.get(settings);
   const entitlement = await services.billing?.currentEntitlement().catch(() => undefined);
-  if (entitlement) await settings.update({ entitlement });
+  // The store's own sheet closing counts as a return to the app, so this answer can predate the purchase.
+  if (entitlement && confirmations.get(settings) === before) await settings.update({ entitlement });
 }
 
 export async function purchasePro(storage: Storage): Promise<void> {
   const result = await askStore(storage, (billing) => billing.purchase());
-  if (result.outcome === 'cancelled') throw new UserError('The purchase was cancelled.');
+  if (result.outcome === 'cancelled')
+    throw new UserError('The purchase was cancelled. You haven’t been charged.');
   if (result.outcome === 'failed') throw new UserError(result.reason);
-  await storage.settings.update({ entitlement: result.entitlement });
+  await confirm(storage, result.entitlement);
 }
 
 export async function restorePro(storage: Storage): Promise<void> {
   const entitlement = await askStore(storage, (billing) => billing.restore());
-  await storage.settings.update({ entitlement });
+  await confirm(storage, entitlement);
   if (!entitlement.isPro) throw new UserError('This store account has no Pro purchase to restore.');
 }

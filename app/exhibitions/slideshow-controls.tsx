@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RoundButton } from '@/components/round-button';
+import { IconButton } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { GAP, TOUCH } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme';
+
+import { Fade } from './fade';
+import type { Slideshow } from './use-slideshow';
+
+interface Props {
+  name: string;
+  /** "3 of 12". */
+  place: string;
+  show: Slideshow;
+  onExit(): void;
+}
+
+export function SlideshowControls({ name, place, show, onExit }: Props): ReactNode {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const turn = (steps: number): void => {
+    show.turn(steps);
+    show.showControls(true);
+  };
+  return (
+    <Fade
+      shown={show.controlsShown}
+      duration={300}
+      style={[
+        styles.layer,
+        { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View style={styles.header}>
+        <IconButton icon="close" ground="inset" label="Exit slideshow" onPress={onExit} />
+        <View style={styles.words}>
+          <Text role="heading" variant="cardTitle" centred numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="meta" color="secondary" centred>
+            {show.paused ? `Paused · ${place}` : place}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.transport}>
+        <IconButton icon="play-skip-back" label="Previous piece" onPress={() => turn(-1)} />
+        <RoundButton
+          icon={show.paused ? 'play' : 'pause'}
+          label={show.paused ? 'Resume' : 'Pause'}
+          onPress={show.togglePause}
+        />
+        <IconButton icon="play-skip-forward" label="Next piece" onPress={() => turn(1)} />
+      </View>
+    </Fade>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  layer: { justifyContent: 'space-between' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: GAP, padding: 16 },
+  words: { flex: 1, marginRight: TOUCH + GAP },
+  transport: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: 16,
+    marginBottom: 16,
+    paddingVertical: 6,
+    paddingHorizontal: 16,
+    borderRadius: 36,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+}));
