@@ -10,11 +10,15 @@ import { usePegline } from '@/hooks/pegline';
 export function BackgroundWork(): null {
   const pegline = usePegline();
   useEffect(() => {
-    const onForeground = (): void => void refreshEntitlement(pegline).catch(noop);
+    const onForeground = (): void => {
+      refreshEntitlement(pegline).catch(noop);
+      void pegline.sync.run();
+    };
     resumeWork(pegline).catch(noop);
     onForeground();
     const listener = AppState.addEventListener('change', (state) => state === 'active' && onForeground());
     return () => listener.remove();
   }, [pegline]);
+  useEffect(() => pegline.sync.watch(), [pegline]);
   return null;
 }

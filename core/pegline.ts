@@ -1,10 +1,12 @@
 import { createDarkroom, type Darkroom } from './pictures/darkroom';
+import { createQueue, type Queue } from './queue';
 import { createIntake, type Intake } from './scanning/intake';
 import type { CoreServices } from './services';
 import { migrate } from './storage/migrations';
 import { openSettings, type Settings } from './storage/settings';
 import { openStore, type Store } from './storage/store';
 import { createVault, type Vault } from './storage/vault';
+import { createSync, type Sync } from './sync/sync';
 
 /** The user's records, files and settings. */
 export interface Storage {
@@ -12,12 +14,15 @@ export interface Storage {
   store: Store;
   vault: Vault;
   settings: Settings;
+  /** A merge holds files that have no record yet, so other merges and the sweep wait their turn here. */
+  betweenMerges: Queue;
 }
 
 /** An open library with its background workers. Operations in `core/` take it as their first argument. */
 export interface Pegline extends Storage {
   darkroom: Darkroom;
   intake: Intake;
+  sync: Sync;
 }
 
 export async function openPegline(services: CoreServices): Promise<Pegline> {
@@ -31,13 +36,18 @@ export async function openPegline(services: CoreServices): Promise<Pegline> {
     deviceId: settings.getState().deviceId,
     now: services.now,
   });
-  const storage = { services, store, vault, settings };
-  return { ...storage, darkroom: createDarkroom(storage), intake: createIntake(storage) };
+  const storage = { services, store, vault, settings, betweenMerges: createQueue() };
+  return {
+    ...storage,
+    darkroom: createDarkroom(storage),
+    intake: createIntake(storage),
+    sync: createSync(storage),
+  };
 }
 
 /** Picks up after the last run: clears what a kill left behind, and finishes the work that it cut short. */
-export async function resumeWork({ store, vault, intake, darkroom }: Pegline): Promise<void> {
-  await vault.sweep(store.getState);
+export async function resumeWork({ store, vault, intake, darkroom, betweenMerges }: Pegline): Promise<void> {
+  await betweenMerges(() => vault.sweep(store.getState));
   await intake.settled();
   await darkroom.settled();
 }

@@ -1,3 +1,4 @@
+import type { PickedFolder } from './backup/folder';
 import type { PixelRunner } from './pictures/jobs';
 import type { Billing } from './pro/billing';
 import type { SyncStore } from './sync/sync-store';
@@ -64,6 +65,8 @@ export interface CoreServices {
   decoder: Decoder;
   pixels: PixelRunner;
   printer: Printer;
+  /** Asks the user for a folder outside the app. Null if they back out. */
+  pickFolder(): Promise<PickedFolder | null>;
   /** Absent in a build whose publisher has plugged in no store. */
   billing?: Billing;
   /** Absent where the platform has no private cloud. */

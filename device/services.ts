@@ -7,9 +7,11 @@ import { captureServices } from './capture';
 import { DayPicker } from './day-picker';
 import { decoder } from './decoder';
 import { files } from './files';
+import { pickFolder } from './picked-folder';
 import { pixels } from './pixels';
 import { portableServices } from './portable';
 import { printer } from './printer';
+import { syncStore } from './sync-store';
 
 /** The phone's services. A publisher adds `billing` in `index.ts`. */
 export const deviceServices: Services = {
@@ -19,6 +21,8 @@ export const deviceServices: Services = {
   decoder,
   pixels,
   printer,
+  pickFolder,
+  syncStore,
   DayPicker,
   share: (path, mimeType) => shareAsync(files.uri(path), { mimeType }),
   openSystemSettings: () => Linking.openSettings(),

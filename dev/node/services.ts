@@ -36,6 +36,7 @@ export function createNodeServices(folder: string): NodeServices {
     keyValues,
     decoder: createSkiaDecoder(files),
     billing: createLocalBilling(keyValues),
+    pickFolder: async () => null,
     newId: randomUUID,
     now: () => Date.now(),
     async openDatabase() {

@@ -1,4 +1,6 @@
 import { toast } from '@/components/ui/toast';
+import type { CloudKit } from '@/core/sync/cloudkit/native';
+import { createCloudKitStore } from '@/core/sync/cloudkit/store';
 import { portableServices } from '@/device/portable';
 import type { Services } from '@/hooks/services';
 
@@ -7,7 +9,15 @@ import { createSkiaDecoder } from '../skia-decoder';
 import { captureServices } from './capture';
 import { DayPicker } from './day-picker';
 import { fileAt, files } from './files';
+import { pickFolder } from './picked-folder';
 import { pixels } from './pixels';
+
+declare global {
+  interface Window {
+    /** A browser has no sync, unless a test leaves a stand-in here before the app starts. */
+    cloudKit?: CloudKit;
+  }
+}
 
 // Escape stands in for Android's Back.
 const backHandlers = new Set<() => void>();
@@ -21,6 +31,8 @@ export const webServices: Services = {
   files,
   pixels,
   billing,
+  pickFolder,
+  syncStore: window.cloudKit && createCloudKitStore(window.cloudKit),
   DayPicker,
   decoder: createSkiaDecoder(files),
   printer: {
