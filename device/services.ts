@@ -13,7 +13,6 @@ import { portableServices } from './portable';
 import { printer } from './printer';
 import { syncStore } from './sync-store';
 
-/** The phone's services. A publisher adds `billing` in `index.ts`. */
 export const deviceServices: Services = {
   ...portableServices,
   ...captureServices,

@@ -1,12 +1,101 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile, type IconName } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { useAction } from '@/components/use-action';
+import { CancelledError, messageOf } from '@/core/errors';
+import type { Storage } from '@/core/pegline';
+import { usePegline, useRecords } from '@/hooks/pegline';
+
+import { BackupSummary } from './backup-summary';
+import { backUpToFolder, restoreFromFolder } from './flows';
+import { jobLabel, useJob } from './job';
+
+const TIPS: { icon: IconName; title: string; detail: string }[] = [
+  {
+    icon: 'shield-checkmark-outline',
+    title: 'Keep it off this phone',
+    detail: 'Choose a drive, or copy the folder to a computer afterwards.',
+  },
+  {
+    icon: 'images-outline',
+    title: 'Opens without Pegline',
+    detail: 'Ordinary pictures and recordings, named by date, child and title.',
+  },
+  {
+    icon: 'flash-outline',
+    title: 'Quicker next time',
+    detail: 'Choose the same folder again, and only what’s new is copied.',
+  },
+];
 
 export function BackupScreen(): ReactNode {
+  const pegline = usePegline();
+  const navigation = useNavigation();
+  const hasArt = useRecords(({ artworks }) => artworks.size > 0);
+  const job = useJob();
+  const { run } = useAction();
+  const [problem, setProblem] = useState<string>();
+
+  const start = (flow: (storage: Storage) => Promise<void>): void => {
+    setProblem(undefined);
+    run(() =>
+      flow(pegline).catch((error: unknown) => {
+        // A user who has gone on to another screen is told there.
+        if (error instanceof CancelledError || !navigation.isFocused()) throw error;
+        setProblem(messageOf(error));
+      }),
+    );
+  };
+
   return (
     <Screen title="Backup">
-      <Text>No backup yet</Text>
+      <Card>
+        <BackupSummary />
+        {!!problem && <Notice tone="error" message={problem} />}
+        {job ? (
+          <>
+            <Button busy label={jobLabel(job)} progress={job.percent / 100} onPress={job.cancel} />
+            <Button kind="quiet" label="Cancel" onPress={job.cancel} />
+          </>
+        ) : (
+          <>
+            {hasArt && (
+              <Button label="Back up now" icon="archive-outline" onPress={() => start(backUpToFolder)} />
+            )}
+            <Button
+              kind={hasArt ? 'quiet' : 'main'}
+              label="Restore a backup"
+              onPress={() => start(restoreFromFolder)}
+            />
+          </>
+        )}
+      </Card>
+      <Section title="Good to know">
+        {TIPS.map(({ icon, title, detail }) => (
+          <View key={icon} style={styles.tip}>
+            <IconTile name={icon} />
+            <View style={styles.tipWords}>
+              <Text variant="smallLabel">{title}</Text>
+              <Text variant="small" color="secondary">
+                {detail}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tip: { flexDirection: 'row', gap: 14 },
+  tipWords: { flex: 1 },
+});

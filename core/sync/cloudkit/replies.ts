@@ -23,8 +23,8 @@ const DEFAULT_WAIT_SECONDS = 10;
 export const busy = (seconds: number = DEFAULT_WAIT_SECONDS): SyncPause =>
   new SyncPause('busy', seconds * 1000);
 
-export const failedWith = ({ errors }: Reply<unknown>, code: number): boolean =>
-  errors.some((error) => error.code === code);
+export const failedWith = ({ errors }: Reply<unknown>, ...codes: number[]): boolean =>
+  errors.some(({ code }) => codes.includes(code));
 
 /** Throws the reply's error, as a pause where it is one. */
 export function valueOf<Value>({ value, errors }: Reply<Value>, harmless?: number): Value {
@@ -32,7 +32,9 @@ export function valueOf<Value>({ value, errors }: Reply<Value>, harmless?: numbe
   if (value !== undefined && failures.length === 0) return value;
   // When one record spoils a batch, the others only report that the batch failed.
   const cause = failures.find(({ code }) => code !== CK_ERROR.batchRequestFailed) ?? errors[0];
-  const reason = PAUSES[cause.code];
+  const reason = PAUSES[cause.code] ?? (cause.retryAfterSeconds ? 'busy' : undefined);
   if (reason === 'busy') throw busy(cause.retryAfterSeconds);
-  throw reason ? new SyncPause(reason) : new Error(cause.message);
+  if (!reason) throw new Error(cause.message);
+  // A full or unreachable cloud may name a time too, but the owner can put those right sooner.
+  throw new SyncPause(reason);
 }

@@ -7,6 +7,7 @@ import { SyncPause, type Parcel, type Pulled, type SyncStore } from '../sync-sto
 import {
   CK_ACCOUNT,
   CK_ERROR,
+  type ChangePage,
   type CloudKit,
   type CloudRecord,
   type RecordToSave,
@@ -84,11 +85,19 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
     }
   }
 
+  /** Only a pull from the very start makes the zone. If it goes later, its owner erased it, and is asked first. */
+  async function firstPage(): Promise<Reply<ChangePage>> {
+    const reply = await cloudKit.fetchChanges(null);
+    if (!failedWith(reply, CK_ERROR.zoneNotFound, CK_ERROR.userDeletedZone)) return reply;
+    valueOf(await cloudKit.createZone());
+    return cloudKit.fetchChanges(null);
+  }
+
   async function changesSince(since: string | null): Promise<Pulled> {
     // A record that changes during the pull comes again on a later page.
     const entries = new Map<string, UncheckedEntry>();
     for (let token = since; ;) {
-      const reply = await cloudKit.fetchChanges(token);
+      const reply = await (token === null ? firstPage() : cloudKit.fetchChanges(token));
       if (since !== null && failedWith(reply, CK_ERROR.changeTokenExpired)) return changesSince(null);
       const page = valueOf(reply);
       for (const record of page.records) entries.set(record.name, unpack(record));
@@ -105,10 +114,6 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
       throw new SyncPause(status === CK_ACCOUNT.couldNotDetermine ? 'unreachable' : 'signedOut');
     },
     push: async (parcels) => void (await inBatches(parcels, save)),
-    async pull(since) {
-      // Only a first sync makes the zone. One that has gone since was erased by its owner, who is asked first.
-      if (since === null) valueOf(await cloudKit.createZone());
-      return changesSince(since);
-    },
+    pull: changesSince,
   };
 }

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { RADIUS } from '@/constants/theme';
+import { piecesSince } from '@/core/backup/reminder';
+import { counted } from '@/core/words';
+import { useRecords, useSetting } from '@/hooks/pegline';
+import { themedStyles } from '@/hooks/theme';
+
+import { Portfolio } from './portfolio';
+import { when } from './when';
+
+function wordsFor(lastBackupAt: number | null, unsaved: number): [title: string, detail: string] {
+  if (lastBackupAt !== null) {
+    const title = unsaved > 0 ? `${counted(unsaved, 'new piece')} to back up` : 'Backed up';
+    return [title, `Your last backup was made ${when(lastBackupAt)}.`];
+  }
+  return unsaved > 0
+    ? ['No backup yet', `Keep a copy of your ${counted(unsaved, 'piece')} in a folder that you choose.`]
+    : ['Nothing to back up yet', 'Coming from another phone? Bring your library across from its backup.'];
+}
+
+export function BackupSummary(): ReactNode {
+  const styles = useStyles();
+  const lastBackupAt = useSetting('lastBackupAt');
+  const unsaved = useRecords((records) => piecesSince(records, lastBackupAt));
+  const [title, detail] = wordsFor(lastBackupAt, unsaved);
+  return (
+    <>
+      <View style={styles.mount}>
+        <Portfolio safe={lastBackupAt !== null && unsaved === 0} />
+      </View>
+      <View style={styles.words}>
+        <Text role="heading" variant="sheetTitle" centred>
+          {title}
+        </Text>
+        <Text variant="small" color="secondary" centred>
+          {detail}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  mount: { paddingTop: 12, paddingBottom: 20, borderRadius: RADIUS.button, backgroundColor: colors.inset },
+  words: { gap: 4, padding: 4 },
+}));

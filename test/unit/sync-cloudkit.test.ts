@@ -1,0 +1,195 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { deleteArtworks, editArtworks } from '@/core/library/artworks';
+import { createCloudKitStore } from '@/core/sync/cloudkit/store';
+import { queued } from '@/core/sync/marks';
+
+import { ckError, createCloudKitStandIn } from '../support/cloudkit-stand-in';
+import { addOneOfEach, addVoiceNote, contentsOf, openDevice, syncAll } from '../support/devices';
+import { expectWhole } from '../support/library';
+
+async function syncedDevice() {
+  const { cloudKit, server } = createCloudKitStandIn();
+  const store = createCloudKitStore(cloudKit);
+  const device = await openDevice(store);
+  const ids = await addOneOfEach(device.pegline);
+  await syncAll(device);
+  const run = () => device.pegline.sync.run().then(device.pegline.sync.state.getState);
+  return {
+    cloudKit,
+    server,
+    store,
+    device,
+    pegline: device.pegline,
+    ids,
+    run,
+    zone: server.zones.get('owner'),
+  };
+}
+
+const child = (id, updatedAt = 1) => ({
+  table: 'children',
+  record: {
+    id,
+    updatedAt,
+    updatedBy: 'phone',
+    deleted: false,
+    name: 'Mina',
+    birthYear: null,
+    colour: '#4486D9',
+    createdAt: 1,
+  },
+});
+
+async function emptyZone() {
+  const standIn = createCloudKitStandIn();
+  const store = createCloudKitStore(standIn.cloudKit);
+  return { ...standIn, store, cursor: (await store.pull(null)).cursor };
+}
+
+test.each([
+  [400, [400, 400, 200]],
+  [250, [400, 200, 200, 400, 200, 200, 200]],
+])(
+  'a server that takes %i records at a time gets them all, and gives them back in pages',
+  async (limit, sizes) => {
+    const { cloudKit, server, store, cursor } = await emptyZone();
+    server.recordsPerRequest = limit;
+    const save = vi.spyOn(cloudKit, 'saveRecords');
+    await store.push(Array.from({ length: 1000 }, (_, index) => child(`child-${index}`)));
+    expect(save.mock.calls.map(([records]) => records.length)).toEqual(sizes);
+
+    const pulled = await store.pull(cursor);
+    expect(pulled.entries).toHaveLength(1000);
+    expect((await store.pull(pulled.cursor)).entries).toEqual([]);
+  },
+);
+
+test.each([
+  [9, 9],
+  [2, 5],
+])(
+  'when a version stamped %i lands between the look and the save of one stamped 5, %i stays',
+  async (rival, kept) => {
+    const { cloudKit, store } = await emptyZone();
+    await store.push([child('one')]);
+    const { saveRecords } = cloudKit;
+    vi.spyOn(cloudKit, 'saveRecords').mockImplementationOnce(async (records) => {
+      await store.push([child('one', rival)]);
+      return saveRecords(records);
+    });
+    await store.push([child('one', 5), child('two')]);
+    expect(new Set((await store.pull(null)).entries)).toEqual(new Set([child('one', kept), child('two')]));
+  },
+);
+
+test('a file crosses once however often its record changes, and leaves the cloud with its piece', async () => {
+  const { server, store, device, pegline, ids, zone } = await syncedDevice();
+  const other = await openDevice(store);
+  await syncAll(other);
+  await editArtworks(pegline, ids, { title: 'New' });
+  await syncAll(device, other);
+  expect(server).toMatchObject({ uploads: 3, downloads: 3 });
+  expect(await contentsOf(other.pegline)).toEqual(await contentsOf(pegline));
+
+  await deleteArtworks(pegline, ids);
+  await syncAll(device);
+  expect([...zone.values()].filter(({ file }) => file)).toEqual([]);
+});
+
+test('a recording replaced between the pull and its download is not taken for the old one', async () => {
+  const { cloudKit, store, device, pegline, ids } = await syncedDevice();
+  const other = await openDevice(store);
+  const { fetchRecords } = cloudKit;
+  vi.spyOn(cloudKit, 'fetchRecords').mockImplementationOnce(async (...request) => {
+    await addVoiceNote(pegline, ids[0], 'second take');
+    await syncAll(device);
+    return fetchRecords(...request);
+  });
+  await expect(syncAll(other)).rejects.toThrow('busy');
+  await expectWhole(other.pegline);
+  expect(other.records().voiceNotes.size).toBe(0);
+});
+
+test.each([
+  ['signedOut', { user: null }],
+  ['unreachable', { online: false }],
+  ['quota', { full: true }],
+])('sync pauses as %s, keeps its queue, and carries on afterwards', async (reason, trouble) => {
+  const { server, pegline, ids, run, zone } = await syncedDevice();
+  const { lastSyncAt } = pegline.settings.getState();
+  await editArtworks(pegline, ids, { title: 'Waiting' });
+  Object.assign(server, trouble);
+  expect(await run()).toEqual({ phase: 'paused', reason });
+  expect([...queued(pegline.store)]).toHaveLength(2);
+  expect(pegline.settings.getState().lastSyncAt).toBe(lastSyncAt);
+
+  Object.assign(server, { user: 'owner', online: true, full: false });
+  expect(await run()).toEqual({ phase: 'idle' });
+  expect(zone.get(`artworks.${ids[0]}`).body).toContain('Waiting');
+});
+
+test('a cloud that names a time to wait is left alone until then, and tried again unasked', async () => {
+  const { cloudKit, pegline } = await syncedDevice();
+  await pegline.darkroom.settled();
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const fetchChanges = vi.spyOn(cloudKit, 'fetchChanges').mockResolvedValueOnce({ errors: [ckError(7, 30)] });
+  for (const wait of [1000, 28_000]) {
+    void pegline.sync.run();
+    await vi.advanceTimersByTimeAsync(wait);
+  }
+  expect(fetchChanges).toHaveBeenCalledTimes(1);
+  expect(pegline.sync.state.getState()).toEqual({ phase: 'paused', reason: 'busy' });
+  await vi.advanceTimersByTimeAsync(2000);
+  expect(pegline.sync.state.getState()).toEqual({ phase: 'idle' });
+});
+
+test.each([
+  ['accountChanged', (server) => (server.user = 'another')],
+  ['erased', (server) => server.zones.clear()],
+])('sync pauses as %s, and uploads nothing until the owner agrees', async (reason, change) => {
+  const { server, store, device, ids, zone } = await syncedDevice();
+  await editArtworks(device.pegline, ids, { title: 'Private' });
+  change(server);
+  const { pegline } = await device.reopen({ wrap: () => ({ syncStore: store }) });
+  await pegline.sync.run();
+  expect(pegline.sync.state.getState()).toEqual({ phase: 'paused', reason });
+  expect(server.zones.has(server.user)).toBe(false);
+
+  await pegline.sync.startAfresh();
+  expect(server.zones.get(server.user).size).toBe(zone.size);
+});
+
+test('after its change token expires, a device reads everything and sends what the cloud lacks', async () => {
+  const { server, ids, run, zone } = await syncedDevice();
+  zone.delete(`artworks.${ids[0]}`);
+  server.oldestToken = ++server.clock;
+  expect(await run()).toEqual({ phase: 'idle' });
+  expect(zone.get(`artworks.${ids[0]}`).file).toBeDefined();
+  expect(server).toMatchObject({ uploads: 4, downloads: 0 });
+});
+
+test('a record from a newer Pegline pauses sync and is not overwritten; an unreadable one is passed over', async () => {
+  const { server, pegline, ids, run, zone } = await syncedDevice();
+  zone.set('artworks.odd', { body: '{"version":', changeTag: ++server.clock });
+  expect(await run()).toEqual({ phase: 'idle' });
+
+  zone.set(`artworks.${ids[0]}`, { body: '{"version":2}', changeTag: ++server.clock });
+  await editArtworks(pegline, ids, { title: 'New' });
+  expect(await run()).toEqual({ phase: 'paused', reason: 'newerVersion' });
+  expect(zone.get(`artworks.${ids[0]}`).body).toBe('{"version":2}');
+});
+
+test('a page with a record that failed is read again, and the error is reported', async () => {
+  const { cloudKit, store, device, run } = await syncedDevice();
+  await store.push([child('new')]);
+  const { fetchChanges } = cloudKit;
+  vi.spyOn(cloudKit, 'fetchChanges').mockImplementationOnce(async (token) => ({
+    value: { ...(await fetchChanges(token)).value, records: [] },
+    errors: [ckError(1)],
+  }));
+  expect(await run()).toMatchObject({ phase: 'failed', error: { message: 'CKError 1' } });
+  await run();
+  expect(device.records().children.has('new')).toBe(true);
+});
