@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { albumNameKey, albumRule } from '../library/albums';
-import { COLLECTIONS } from '../library/collections';
+import { COLLECTIONS, itemId } from '../library/collections';
 import type { Records, SyncedTable } from '../storage/records';
 import type { Transaction } from '../storage/transaction';
 
@@ -36,10 +36,13 @@ function mendLinks(tx: Transaction): void {
       if (isGone('children', record.childId)) repair(tx, table, record, 'child', { childId: null });
     }
   }
-  for (const table of ['albums', 'books'] as const) {
-    for (const record of tx.all(table)) {
-      if (isGone('artworks', record.coverArtworkId))
-        repair(tx, table, record, 'cover', { coverArtworkId: null });
+  for (const { owners, table } of COLLECTIONS) {
+    if (owners === 'exhibitions') continue;
+    for (const owner of tx.all(owners)) {
+      const cover = owner.coverArtworkId;
+      // Only a tombstone says that the piece has left the list. An item that is absent may be on its way.
+      if (cover && (isGone('artworks', cover) || tx.version(table, itemId(owner.id, cover))?.deleted))
+        repair(tx, owners, owner, 'cover', { coverArtworkId: null });
     }
   }
 }
