@@ -17,7 +17,7 @@ export function BackupRow(): ReactNode {
       icon="archive-outline"
       label="Backup"
       detail={job ? jobLabel(job) : last}
-      onPress={() => navigation.navigate('Backup' as never)}
+      onPress={() => navigation.navigate('Backup')}
     />
   );
 }

@@ -21,7 +21,7 @@ export function BackupSuggestion(): ReactNode {
   const putAway = (): void => void settings.update({ backupSuggested: true }).catch(reportError);
   const accept = (): void => {
     putAway();
-    navigation.navigate('Backup' as never);
+    navigation.navigate('Backup');
   };
   return (
     <Notice icon="archive-outline" message={`${counted(pieces, 'piece')} aren’t in a backup yet.`}>

@@ -34,7 +34,7 @@ export function SyncRow(): ReactNode {
         icon="cloud-offline-outline"
         label="Sync isn’t available"
         detail="It needs an iPhone or iPad. Use Backup to move your library."
-        onPress={() => navigation.navigate('Backup' as never)}
+        onPress={() => navigation.navigate('Backup')}
       />
     );
   }

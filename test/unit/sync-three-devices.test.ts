@@ -7,6 +7,8 @@ import { deleteArtworks, editArtworks, rotatePieces } from '@/core/library/artwo
 import { createChild, deleteChild } from '@/core/library/children';
 import {
   addPieces,
+  ALBUM,
+  appendItems,
   COLLECTIONS,
   deleteCollection,
   movePiece,
@@ -39,7 +41,11 @@ const EDITS = {
   renameAlbum: ({ pegline, album, dice }) =>
     album && updateAlbum(pegline, album, { name: dice % 2 ? 'summer' : 'Summer (2)', childId: null }),
   setCover: ({ pegline, album, piece }) =>
-    piece && pegline.store.write((tx) => tx.update('albums', album, { coverArtworkId: piece })),
+    piece &&
+    pegline.store.write((tx) => {
+      appendItems(tx, ALBUM, album, [piece]);
+      tx.update('albums', album, { coverArtworkId: piece });
+    }),
   addItem: ({ pegline, kind, list, piece }) => list && piece && addPieces(pegline, kind, list, [piece]),
   moveItem: ({ pegline, kind, list, piece }) => list && piece && movePiece(pegline, kind, list, piece, 0),
   removeItem: ({ pegline, kind, list, piece }) => list && piece && removePieces(pegline, kind, list, [piece]),
