@@ -31,9 +31,11 @@ export function SavingField({ value, rule, onSave, onUnsaved, ...input }: Props)
   } = useController({ control, name: 'text' });
 
   // A change from elsewhere, such as sync, shows here unless it would overwrite what is being typed.
-  const typing = useRef(false);
-  const follow = useEffectEvent((text: string) => !typing.current && !invalid && reset({ text }));
-  useEffect(() => void follow(value), [value]);
+  const saving = useRef(0);
+  const follow = useEffectEvent((text: string) => {
+    if (saving.current === 0 && !invalid && rule.safeParse(typed).data !== text) reset({ text });
+  });
+  useEffect(() => follow(value), [value]);
 
   const tell = useEffectEvent((unsaved: boolean) => onUnsaved?.(unsaved));
   useEffect(() => {
@@ -42,10 +44,13 @@ export function SavingField({ value, rule, onSave, onUnsaved, ...input }: Props)
     return () => tell(false);
   }, [invalid]);
 
-  const save = (): Promise<unknown> =>
-    handleSubmit(({ text }) => onSave(text))().catch((failure: unknown) =>
+  const save = async (): Promise<void> => {
+    saving.current += 1;
+    await handleSubmit(({ text }) => onSave(text))().catch((failure: unknown) =>
       setError('text', { message: messageOf(failure) }),
     );
+    saving.current -= 1;
+  };
 
   return (
     <Field
@@ -53,14 +58,10 @@ export function SavingField({ value, rule, onSave, onUnsaved, ...input }: Props)
       value={typed}
       error={error?.message}
       onChangeText={(text) => {
-        typing.current = true;
         onChange(text);
         void save();
       }}
-      onBlur={() => {
-        typing.current = false;
-        if (invalid) void save();
-      }}
+      onBlur={() => invalid && void save()}
     />
   );
 }

@@ -1,38 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useContentWidth } from '@/components/art/grid-geometry';
 import { openAlbumForm } from '@/components/pickers/album-form';
-import { IconButton } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
+import { Button, IconButton } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useAction } from '@/components/use-action';
+import { ADD_BUTTON_CLEARANCE, GAP, GUTTER } from '@/constants/theme';
 import { listAlbums } from '@/core/library/albums';
+import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
+
+import { AlbumCard } from './album-card';
 
 export function AlbumsScreen(): ReactNode {
   const pegline = usePegline();
   const albums = useRecords(listAlbums);
   const { run } = useAction();
-  return (
+  const { fontScale } = useWindowDimensions();
+  const room = useContentWidth() + GAP;
+  const columns = Math.max(fontScale > 1.4 ? 1 : 2, Math.floor(room / (220 * fontScale)));
+  const create = (): void => run(() => openAlbumForm(pegline));
+
+  return albums.length === 0 ? (
+    <Screen tab fill title="Albums">
+      <EmptyState
+        title="No albums yet"
+        message="Gather pieces by child, year or theme. Any album can become a book."
+      >
+        <Button label="New album" icon="add" onPress={create} />
+      </EmptyState>
+    </Screen>
+  ) : (
     <Screen
       tab
+      fill
       title="Albums"
-      actions={
-        <IconButton
-          icon="add"
-          ground="inset"
-          label="New album"
-          onPress={() => run(() => openAlbumForm(pegline))}
-        />
-      }
+      subtitle={counted(albums.length, 'album')}
+      actions={<IconButton icon="add" ground="inset" label="New album" onPress={create} />}
     >
-      {albums.map((album) => (
-        <Row
-          key={album.id}
-          icon="albums-outline"
-          label={album.name}
-          onPress={() => run(() => openAlbumForm(pegline, album))}
-        />
-      ))}
+      <FlashList
+        data={chunk(albums, columns)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            {row.map((album) => (
+              <AlbumCard key={album.id} album={album} width={room / columns - GAP} />
+            ))}
+          </View>
+        )}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  row: { flexDirection: 'row', gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GAP },
+});

@@ -1,25 +1,102 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import { ArtPicture } from '@/components/art/art-picture';
-import { SavingField } from '@/components/saving-field';
+import { useContentWidth } from '@/components/art/grid-geometry';
+import { IconButton } from '@/components/ui/button';
+import { confirm } from '@/components/ui/dialogs';
 import { Screen } from '@/components/ui/screen';
-import { artworkRule, editArtworks } from '@/core/library/artworks';
+import { COLUMN_WIDTH, GUTTER, RADIUS } from '@/constants/theme';
+import { albumPieceIds } from '@/core/library/albums';
+import { browse, EVERYTHING, idsIn, type Query } from '@/core/library/browse';
+import { bylineOf, childOf } from '@/core/library/captions';
+import type { Artwork } from '@/core/storage/records';
+import type { Snapshot } from '@/core/storage/transaction';
 import { usePegline, useRecords } from '@/hooks/pegline';
+import { themedStyles } from '@/hooks/theme';
 
-export function ArtworkScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
-  const { id } = route.params;
-  const pegline = usePegline();
-  const title = useRecords(({ artworks }) => artworks.get(id)?.title ?? '');
+import { Leave } from '../library/leave';
+import { ArtPager } from './art-pager';
+import { ArtworkFields } from './artwork-fields';
+import { ArtworkTools } from './artwork-tools';
+import { showFullScreen } from './full-screen';
+
+/** Swiping follows the album, or the Library's query, that the piece was opened from. */
+type Params = { id: string; albumId?: string; query?: Query };
+
+function neighbours(records: Snapshot, { id, albumId, query = EVERYTHING }: Params): string[] {
+  const ids = albumId ? albumPieceIds(records, albumId) : idsIn(browse(query)(records));
+  return ids.includes(id) ? ids : [id];
+}
+
+const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: 'Leave this piece?',
+    message: 'Some of what you typed isn’t saved. The message under the field says why.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Keep editing',
+    danger: true,
+  });
+
+interface DetailProps {
+  artwork: Artwork;
+  ids: string[];
+  onShow(id: string): void;
+}
+
+function Detail({ artwork, ids, onShow }: DetailProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const child = useRecords((records) => childOf(records, artwork));
+  const width = Math.min(useContentWidth(), COLUMN_WIDTH - 2 * GUTTER);
+  const height = Math.min(width * 1.1, useWindowDimensions().height * 0.45);
+
+  const [unsavedFields, setUnsavedFields] = useState(0);
+  usePreventRemove(unsavedFields > 0, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+  const turnTo = async (id: string): Promise<boolean> => {
+    const free = unsavedFields === 0 || (await confirmDiscard());
+    if (free) onShow(id);
+    return free;
+  };
+  const enlarge = (): void =>
+    void showFullScreen({ firstId: artwork.id, ids: unsavedFields > 0 ? [artwork.id] : ids, onShow });
+
   return (
-    <Screen title={title || 'Untitled'}>
-      <ArtPicture full id={id} box={{ width: 272, height: 272 }} />
-      <SavingField
-        label="Title"
-        value={title}
-        rule={artworkRule.shape.title}
-        onSave={(text) => editArtworks(pegline, [id], { title: text })}
+    <Screen title={artwork.title || 'Untitled'} subtitle={bylineOf(artwork, child)}>
+      <View style={styles.mount}>
+        <ArtPager
+          artwork={artwork}
+          ids={ids}
+          stage={{ width, height }}
+          margin={14}
+          onTurnTo={turnTo}
+          onTap={enlarge}
+          corner={<IconButton icon="expand-outline" label="Full screen" onPress={enlarge} />}
+        />
+      </View>
+      <ArtworkTools id={artwork.id} />
+      <ArtworkFields
+        key={artwork.id}
+        artwork={artwork}
+        onUnsaved={(unsaved) => setUnsavedFields((count) => count + (unsaved ? 1 : -1))}
       />
     </Screen>
   );
 }
+
+export function ArtworkScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
+  const { store } = usePegline();
+  const [id, setId] = useState(params.id);
+  // Fixed on opening, so that an edit never moves a piece away while it is being looked at.
+  const [opened] = useState(() => neighbours(store.getState(), params));
+  const pictures = useRecords((records) => records.pictures);
+  const artwork = useRecords(({ artworks }) => artworks.get(id));
+  const ids = opened.filter((each) => each === id || pictures.has(each));
+  return artwork ? <Detail artwork={artwork} ids={ids} onShow={setId} /> : <Leave />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  mount: { borderRadius: RADIUS.card, backgroundColor: colors.inset, overflow: 'hidden' },
+}));

@@ -1,8 +1,7 @@
-import range from 'lodash/range';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ArtPicture } from '@/components/art/art-picture';
+import { ArtMount } from '@/components/art/art-mount';
 import { openChildForm } from '@/components/pickers/child-form';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -10,13 +9,11 @@ import { Dot } from '@/components/ui/chip';
 import { choose, confirm } from '@/components/ui/dialogs';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
-import { RADIUS } from '@/constants/theme';
 import { listArtworks } from '@/core/library/artworks';
 import { deleteChild } from '@/core/library/children';
 import type { Child } from '@/core/storage/records';
 import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
-import { themedStyles } from '@/hooks/theme';
 
 const SHOWN = 4;
 const SPACING = 8;
@@ -41,14 +38,13 @@ async function askAboutArt({ name }: Child, count: number): Promise<'keep' | 'de
 }
 
 export function ChildCard({ child }: { child: Child }): ReactNode {
-  const styles = useStyles();
   const pegline = usePegline();
   const { run } = useAction();
   const ids = useRecords((records) =>
     listArtworks(records).flatMap(({ id, childId }) => (childId === child.id ? id : [])),
   );
   const [room, setRoom] = useState(0);
-  const side = Math.max(0, (room + SPACING) / SHOWN - SPACING - 12);
+  const side = Math.max(0, (room + SPACING) / SHOWN - SPACING);
 
   const remove = async (): Promise<void> => {
     const theirArt = await askAboutArt(child, ids.length);
@@ -77,10 +73,8 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
       </View>
       {ids.length > 0 && (
         <View style={styles.strip} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-          {range(SHOWN).map((place) => (
-            <View key={place} style={styles.mount}>
-              {place < ids.length && <ArtPicture id={ids[place]} box={{ width: side, height: side }} />}
-            </View>
+          {ids.slice(0, SHOWN).map((id) => (
+            <ArtMount key={id} id={id} side={side} />
           ))}
         </View>
       )}
@@ -88,16 +82,8 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', marginLeft: 4, marginRight: -6 },
   words: { flex: 1, marginLeft: 12 },
   strip: { flexDirection: 'row', gap: SPACING },
-  mount: {
-    flex: 1,
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.inset,
-  },
-}));
+});

@@ -1,32 +1,130 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ArtGrid } from '@/components/art/art-grid';
+import { FilterBar } from '@/components/art/filter-bar';
+import { NothingMatches, SearchBar } from '@/components/art/search-bar';
+import { useSelection } from '@/components/art/selection';
+import { useBrowser } from '@/components/art/use-browser';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { useAction } from '@/components/use-action';
+import { GAP, GUTTER } from '@/constants/theme';
 import { listArtworks } from '@/core/library/artworks';
+import { counted } from '@/core/words';
 import { useRecords } from '@/hooks/pegline';
 
-export function LibraryScreen(): ReactNode {
+import { BackupSuggestion } from '../backup/backup-suggestion';
+import { ResumeNotice } from '../scanner/resume-notice';
+import { useImport } from '../scanner/use-import';
+import { SelectionButtons, SelectionTools, tickedAmong } from './selection-tools';
+
+function Notices(): ReactNode {
+  return (
+    <View style={styles.notices}>
+      <ResumeNotice />
+      <BackupSuggestion />
+      {/* Brings a gap below the last notice, and none when there is no notice. */}
+      <View />
+    </View>
+  );
+}
+
+function EmptyLibrary(): ReactNode {
   const navigation = useNavigation();
-  const ids = useRecords((records) => listArtworks(records).map(({ id }) => id));
+  const importPhotos = useImport();
+  const { run, busy } = useAction();
   return (
     <Screen tab fill title="Library">
-      {ids.length > 0 ? (
-        <ArtGrid ids={ids} onPress={(id) => navigation.navigate('Artwork', { id })} />
+      <Notices />
+      <EmptyState
+        title="No artwork yet"
+        message="Scan a drawing, and Pegline crops and straightens it for you."
+      >
+        <Button
+          label="Scan"
+          icon="scan-outline"
+          onPress={() => navigation.navigate('Scanner', { mode: 'single' })}
+        />
+        <Button label="Import photos" kind="plain" busy={busy} onPress={() => run(importPhotos)} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Calls back when pieces have been added behind the Library's back, as by saving a batch. */
+function useNewArrivals(onArrival: () => void): void {
+  const navigation = useNavigation();
+  const newest = useRecords((records) => listArtworks(records)[0]?.createdAt ?? 0);
+  const seen = useRef(newest);
+  const arrive = useEffectEvent(() => navigation.isFocused() || onArrival());
+  useEffect(() => {
+    if (newest > seen.current) arrive();
+    seen.current = newest;
+  }, [newest]);
+}
+
+function FullLibrary({ total }: { total: number }): ReactNode {
+  const navigation = useNavigation();
+  const { query, sections, ids, gridRef, change, clear } = useBrowser();
+  const selection = useSelection();
+  const ticked = tickedAmong(ids, selection);
+  useScrollToTop(gridRef);
+  // An old search would make what was just saved look lost.
+  useNewArrivals(clear);
+
+  // Read through a ref, so that a keystroke doesn't hand every cell a new `open`.
+  const latest = useRef(query);
+  useLayoutEffect(() => {
+    latest.current = query;
+  }, [query]);
+  const open = (id: string): void => {
+    Keyboard.dismiss();
+    navigation.navigate('Artwork', { id, query: latest.current });
+  };
+
+  const count = `${ids.length < total ? `${ids.length.toLocaleString('en')} of ` : ''}${counted(total, 'piece')}`;
+  return (
+    <Screen
+      tab
+      fill
+      title="Library"
+      subtitle={selection.active ? `${ticked.length.toLocaleString('en')} selected` : count}
+      actions={<SelectionButtons selection={selection} shown={ids} />}
+    >
+      <SearchBar query={query} onChange={change} />
+      {selection.active ? (
+        <View style={styles.tools}>
+          <SelectionTools ids={ticked} onDeleted={selection.end} />
+        </View>
       ) : (
-        <EmptyState
-          title="No artwork yet"
-          message="Scan a drawing, and Pegline crops and straightens it for you."
-        >
-          <Button
-            label="Scan"
-            icon="scan-outline"
-            onPress={() => navigation.navigate('Scanner', { mode: 'single' })}
-          />
-        </EmptyState>
+        <FilterBar query={query} onChange={change} />
+      )}
+      {ids.length === 0 ? (
+        <NothingMatches onClear={clear} />
+      ) : (
+        <ArtGrid
+          ref={gridRef}
+          sections={sections}
+          selection={selection.active ? selection : undefined}
+          onPress={open}
+          onHold={selection.toggle}
+          ListHeaderComponent={Notices}
+        />
       )}
     </Screen>
   );
 }
+
+export function LibraryScreen(): ReactNode {
+  const total = useRecords((records) => listArtworks(records).length);
+  return total === 0 ? <EmptyLibrary /> : <FullLibrary total={total} />;
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: GAP, paddingHorizontal: GUTTER },
+  // As tall as the filter bar that it replaces, so the grid stays put under the finger.
+  tools: { paddingHorizontal: GUTTER, paddingVertical: 7 },
+});

@@ -1,94 +1,108 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ADD_BUTTON_CLEARANCE, GUTTER, RADIUS } from '@/constants/theme';
-import { childOf, describeArtwork } from '@/core/library/captions';
-import { useRecords } from '@/hooks/pegline';
-import { themedStyles } from '@/hooks/theme';
+import { ADD_BUTTON_CLEARANCE, GUTTER, TOUCH } from '@/constants/theme';
+import type { Section } from '@/core/library/browse';
+import { counted } from '@/core/words';
 
-import { Icon } from '../ui/icon';
-import { Touchable } from '../ui/touchable';
-import { ArtPicture } from './art-picture';
+import { Dot } from '../ui/chip';
+import { Text } from '../ui/text';
+import { ArtCell, type CellHandlers } from './art-cell';
+import { CELL_GAP, useGridGeometry } from './grid-geometry';
+import { SelectAll, type Selection } from './selection';
 
-const SPACING = 8;
-
-interface CellProps {
-  id: string;
-  side: number;
-  selected?: boolean;
-  onPress?: (id: string) => void;
+/** A section's heading, or the row of its pieces that begins at `start`. */
+interface Line {
+  section: Section;
+  start?: number;
 }
 
-function ArtCell({ id, side, selected, onPress }: CellProps): ReactNode {
-  const styles = useStyles();
-  const label = useRecords((records) => {
-    const artwork = records.artworks.get(id);
-    return artwork && describeArtwork(artwork, childOf(records, artwork));
-  });
+export type GridHandle = FlashListRef<Line>;
+
+function linesOf(sections: Section[], columns: number): Line[] {
+  const lines: Line[] = [];
+  for (const section of sections) {
+    if (section.title) lines.push({ section });
+    for (let start = 0; start < section.ids.length; start += columns) lines.push({ section, start });
+  }
+  return lines;
+}
+
+function Heading({ section, selection }: { section: Section; selection?: Selection }): ReactNode {
   return (
-    <Touchable
-      testID="art-cell"
-      role={selected === undefined ? 'button' : 'checkbox'}
-      aria-label={label}
-      aria-checked={selected}
-      onPress={() => onPress?.(id)}
-      style={[styles.mount, { width: side, height: side }]}
-    >
-      <ArtPicture id={id} box={{ width: side - 16, height: side - 16 }} />
-      {selected && (
-        <View style={styles.tick}>
-          <Icon name="checkmark" size={16} color="onAccent" />
-        </View>
+    <View style={styles.heading}>
+      {section.colour !== undefined && <Dot colour={section.colour} />}
+      <Text role="heading" variant="cardTitle" numberOfLines={2} style={styles.title}>
+        {section.title}
+      </Text>
+      {selection ? (
+        <SelectAll selection={selection} ids={section.ids} within={section.title} />
+      ) : (
+        <Text variant="meta" color="secondary">
+          {counted(section.ids.length, 'piece')}
+        </Text>
       )}
-    </Touchable>
+    </View>
   );
 }
 
-interface Props {
-  ids: string[];
-  selectedIds?: string[];
-  onPress?: (id: string) => void;
+interface Props extends CellHandlers, Pick<FlashListProps<Line>, 'ListHeaderComponent'> {
+  ref?: Ref<GridHandle>;
+  sections: Section[];
+  /** Given while pieces are being selected: a tap then ticks a piece, in place of `onPress`. */
+  selection?: Selection;
+  /** Puts a view round each cell, given its place in its section. */
+  wrapCell?: (cell: ReactElement, index: number) => ReactNode;
 }
 
-export function ArtGrid({ ids, selectedIds, onPress }: Props): ReactNode {
-  const styles = useStyles();
-  const room = useWindowDimensions().width - 2 * GUTTER + SPACING;
-  const columns = Math.max(3, Math.floor(room / 150));
+/** Thumbnails in sections. Only the rows near the screen are mounted, and they are reused as it scrolls. */
+export function ArtGrid({ sections, selection, onPress, onHold, wrapCell, ...list }: Props): ReactNode {
+  const { columns, side, rowHeight } = useGridGeometry();
+  const renderLine = ({ item: { section, start } }: { item: Line }): ReactElement =>
+    start === undefined ? (
+      <Heading section={section} selection={selection} />
+    ) : (
+      <View style={[styles.row, { minHeight: rowHeight }]}>
+        {section.ids.slice(start, start + columns).map((id, column) => {
+          const cell = (
+            <ArtCell
+              id={id}
+              side={side}
+              selected={selection?.ids.has(id)}
+              onPress={selection?.toggle ?? onPress}
+              onHold={onHold}
+            />
+          );
+          return <Fragment key={column}>{wrapCell?.(cell, start + column) ?? cell}</Fragment>;
+        })}
+      </View>
+    );
+
   return (
     <FlashList
-      data={ids}
-      numColumns={columns}
-      keyExtractor={(id) => id}
+      {...list}
+      testID="art-grid"
+      data={linesOf(sections, columns)}
+      renderItem={renderLine}
+      getItemType={({ start }) => (start === undefined ? 'heading' : 'row')}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.grid}
-      renderItem={({ item }) => (
-        <ArtCell
-          id={item}
-          side={room / columns - SPACING}
-          selected={selectedIds?.includes(item)}
-          onPress={onPress}
-        />
-      )}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
     />
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  grid: { paddingHorizontal: GUTTER - SPACING / 2, paddingBottom: ADD_BUTTON_CLEARANCE },
-  mount: {
-    margin: SPACING / 2,
+const styles = StyleSheet.create({
+  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+  row: { flexDirection: 'row', gap: CELL_GAP, paddingHorizontal: GUTTER },
+  heading: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.inset,
+    gap: 8,
+    paddingHorizontal: GUTTER,
   },
-  tick: {
-    position: 'absolute',
-    top: 6,
-    right: 6,
-    padding: 4,
-    borderRadius: 12,
-    backgroundColor: colors.accent,
-  },
-}));
+  title: { flex: 1 },
+});

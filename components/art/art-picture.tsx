@@ -18,13 +18,15 @@ interface Props {
   full?: boolean;
   /** Leaves out the shadow that lifts it off its mount. */
   flat?: boolean;
+  /** Keeps all its pixels, where a phone would otherwise decode only enough to fill the box. */
+  zoomable?: boolean;
 }
 
 /**
  * A piece's picture, already turned while its file still awaits the rewrite. The old file stays on screen
  * until the new one has loaded, so the switch can't be seen. The control around it supplies the label.
  */
-export function ArtPicture({ id, box, full, flat }: Props): ReactNode {
+export function ArtPicture({ id, box, full, flat, zoomable }: Props): ReactNode {
   const { files } = useServices();
   const { picture, rotation } = useRecords((records) => ({
     picture: records.pictures.get(id),
@@ -48,6 +50,7 @@ export function ArtPicture({ id, box, full, flat }: Props): ReactNode {
                 source={files.uri(full ? layer.imagePath : layer.thumbPath)}
                 placeholder={full ? { uri: files.uri(layer.thumbPath) } : undefined}
                 placeholderContentFit="cover"
+                allowDownscaling={!zoomable}
                 cachePolicy="memory"
                 accessibilityLabel=""
                 onLoad={() => setLoaded(layer)}

@@ -1,16 +1,22 @@
-import xor from 'lodash/xor';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { GAP, GUTTER } from '@/constants/theme';
+import { COLUMN_WIDTH, GAP, GUTTER } from '@/constants/theme';
 import { listArtworks } from '@/core/library/artworks';
+import { oldestMadeFirst } from '@/core/library/browse';
 import { counted } from '@/core/words';
-import { useRecords } from '@/hooks/pegline';
+import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
 import { ArtGrid } from '../art/art-grid';
-import { ButtonRow, IconButton } from '../ui/button';
+import { FilterBar } from '../art/filter-bar';
+import { NothingMatches, SearchBar } from '../art/search-bar';
+import { SelectAll, useSelection, type Selection } from '../art/selection';
+import { useBrowser } from '../art/use-browser';
+import { Appear } from '../ui/appear';
+import { Button, IconButton } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
 import { present, useSystemBack, type Close } from '../ui/overlays';
 import { Text } from '../ui/text';
 
@@ -24,46 +30,102 @@ export interface PickOptions {
   single?: boolean;
 }
 
-function LibraryPicker({
-  title,
+function offering(among?: string[], exclude?: string[]): (id: string) => boolean {
+  const allowed = among && new Set(among);
+  const excluded = new Set(exclude);
+  return (id) => (allowed?.has(id) ?? true) && !excluded.has(id);
+}
+
+/** Pieces ticked together go in oldest first, as a book or a show would tell them. */
+function usePicks(): Selection {
+  const { store } = usePegline();
+  const selection = useSelection();
+  return {
+    ...selection,
+    setAll: (ids, selected) => {
+      const chosen = new Set(ids);
+      const inOrder = oldestMadeFirst(store.getState()).flatMap(({ id }) => (chosen.has(id) ? id : []));
+      selection.setAll(inOrder, selected);
+    },
+  };
+}
+
+function Choices({
   exclude,
   among,
   single,
   close,
-}: PickOptions & { close: Close<string[]> }): ReactNode {
+}: Omit<PickOptions, 'title'> & { close: Close<string[]> }): ReactNode {
   const styles = useStyles();
-  const all = useRecords(listArtworks).map(({ id }) => id);
-  const ids = (among ?? all).filter((id) => !exclude?.includes(id));
-  const [picked, setPicked] = useState<string[]>([]);
-  useSystemBack(close);
+  const offers = useMemo(() => offering(among, exclude), [among, exclude]);
+  const anyOffered = useRecords((records) => listArtworks(records).some(({ id }) => offers(id)));
+  const { query, sections, ids, gridRef, change, clear } = useBrowser(offers);
+  const picks = usePicks();
+
+  if (!anyOffered) {
+    const [title, message] = exclude?.length
+      ? ['Nothing left to add', 'Every piece in your library is here already.']
+      : ['No artwork yet', 'Scan or import some pieces first, then choose them here.'];
+    return (
+      <EmptyState title={title} message={message}>
+        <Button label="Go back" kind="soft" onPress={close} />
+      </EmptyState>
+    );
+  }
   return (
-    <SafeAreaView role="dialog" aria-modal aria-label={title} style={styles.page}>
-      <View style={[styles.bar, styles.header]}>
-        <Text role="heading" variant="sheetTitle">
-          {title}
-        </Text>
-        <IconButton icon="close" label="Close" onPress={close} />
-      </View>
-      <ArtGrid
-        ids={ids}
-        selectedIds={single ? undefined : picked}
-        onPress={(id) => (single ? close([id]) : setPicked(xor(picked, [id])))}
-      />
+    <>
+      <SearchBar query={query} onChange={change} />
+      <FilterBar query={query} onChange={change} />
+      {ids.length === 0 ? (
+        <NothingMatches onClear={clear} />
+      ) : (
+        <ArtGrid
+          ref={gridRef}
+          sections={sections}
+          selection={single ? undefined : picks}
+          onPress={(id) => close([id])}
+        />
+      )}
       {!single && (
-        <View style={styles.bar}>
-          <ButtonRow
-            buttons={[
-              { label: 'Select all', kind: 'quiet', onPress: () => setPicked(ids) },
-              {
-                label: `Add ${counted(picked.length, 'piece')}`,
-                disabled: picked.length === 0,
-                onPress: () => close(picked),
-              },
-            ]}
+        <View style={styles.footer}>
+          <SelectAll selection={picks} ids={ids} />
+          <Button
+            label={picks.ids.size === 0 ? 'Add pieces' : `Add ${counted(picks.ids.size, 'piece')}`}
+            disabled={picks.ids.size === 0}
+            onPress={() => close([...picks.ids])}
+            style={styles.grow}
           />
         </View>
       )}
-    </SafeAreaView>
+    </>
+  );
+}
+
+function LibraryPicker({ title, close, ...options }: PickOptions & { close: Close<string[]> }): ReactNode {
+  const styles = useStyles();
+  const cancel = (): void => close();
+  useSystemBack(cancel);
+  return (
+    <Appear
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={cancel}
+      rise={24}
+      style={styles.page}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.grow}>
+        <SafeAreaView style={styles.grow}>
+          <View style={styles.header}>
+            <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.grow}>
+              {title}
+            </Text>
+            <IconButton icon="close" ground="inset" label="Close" onPress={cancel} />
+          </View>
+          <Choices {...options} close={close} />
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Appear>
   );
 }
 
@@ -73,6 +135,22 @@ export const pickArtworks = (options: PickOptions): Promise<string[] | undefined
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  bar: { paddingHorizontal: GUTTER, paddingVertical: GAP },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  grow: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 16,
+  },
+  footer: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 20,
+    paddingHorizontal: GUTTER,
+    paddingVertical: GAP,
+  },
 }));

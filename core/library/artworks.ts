@@ -1,14 +1,13 @@
-import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import type { Storage } from '../pegline';
 import { turned } from '../pictures/geometry';
-import { derived } from '../storage/derived';
 import type { Table } from '../storage/records';
 import type { Transaction } from '../storage/transaction';
 import { COLLECTIONS, removeItem } from './collections';
 import { isMadeOn } from './made-on';
+import { byCapture, ordering } from './ordering';
 import { checked, textRule } from './rules';
 
 export const artworkRule = z.object({
@@ -23,13 +22,7 @@ export const artworkRule = z.object({
 export type ArtworkEdit = Partial<z.infer<typeof artworkRule>>;
 
 /** The pieces that have a picture to show, newest first. */
-export const listArtworks = derived(['artworks', 'pictures'], ({ artworks, pictures }) =>
-  orderBy(
-    [...artworks.values()].filter(({ id }) => pictures.has(id)),
-    'createdAt',
-    'desc',
-  ),
-);
+export const listArtworks = ordering((a, b) => byCapture(b, a));
 
 /** The id, or null if its record has gone since the user chose it. */
 export const existingId = (tx: Transaction, table: Table, id: string | null): string | null =>

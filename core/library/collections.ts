@@ -1,10 +1,11 @@
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
 
 import type { Storage } from '../pegline';
 import { derived } from '../storage/derived';
 import type { Records } from '../storage/records';
 import type { Fields, Snapshot, Transaction } from '../storage/transaction';
+import { compareText } from './ordering';
 
 type OwnerTable = 'albums' | 'books' | 'exhibitions';
 export type ItemTable = 'albumItems' | 'bookPages' | 'exhibitionItems';
@@ -16,14 +17,17 @@ export interface Collection<T extends ItemTable = ItemTable> {
   ownerIdOf(item: Records[T]): string;
   newItem(ownerId: string, placed: { artworkId: string; position: number }): Fields<T>;
   /** One owner's items in order. The array is stable until the table changes. */
-  items(snapshot: Snapshot, ownerId: string): Records[T][];
+  items(snapshot: Pick<Snapshot, T>, ownerId: string): Records[T][];
 }
 
 const NO_ITEMS: never[] = [];
 
+const byPosition = (a: Records[ItemTable], b: Records[ItemTable]): number =>
+  a.position - b.position || compareText(a.id, b.id);
+
 function collection<T extends ItemTable>(kind: Omit<Collection<T>, 'items'>): Collection<T> {
   const byOwner = derived([kind.table], (snapshot) =>
-    groupBy(sortBy([...(snapshot as Snapshot)[kind.table].values()], 'position', 'id'), kind.ownerIdOf),
+    groupBy([...(snapshot as Snapshot)[kind.table].values()].sort(byPosition), kind.ownerIdOf),
   );
   return { ...kind, items: (snapshot, ownerId) => byOwner(snapshot)[ownerId] ?? NO_ITEMS };
 }
@@ -55,11 +59,10 @@ export const COLLECTIONS: Collection[] = [ALBUM, BOOK, EXHIBITION];
 export const itemId = (ownerId: string, artworkId: string): string => `${ownerId}_${artworkId}`;
 
 const itemsIn = (tx: Transaction, kind: Collection, ownerId: string): Records[ItemTable][] =>
-  sortBy(
-    tx.all(kind.table).filter((item) => kind.ownerIdOf(item) === ownerId),
-    'position',
-    'id',
-  );
+  tx
+    .all(kind.table)
+    .filter((item) => kind.ownerIdOf(item) === ownerId)
+    .sort(byPosition);
 
 /** Appends the pieces that aren't in the list yet. */
 export function appendItems(tx: Transaction, kind: Collection, ownerId: string, artworkIds: string[]): void {
@@ -98,6 +101,7 @@ export function removePieces(
   return store.write((tx) => artworkIds.forEach((artworkId) => removeItem(tx, kind, ownerId, artworkId)));
 }
 
+/** Writes only the moved item, at a position between its new neighbours. */
 export function movePiece(
   { store }: Storage,
   kind: Collection,
@@ -107,11 +111,21 @@ export function movePiece(
 ): Promise<void> {
   return store.write(
     (tx) => {
-      const order = itemsIn(tx, kind, ownerId).flatMap((item) =>
-        item.artworkId === artworkId ? [] : item.id,
-      );
-      order.splice(Math.max(0, toIndex), 0, itemId(ownerId, artworkId));
-      order.forEach((id, position) => tx.update(kind.table, id, { position }));
+      const id = itemId(ownerId, artworkId);
+      const items = itemsIn(tx, kind, ownerId);
+      const others = items.filter((item) => item.id !== id);
+      const place = clamp(toIndex, 0, others.length);
+      if (!tx.get(kind.table, id) || items[place].id === id) return;
+
+      const before = others[place - 1]?.position ?? others[place].position - 2;
+      const after = others[place]?.position ?? before + 2;
+      const between = (before + after) / 2;
+      if (before < between && between < after) return tx.update(kind.table, id, { position: between });
+
+      // No number is left between the two, or two devices gave them the same one.
+      const order = others.map((item) => item.id);
+      order.splice(place, 0, id);
+      order.forEach((each, position) => tx.update(kind.table, each, { position }));
     },
     { showAtOnce: true },
   );

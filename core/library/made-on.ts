@@ -8,6 +8,7 @@ export type Precision = 'year' | 'month' | 'day';
 
 const STORED: Record<Precision, string> = { year: 'yyyy', month: 'yyyy-MM', day: 'yyyy-MM-dd' };
 const SHOWN: Record<Precision, string> = { year: 'yyyy', month: 'MMMM yyyy', day: 'd MMMM yyyy' };
+const BRIEF: Record<Precision, string> = { year: 'yyyy', month: 'MMM yyyy', day: 'd MMM yyyy' };
 
 export const isMadeOn = (text: string): boolean =>
   /^[12]\d{3}(-\d\d){0,2}$/.test(text) && isValid(parseISO(text));
@@ -24,5 +25,8 @@ export const fromMadeOn = (madeOn: MadeOn): Date => parseISO(madeOn);
 
 export const formatMadeOn = (madeOn: MadeOn): string =>
   format(fromMadeOn(madeOn), SHOWN[precisionOf(madeOn)]);
+
+/** Short enough to go under a thumbnail. */
+export const briefMadeOn = (madeOn: MadeOn): string => format(fromMadeOn(madeOn), BRIEF[precisionOf(madeOn)]);
 
 export const yearOf = (madeOn: MadeOn): number => Number(madeOn.slice(0, 4));

@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SelectAll, type SelectionMode } from '@/components/art/selection';
+import { pickChild } from '@/components/pickers/child-picker';
+import { pickDate } from '@/components/pickers/date-picker';
+import { IconButton } from '@/components/ui/button';
+import { useSystemBack } from '@/components/ui/overlays';
+import { toast } from '@/components/ui/toast';
+import { useAction } from '@/components/use-action';
+import { deleteArtworks, editArtworks, type ArtworkEdit } from '@/core/library/artworks';
+import { counted } from '@/core/words';
+import { usePegline } from '@/hooks/pegline';
+
+import { confirmDeletion, editAlbumsOf, useFavouriteTool } from './piece-actions';
+import { Toolbar, type Tool } from './toolbar';
+
+/** The ticked pieces among those shown. Nothing is ever done to a piece that a search has hidden. */
+export const tickedAmong = (shown: string[], { ids }: SelectionMode): string[] =>
+  ids.size === 0 ? [] : shown.filter((id) => ids.has(id));
+
+function EndOnBack({ selection }: { selection: SelectionMode }): null {
+  useSystemBack(selection.end);
+  return null;
+}
+
+/** A header's buttons that begin and end selecting. */
+export function SelectionButtons({
+  selection,
+  shown,
+}: {
+  selection: SelectionMode;
+  shown: string[];
+}): ReactNode {
+  const focused = useIsFocused();
+  if (!selection.active) {
+    return <IconButton icon="checkmark-done" ground="inset" label="Select" onPress={selection.begin} />;
+  }
+  return (
+    <View style={styles.buttons}>
+      {focused && <EndOnBack selection={selection} />}
+      <SelectAll selection={selection} ids={shown} />
+      <IconButton icon="close" ground="inset" label="Stop selecting" onPress={selection.end} />
+    </View>
+  );
+}
+
+/** What can be done to many pieces at once. They stay selected, so that several things can be set in a row. */
+export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted(): void }): ReactNode {
+  const pegline = usePegline();
+  const { run } = useAction();
+  const favourite = useFavouriteTool(ids);
+
+  const edit = async (what: string, change: ArtworkEdit): Promise<void> => {
+    await editArtworks(pegline, ids, change);
+    toast(`${what} set for ${counted(ids.length, 'piece')}`);
+  };
+  const setChild = async (): Promise<void> => {
+    const childId = await pickChild(pegline);
+    if (childId !== undefined) await edit('Child', { childId });
+  };
+  const setDate = async (): Promise<void> => {
+    const first = pegline.store.getState().artworks.get(ids[0]);
+    const madeOn = first && (await pickDate(first.madeOn));
+    if (madeOn) await edit('Date', { madeOn });
+  };
+  const remove = async (): Promise<void> => {
+    if (!(await confirmDeletion(pegline, ids))) return;
+    await deleteArtworks(pegline, ids);
+    onDeleted();
+  };
+
+  const tools: Tool[] = [
+    favourite,
+    { label: 'Child', icon: 'person-outline', onPress: () => run(setChild) },
+    { label: 'Date', icon: 'calendar-outline', onPress: () => run(setDate) },
+    { label: 'Album', icon: 'albums-outline', onPress: () => run(() => editAlbumsOf(ids)) },
+    { label: 'Delete', icon: 'trash-outline', onPress: () => run(remove) },
+  ];
+  return <Toolbar tools={tools.map((tool) => ({ ...tool, disabled: ids.length === 0 }))} />;
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

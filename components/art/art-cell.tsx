@@ -1,0 +1,93 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SHADOW } from '@/constants/theme';
+import { childOf, describeArtwork } from '@/core/library/captions';
+import { briefMadeOn } from '@/core/library/made-on';
+import { useRecords } from '@/hooks/pegline';
+import { themedStyles } from '@/hooks/theme';
+
+import { Dot } from '../ui/chip';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { haptic, Touchable } from '../ui/touchable';
+import { ArtMount } from './art-mount';
+
+/** How long a finger rests on a piece before it counts as holding it. */
+export const HOLD_MS = 350;
+
+export interface CellHandlers {
+  onPress(id: string): void;
+  onHold?: (id: string) => void;
+}
+
+interface Props extends CellHandlers {
+  id: string;
+  side: number;
+  /** Set, true or false, while pieces are being selected. */
+  selected?: boolean;
+}
+
+/** Each cell watches its own piece, so an edit redraws no other. */
+export const ArtCell = memo(function ArtCell({ id, side, selected, onPress, onHold }: Props): ReactNode {
+  const styles = useStyles();
+  const { artwork, child } = useRecords((records) => {
+    const piece = records.artworks.get(id);
+    return { artwork: piece, child: piece && childOf(records, piece) };
+  });
+  if (!artwork) return null;
+  const hold = (): void => {
+    haptic('commit');
+    onHold?.(id);
+  };
+
+  return (
+    <Touchable
+      testID="art-cell"
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-label={`${describeArtwork(artwork, child)}${artwork.favourite ? ', favourite' : ''}`}
+      aria-checked={selected}
+      onPress={() => onPress(id)}
+      onLongPress={onHold && hold}
+      delayLongPress={HOLD_MS}
+      style={{ width: side }}
+    >
+      <ArtMount id={id} side={side} highlighted={selected}>
+        {artwork.favourite && (
+          <View style={[styles.badge, styles.heart]}>
+            <Icon name="heart" size={14} color="danger" />
+          </View>
+        )}
+        {selected !== undefined && (
+          <View style={[styles.badge, styles.tick, selected && styles.ticked]}>
+            {selected && <Icon name="checkmark" size={16} color="onAccent" />}
+          </View>
+        )}
+      </ArtMount>
+      <View style={styles.caption}>
+        {child && <Dot colour={child.colour} size={7} />}
+        <Text variant="meta" color="secondary" numberOfLines={1} selectable={false} style={styles.date}>
+          {briefMadeOn(artwork.madeOn)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  badge: {
+    position: 'absolute',
+    right: 5,
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.card,
+  },
+  heart: { bottom: 5, boxShadow: SHADOW.paper },
+  tick: { top: 5, borderWidth: 1.5, borderColor: colors.outline },
+  ticked: { borderColor: colors.card, backgroundColor: colors.accent },
+  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5, marginTop: 4 },
+  date: { flexShrink: 1, fontSize: 12 },
+}));
