@@ -60,7 +60,8 @@ function addAlbums(tx: Transaction, count: number, artworkIds: string[]): void {
       tx,
       ALBUM,
       id,
-      artworkIds.filter((_, piece) => piece % (count + 1) === index),
+      // Each round of the subjects starts one album further on, so that an album isn't all houses.
+      artworkIds.filter((_, piece) => (piece + Math.floor(piece / SUBJECTS.length)) % (count + 1) === index),
     );
   }
 }

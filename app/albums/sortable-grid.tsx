@@ -33,7 +33,12 @@ export function SortableGrid({ ids, selection, onPress, onMove }: Props): ReactN
   const geometry = useGridGeometry();
   const { columns, side, rowHeight } = geometry;
   const still = useReducedMotion();
-  const { drag, gesture, finger, gridRef } = useDrag({ ids, geometry, onMove, onHold: selection.toggle });
+  const { drag, gesture, finger, gridRef, onScroll } = useDrag({
+    ids,
+    geometry,
+    onMove,
+    onHold: selection.toggle,
+  });
   const from = drag ? ids.indexOf(drag.id) : -1;
   const carrying = drag?.dropped === false;
   const carried = useAnimatedStyle(() => ({
@@ -71,6 +76,7 @@ export function SortableGrid({ ids, selection, onPress, onMove }: Props): ReactN
           selection={selection.active ? selection : undefined}
           onPress={onPress}
           onHold={noop}
+          onScroll={onScroll}
           wrapCell={makeWay}
         />
         {carrying && (

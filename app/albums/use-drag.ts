@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -36,6 +37,7 @@ interface Dragging {
   /** Measured from the grid's top left corner on screen. */
   finger: SharedValue<Point>;
   gridRef: RefObject<GridHandle | null>;
+  onScroll: ScrollViewProps['onScroll'];
 }
 
 /**
@@ -45,44 +47,43 @@ interface Dragging {
 export function useDrag({ ids, geometry: { columns, side, rowHeight }, onMove, onHold }: Options): Dragging {
   const gridRef = useRef<GridHandle>(null);
   const finger = useSharedValue({ x: 0, y: 0 });
+  const scrolled = useSharedValue(0);
+  const pickedAt = useSharedValue(0);
   const strayed = useSharedValue(false);
   const [drag, setDrag] = useState<Drag | null>(null);
-  // The gesture can end before the render that follows its start.
-  const held = useRef<string | null>(null);
+  const last = ids.length - 1;
 
-  const scrolled = (): number => gridRef.current?.getAbsoluteLastScrollOffset() ?? 0;
-  const placeAt = ({ x, y }: Point): number => {
+  const placeUnderFinger = (): number => {
+    'worklet';
+    const { x, y } = finger.get();
     const column = clamp(Math.floor((x - GUTTER + CELL_GAP / 2) / (side + CELL_GAP)), 0, columns - 1);
-    return Math.max(0, Math.floor((y + scrolled()) / rowHeight)) * columns + column;
+    return Math.max(0, Math.floor((y + scrolled.get()) / rowHeight)) * columns + column;
   };
-  const landing = (): number => Math.min(placeAt(finger.get()), ids.length - 1);
 
-  const lift = (at: Point): void => {
-    const id = ids.at(placeAt(at));
-    held.current = id ?? null;
-    if (id) setDrag({ id, to: placeAt(at), dropped: false });
+  const lift = (from: number): void => {
+    if (from <= last) setDrag({ id: ids[from], to: from, dropped: false });
   };
-  const drop = async (finished: boolean): Promise<void> => {
-    const id = held.current;
-    held.current = null;
-    if (id && finished && strayed.get()) {
-      const to = landing();
-      setDrag({ id, to, dropped: true });
-      await onMove(id, to);
-    } else if (id && finished) {
-      onHold(id);
-    }
-    if (!held.current) setDrag(null);
+  const release = (from: number): void => {
+    if (from <= last) onHold(ids[from]);
+    setDrag(null);
+  };
+  const drop = async (from: number, place: number): Promise<void> => {
+    if (from > last) return setDrag(null);
+    const dropped = { id: drag?.id ?? ids[from], to: Math.min(place, last), dropped: true };
+    setDrag(dropped);
+    await onMove(dropped.id, dropped.to);
+    setDrag((current) => (current === dropped ? null : current));
   };
 
   const follow = useEffectEvent(() => {
     const grid = gridRef.current;
-    if (!grid || !held.current || !strayed.get()) return;
+    if (!grid || !strayed.get()) return;
     const { y } = finger.get();
     const overshoot = y - clamp(y, EDGE, grid.getWindowSize().height - EDGE);
-    const offset = Math.max(0, scrolled() + (overshoot / EDGE) * POINTS_PER_FRAME);
+    const offset = Math.max(0, scrolled.get() + (overshoot / EDGE) * POINTS_PER_FRAME);
     if (overshoot !== 0) grid.scrollToOffset({ offset, animated: false });
-    if (drag && drag.to !== landing()) setDrag({ ...drag, to: landing() });
+    const to = Math.min(placeUnderFinger(), last);
+    if (to !== drag?.to) setDrag((current) => current && { ...current, to });
   });
   const carrying = drag?.dropped === false;
   useEffect(() => {
@@ -97,8 +98,8 @@ export function useDrag({ ids, geometry: { columns, side, rowHeight }, onMove, o
     .onStart(({ x, y }) => {
       'worklet';
       finger.set({ x, y });
-      strayed.set(false);
-      scheduleOnRN(lift, { x, y });
+      pickedAt.set(placeUnderFinger());
+      scheduleOnRN(lift, pickedAt.get());
     })
     .onUpdate(({ x, y, translationX, translationY }) => {
       'worklet';
@@ -107,8 +108,17 @@ export function useDrag({ ids, geometry: { columns, side, rowHeight }, onMove, o
     })
     .onEnd((_, finished) => {
       'worklet';
-      scheduleOnRN(drop, finished);
+      if (!finished) scheduleOnRN(setDrag, null);
+      else if (strayed.get()) scheduleOnRN(drop, pickedAt.get(), placeUnderFinger());
+      else scheduleOnRN(release, pickedAt.get());
+      strayed.set(false);
     });
 
-  return { drag, gesture, finger, gridRef };
+  return {
+    drag,
+    gesture,
+    finger,
+    gridRef,
+    onScroll: ({ nativeEvent }) => scrolled.set(nativeEvent.contentOffset.y),
+  };
 }

@@ -113,7 +113,7 @@ export function ArtPager({ artwork, ids, stage, margin, onTurnTo, onTap, corner 
       </GestureDetector>
       <View style={styles.controls}>
         <IconButton
-          icon={zoom.zoomed ? 'remove-circle-outline' : 'add-circle-outline'}
+          icon={zoom.zoomed ? 'contract-outline' : 'search-outline'}
           label={zoom.zoomed ? 'Zoom out' : 'Zoom in'}
           onPress={zoom.toggle}
         />

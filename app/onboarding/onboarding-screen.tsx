@@ -104,7 +104,7 @@ function ChildStep({ onBack }: { onBack(): void }): ReactNode {
   return (
     <Step
       title="Who’s the artist?"
-      message="With a birth year, captions can say how old they were."
+      message="Add your first child. With a birth year, captions can say how old they were."
       footer={
         <ButtonRow
           buttons={[

@@ -47,7 +47,7 @@ function Heading({ section, selection }: { section: Section; selection?: Selecti
   );
 }
 
-interface Props extends CellHandlers, Pick<FlashListProps<Line>, 'ListHeaderComponent'> {
+interface Props extends CellHandlers, Pick<FlashListProps<Line>, 'ListHeaderComponent' | 'onScroll'> {
   ref?: Ref<GridHandle>;
   sections: Section[];
   /** Given while pieces are being selected: a tap then ticks a piece, in place of `onPress`. */

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import noop from 'lodash/noop';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { SHADOW } from '@/constants/theme';
 import { recipeOf } from '@/core/pictures/darkroom';
 import { fitInside, turned, turnedSize, type Size } from '@/core/pictures/geometry';
 import type { Picture } from '@/core/storage/records';
-import { useRecords } from '@/hooks/pegline';
+import { usePegline, useRecords } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 
 interface Props {
@@ -27,6 +28,7 @@ interface Props {
  * until the new one has loaded, so the switch can't be seen. The control around it supplies the label.
  */
 export function ArtPicture({ id, box, full, flat, zoomable }: Props): ReactNode {
+  const { darkroom } = usePegline();
   const { files } = useServices();
   const { picture, rotation } = useRecords((records) => ({
     picture: records.pictures.get(id),
@@ -54,6 +56,7 @@ export function ArtPicture({ id, box, full, flat, zoomable }: Props): ReactNode 
                 cachePolicy="memory"
                 accessibilityLabel=""
                 onLoad={() => setLoaded(layer)}
+                onError={() => darkroom.repair(id).catch(noop)}
                 style={StyleSheet.absoluteFill}
               />
             </View>

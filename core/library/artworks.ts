@@ -5,7 +5,7 @@ import type { Storage } from '../pegline';
 import { turned } from '../pictures/geometry';
 import type { Table } from '../storage/records';
 import type { Transaction } from '../storage/transaction';
-import { COLLECTIONS, removeItem } from './collections';
+import { COLLECTIONS } from './collections';
 import { isMadeOn } from './made-on';
 import { byCapture, ordering } from './ordering';
 import { checked, textRule } from './rules';
@@ -54,7 +54,12 @@ export function removeArtworks(tx: Transaction, ids: string[]): void {
   const removed = new Set(ids);
   for (const kind of COLLECTIONS) {
     for (const item of tx.all(kind.table)) {
-      if (removed.has(item.artworkId)) removeItem(tx, kind, kind.ownerIdOf(item), item.artworkId);
+      if (removed.has(item.artworkId)) tx.remove(kind.table, item.id);
+    }
+  }
+  for (const table of ['albums', 'books'] as const) {
+    for (const { id, coverArtworkId } of tx.all(table)) {
+      if (coverArtworkId && removed.has(coverArtworkId)) tx.update(table, id, { coverArtworkId: null });
     }
   }
   for (const id of ids) {

@@ -6,8 +6,10 @@ import { UserError } from '../errors';
 const CHARACTER =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D[^]?)*/gu;
 
-/** The length of a text as a reader would count it. */
-export const characterCount = (text: string): number => text.match(CHARACTER)?.length ?? 0;
+/** A text's characters as a reader would count them. */
+export const charactersOf = (text: string): string[] => text.match(CHARACTER) ?? [];
+
+export const characterCount = (text: string): number => charactersOf(text).length;
 
 /** A text of at most `limit` characters. With `whenEmpty`, it is required. */
 export function textRule(limit: number, whenEmpty?: string): z.ZodString {

@@ -6,7 +6,7 @@ import type { Snapshot } from '../storage/transaction';
 import { artworkRule } from './artworks';
 import { fold } from './fold';
 
-const MAX_SUGGESTIONS = 6;
+const MAX_SUGGESTIONS = 4;
 
 /** "sea, summer" is two tags. */
 export const splitTags = (text: string): string[] =>
@@ -26,14 +26,14 @@ const tagsByUse = derived(['artworks'], ({ artworks }) => {
   return orderBy([...uses], [1, 0], ['desc', 'asc']).map(([tag]) => tag);
 });
 
-/** The library's most used tags that hold what has been typed, other than those `taken`. */
+/** The library's most used tags with a word that starts as `typed` does, other than those `taken`. */
 export function suggestTags(snapshot: Pick<Snapshot, 'artworks'>, typed: string, taken: string[]): string[] {
-  const wanted = fold(typed);
+  const wanted = ` ${fold(typed)}`;
   const seen = new Set(taken.map((tag) => tag.toLowerCase()));
   const suggestions: string[] = [];
   for (const tag of tagsByUse(snapshot)) {
     if (suggestions.length === MAX_SUGGESTIONS) break;
-    if (!seen.has(tag.toLowerCase()) && fold(tag).includes(wanted)) suggestions.push(tag);
+    if (!seen.has(tag.toLowerCase()) && ` ${fold(tag)}`.includes(wanted)) suggestions.push(tag);
     seen.add(tag.toLowerCase());
   }
   return suggestions;
