@@ -20,6 +20,7 @@ const RENDER: Record<SampleKind, (seed: number) => Canvas | Promise<Canvas>> = {
 
 export const sampleJpeg: SampleSource = memoize(
   async (kind: SampleKind, seed: number) =>
-    new Uint8Array(await (await RENDER[kind](seed)).encode('jpeg', 85)),
+    // The asynchronous encoder now and then crashes the process.
+    new Uint8Array((await RENDER[kind](seed)).encodeSync('jpeg', 85)),
   (kind, seed) => `${kind} ${seed}`,
 );
