@@ -9,13 +9,14 @@ import { useAction } from '@/components/use-action';
 import { SHADOW } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 
-import { useImport } from './use-import';
+import { useImport, useRecoveredImport } from './use-import';
 
 export function AddButton(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const importPhotos = useImport();
   const { run } = useAction();
+  useRecoveredImport();
   const angle = useSharedValue(0);
   const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
 

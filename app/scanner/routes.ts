@@ -1,5 +1,13 @@
-import { RecropScreen } from './recrop-screen';
-import { ReviewScreen } from './review-screen';
-import { ScannerScreen } from './scanner-screen';
+import { ScannerScreen } from './camera/scanner-screen';
+import { CropScreen, RecropScreen } from './crop/crop-screens';
+import { ReviewScreen } from './review/review-screen';
 
-export const scannerRoutes = { Scanner: ScannerScreen, Review: ReviewScreen, Recrop: RecropScreen };
+/** A swipe back would fight with dragging a corner. */
+const options = { gestureEnabled: false };
+
+export const scannerRoutes = {
+  Scanner: ScannerScreen,
+  Review: ReviewScreen,
+  Crop: { screen: CropScreen, options },
+  Recrop: { screen: RecropScreen, options },
+};

@@ -1,16 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
+import once from 'lodash/once';
+import { useEffect, useEffectEvent } from 'react';
 
+import { useReportError } from '@/components/use-action';
+import type { Pegline } from '@/core/pegline';
+import { addPhotos } from '@/core/scanning/batch';
+import type { PickedPhoto } from '@/hooks/capture-services';
 import { usePegline } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 
+/** Review opens with the first photo, and the others join it there. */
+function importPhotos(pegline: Pegline, photos: PickedPhoto[], openReview: () => void): Promise<void> {
+  return addPhotos(
+    pegline,
+    photos.map((photo) => ({ ...photo, source: 'import' })),
+    once(openReview),
+  );
+}
+
 /** Opens the system's photo picker, and takes what was picked to Review. */
-export function useImport(): () => Promise<void> {
-  const { intake } = usePegline();
+export function useImport(openReview?: () => void): () => Promise<void> {
+  const pegline = usePegline();
   const { pickPhotos } = useServices();
   const navigation = useNavigation();
-  return async () => {
-    const photos = await pickPhotos();
-    for (const photo of photos) await intake.add({ ...photo, source: 'import' });
-    if (photos.length > 0) navigation.navigate('Review');
-  };
+  return async () =>
+    importPhotos(pegline, await pickPhotos(), openReview ?? (() => navigation.navigate('Review')));
+}
+
+/** At launch, finishes an import during which Android closed the app. */
+export function useRecoveredImport(): void {
+  const pegline = usePegline();
+  const { recoverPickedPhotos } = useServices();
+  const navigation = useNavigation();
+  const reportError = useReportError();
+  const recover = useEffectEvent(() =>
+    recoverPickedPhotos()
+      .then((photos) => importPhotos(pegline, photos, () => navigation.navigate('Review')))
+      .catch(reportError),
+  );
+  useEffect(() => void recover(), []);
 }

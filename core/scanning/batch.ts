@@ -11,10 +11,10 @@ import { derived } from '../storage/derived';
 import type { Draft } from '../storage/records';
 import type { Transaction } from '../storage/transaction';
 import { counted } from '../words';
-import { emptyBin, removeCards } from './drafts';
+import { emptyBin, removeCards } from './bin';
 import type { IncomingPhoto } from './intake';
 
-interface BatchDetails {
+export interface BatchDetails {
   childId: string | null;
   albumId: string | null;
   madeOn: MadeOn;

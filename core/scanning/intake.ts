@@ -11,7 +11,7 @@ import { createQueue } from '../queue';
 import type { Shot, Source } from '../storage/records';
 import { createWorker } from '../worker';
 import { forgetChoices } from './choices';
-import { removeCards } from './drafts';
+import { removeCards } from './bin';
 
 export interface IncomingPhoto {
   uri: string;
@@ -43,8 +43,9 @@ async function develop({ services, store, vault }: Storage, shot: Shot): Promise
   await vault.withNewFiles(async (newFiles) => {
     const originalPath = await newFiles.write('originals', 'jpg', original.bytes);
     const kept = await store.write((tx) => {
-      if (!tx.get('shots', id)) return null;
-      const brighten = !!replaces && !!tx.get('drafts', replaces)?.brighten;
+      const current = tx.get('shots', id);
+      if (!current) return null;
+      const { autoCrop, rotation, brighten } = current;
       removeCards(tx, replaces ? [id, replaces] : [id]);
       return tx.put('drafts', id, {
         position,
@@ -52,8 +53,8 @@ async function develop({ services, store, vault }: Storage, shot: Shot): Promise
         originalPath,
         originalWidth: original.width,
         originalHeight: original.height,
-        cropQuad: (source === 'scan' && foundQuad) || WHOLE_PHOTO,
-        rotation: 0,
+        cropQuad: (autoCrop && foundQuad) || WHOLE_PHOTO,
+        rotation,
         brighten,
         foundQuad,
         doubtful: !precropped && finding.doubtful,
@@ -109,7 +110,17 @@ export function createIntake(storage: Storage): Intake {
         if (cards.length === 0) forgetChoices(tx);
         const replaced = replaces ? tx.get('drafts', replaces) : undefined;
         const position = replaced?.position ?? Math.max(0, ...cards.map((card) => card.position + 1));
-        tx.put('shots', id, { position, source, name, rawPath, precropped, replaces: replaced?.id ?? null });
+        tx.put('shots', id, {
+          position,
+          source,
+          name,
+          rawPath,
+          precropped,
+          replaces: replaced?.id ?? null,
+          autoCrop: source === 'scan',
+          rotation: 0,
+          brighten: replaced?.brighten ?? false,
+        });
       });
       void settled();
       return id;

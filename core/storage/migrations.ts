@@ -31,7 +31,8 @@ const MIGRATIONS = [
     durationMs INTEGER NOT NULL, createdAt INTEGER NOT NULL);
 
   CREATE TABLE shots (id TEXT PRIMARY KEY NOT NULL, position REAL NOT NULL, source TEXT NOT NULL,
-    name TEXT NOT NULL, rawPath TEXT NOT NULL, precropped BOOLEAN NOT NULL, replaces TEXT);
+    name TEXT NOT NULL, rawPath TEXT NOT NULL, precropped BOOLEAN NOT NULL, replaces TEXT,
+    autoCrop BOOLEAN NOT NULL, rotation INTEGER NOT NULL, brighten BOOLEAN NOT NULL);
   CREATE TABLE drafts (id TEXT PRIMARY KEY NOT NULL, ${RECIPE}, position REAL NOT NULL, source TEXT NOT NULL,
     foundQuad JSON_TEXT, doubtful BOOLEAN NOT NULL, takenOn TEXT, binned BOOLEAN NOT NULL);
   CREATE TABLE batchChoices (id TEXT PRIMARY KEY NOT NULL, childId TEXT, albumId TEXT, madeOn TEXT,

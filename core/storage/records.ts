@@ -111,6 +111,10 @@ export interface Shot {
   precropped: boolean;
   /** The draft that this retake replaces. That draft is kept until the retake has proved readable. */
   replaces: string | null;
+  /** How its draft will start, so that a command for the whole batch also reaches the shots still waiting. */
+  autoCrop: boolean;
+  rotation: Rotation;
+  brighten: boolean;
 }
 
 /** A shot in Review. It keeps the shot's id, and hands that id and its files on to the artwork. */

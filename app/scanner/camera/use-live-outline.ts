@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Quad } from '@/core/pictures/geometry';
+import type { Aim, AutoShutter } from '@/core/scanning/auto-shutter';
+import { watchLiveView, type Frame } from '@/core/scanning/live-view';
+import { useServices } from '@/hooks/services';
+
+/** Twice the wait between samples on an older iPhone. */
+const STALE_MS = 3000;
+
+interface Seen {
+  outline: Quad | null;
+  aim: Aim;
+}
+
+const NOTHING: Seen = { outline: null, aim: 'none' };
+
+interface Options {
+  enabled: boolean;
+  autoShutter: AutoShutter;
+  sample(): Promise<Frame> | null;
+  /** A sheet that hasn't been shot is holding still. */
+  onSteady(): void;
+}
+
+/** The sheet in the live view, for as long as the last look at it is fresh. */
+export function useLiveOutline({ enabled, autoShutter, ...callbacks }: Options): Seen {
+  const services = useServices();
+  const [seen, setSeen] = useState(NOTHING);
+  const sample = useEffectEvent(callbacks.sample);
+  const onSteady = useEffectEvent(callbacks.onSteady);
+
+  useEffect(() => {
+    if (!enabled) return;
+    return watchLiveView(services, {
+      sample: () => sample(),
+      onSighting(sighting, outline) {
+        const aim = autoShutter.see(sighting, services.now());
+        setSeen({ outline, aim });
+        if (aim === 'steady') onSteady();
+      },
+    });
+  }, [enabled, autoShutter, services]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSeen(NOTHING), STALE_MS);
+    return () => clearTimeout(timer);
+  }, [seen]);
+
+  return seen;
+}

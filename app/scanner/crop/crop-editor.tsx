@@ -1,0 +1,110 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import { useState, type ReactNode } from 'react';
+
+import { ButtonRow } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { Screen } from '@/components/ui/screen';
+import { toast } from '@/components/ui/toast';
+import { useAction, useReportError } from '@/components/use-action';
+import { GUTTER } from '@/constants/theme';
+import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
+import { adjustPieces, findEdges, type Adjustment } from '@/core/scanning/adjustments';
+import type { Artwork, Draft } from '@/core/storage/records';
+import { usePegline } from '@/hooks/pegline';
+
+import { Measured } from '../measured';
+import { BrightenTool, RotateTool } from '../piece-tools';
+import { ResultPicture } from '../result-picture';
+import { Tool, Tools } from '../tool';
+import { CornerEditor } from './corner-editor';
+
+interface Props {
+  piece: Draft | Artwork;
+  title: string;
+  subtitle?: string;
+  doneLabel: string;
+  onDone(): void;
+  onCancel(): void;
+}
+
+/** Each change is saved as it is made. Cancel puts back what was there before. */
+export function CropEditor({ piece, title, subtitle, doneLabel, onDone, onCancel }: Props): ReactNode {
+  const pegline = usePegline();
+  const reportError = useReportError();
+  const { run } = useAction();
+  const [before] = useState(piece);
+  // A saved piece is searched again when Auto is first asked for.
+  const [found, setFound] = useState('foundQuad' in piece ? piece.foundQuad : undefined);
+  const [previewing, setPreviewing] = useState(false);
+
+  const adjust = (adjustment: Adjustment): Promise<void> => adjustPieces(pegline, [piece.id], adjustment);
+  const change = (adjustment: Adjustment): void => void adjust(adjustment).catch(reportError);
+  const cropToSheet = async (): Promise<void> => {
+    const cropQuad = found === undefined ? await findEdges(pegline, piece) : found;
+    setFound(cropQuad);
+    if (cropQuad) await adjust({ cropQuad });
+    else toast('No sheet was found in this photo. Drag the corners to crop it.', { tone: 'info' });
+  };
+  const cancel = (): Promise<void> =>
+    adjust(pick(before, 'cropQuad', 'rotation', 'brighten', 'doubtful')).then(onCancel);
+
+  return (
+    <Screen
+      fill
+      title={title}
+      subtitle={subtitle}
+      actions={
+        <Chip
+          role="checkbox"
+          label="Preview"
+          icon="eye-outline"
+          selected={previewing}
+          onPress={() => setPreviewing(!previewing)}
+        />
+      }
+      footer={
+        <>
+          <Tools>
+            <Tool
+              role="radio"
+              icon="scan-outline"
+              label="Auto"
+              checked={isEqual(piece.cropQuad, found)}
+              onPress={() => run(cropToSheet)}
+            />
+            <Tool
+              role="radio"
+              icon="expand-outline"
+              label="Whole photo"
+              checked={isWholePhoto(piece.cropQuad)}
+              onPress={() => change({ cropQuad: WHOLE_PHOTO })}
+            />
+            <RotateTool piece={piece} />
+            <BrightenTool piece={piece} onChange={() => setPreviewing(true)} />
+          </Tools>
+          <ButtonRow
+            buttons={[
+              { label: 'Cancel', kind: 'quiet', onPress: () => run(cancel) },
+              { label: doneLabel, onPress: () => run(() => adjust({ doubtful: false }).then(onDone)) },
+            ]}
+          />
+        </>
+      }
+    >
+      {previewing ? (
+        <Measured>
+          {({ width, height }) => (
+            <ResultPicture id={piece.id} box={{ width: width - 2 * GUTTER, height: height - GUTTER }} />
+          )}
+        </Measured>
+      ) : (
+        <CornerEditor
+          recipe={piece}
+          within={[before.cropQuad, found ?? WHOLE_PHOTO]}
+          onChange={(cropQuad) => change({ cropQuad })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { useReportError } from '@/components/use-action';
+import { rotatePieces } from '@/core/library/artworks';
+import { adjustPieces } from '@/core/scanning/adjustments';
+import type { Artwork, Draft } from '@/core/storage/records';
+import { usePegline } from '@/hooks/pegline';
+
+import { Tool } from './tool';
+
+export function RotateTool({ piece }: { piece: Draft | Artwork }): ReactNode {
+  const pegline = usePegline();
+  const reportError = useReportError();
+  const table = 'foundQuad' in piece ? 'drafts' : 'artworks';
+  return (
+    <Tool
+      icon="refresh-outline"
+      label="Rotate"
+      onPress={() => rotatePieces(pegline, table, [piece.id]).catch(reportError)}
+    />
+  );
+}
+
+export function BrightenTool({
+  piece,
+  onChange,
+}: {
+  piece: Draft | Artwork;
+  onChange?: () => void;
+}): ReactNode {
+  const pegline = usePegline();
+  const reportError = useReportError();
+  return (
+    <Tool
+      role="switch"
+      icon="sunny-outline"
+      label="Brighten"
+      spokenLabel="Brighten paper"
+      checked={piece.brighten}
+      onPress={() =>
+        adjustPieces(pegline, [piece.id], { brighten: !piece.brighten }).then(onChange, reportError)
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/button';
+import { choose } from '@/components/ui/dialogs';
+import { useAction } from '@/components/use-action';
+import { listCards } from '@/core/scanning/batch';
+import { brightenAll, rotateAll } from '@/core/scanning/adjustments';
+import { usePegline } from '@/hooks/pegline';
+
+import { useImport } from '../use-import';
+
+/** What can be done to the whole batch at once. */
+export function BatchMenu(): ReactNode {
+  const pegline = usePegline();
+  const importPhotos = useImport();
+  const { run } = useAction();
+
+  const open = async (): Promise<void> => {
+    const bright = listCards(pegline.store.getState()).every(({ brighten }) => brighten);
+    const command = await choose('Whole batch', [
+      { value: () => rotateAll(pegline, 90), label: 'Rotate all right', icon: 'arrow-redo-outline' },
+      { value: () => rotateAll(pegline, 270), label: 'Rotate all left', icon: 'arrow-undo-outline' },
+      {
+        value: () => brightenAll(pegline, !bright),
+        label: bright ? 'Turn off Brighten paper' : 'Brighten paper on all',
+        detail: bright
+          ? 'Back to the colours as photographed'
+          : 'Lifts lamplight and soft shadow from white paper',
+        icon: 'sunny-outline',
+      },
+      { value: importPhotos, label: 'Import from photos', icon: 'images-outline' },
+    ]);
+    await command?.();
+  };
+  return <IconButton icon="ellipsis-horizontal" label="More" onPress={() => run(open)} />;
+}

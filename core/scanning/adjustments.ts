@@ -1,0 +1,77 @@
+import { UserError } from '../errors';
+import type { Storage } from '../pegline';
+import { isConvex, isWholePhoto, turned, type Quad } from '../pictures/geometry';
+import type { Draft, Recipe } from '../storage/records';
+import type { Transaction } from '../storage/transaction';
+
+/** How a picture is made from its original, which itself never changes. */
+export type Adjustment = Partial<Pick<Draft, 'cropQuad' | 'rotation' | 'brighten' | 'doubtful'>>;
+
+/** An import in which a sheet was found, and which is still uncropped. */
+export const isCropOffered = ({ source, foundQuad, cropQuad }: Draft): boolean =>
+  source === 'import' && !!foundQuad && !isWholePhoto(foundQuad) && isWholePhoto(cropQuad);
+
+/** An uncropped import can't have been cut into, however unsure the finder was. */
+export const needsCheck = ({ doubtful, source, cropQuad }: Draft): boolean =>
+  doubtful && (source === 'scan' || !isWholePhoto(cropQuad));
+
+/** Adjusts drafts or saved pieces. A crop that the user chose needs no more checking. */
+export function adjustPieces(
+  { store }: Storage,
+  ids: string[],
+  { doubtful, ...adjustment }: Adjustment,
+): Promise<void> {
+  return store.write(
+    (tx) => {
+      const { cropQuad } = adjustment;
+      if (cropQuad && !isConvex(cropQuad)) throw new UserError('The corners can’t cross.');
+      for (const id of ids) {
+        const draft = tx.get('drafts', id);
+        if (draft)
+          tx.update('drafts', id, { ...adjustment, doubtful: doubtful ?? (draft.doubtful && !cropQuad) });
+        else tx.update('artworks', id, adjustment);
+      }
+    },
+    { showAtOnce: true },
+  );
+}
+
+function cropToSheet(tx: Transaction, id: string): void {
+  const cropQuad = tx.get('drafts', id)?.foundQuad;
+  if (cropQuad) tx.update('drafts', id, { cropQuad });
+}
+
+export function cropToFoundEdges({ store }: Storage, id: string): Promise<void> {
+  return store.write((tx) => cropToSheet(tx, id), { showAtOnce: true });
+}
+
+export function cropAllImports({ store }: Storage): Promise<void> {
+  return store.write((tx) => {
+    for (const { id } of tx.all('shots')) tx.update('shots', id, { autoCrop: true });
+    for (const { id } of tx.all('drafts').filter(isCropOffered)) cropToSheet(tx, id);
+  });
+}
+
+type Finish = Pick<Recipe, 'rotation' | 'brighten'>;
+
+function changeAll({ store }: Storage, change: (card: Finish) => Partial<Finish>): Promise<void> {
+  return store.write(
+    (tx) => {
+      for (const table of ['shots', 'drafts'] as const)
+        for (const card of tx.all(table)) tx.update(table, card.id, change(card));
+    },
+    { showAtOnce: true },
+  );
+}
+
+export const rotateAll = (storage: Storage, by: Rotation): Promise<void> =>
+  changeAll(storage, ({ rotation }) => ({ rotation: turned(rotation, by) }));
+
+export const brightenAll = (storage: Storage, brighten: boolean): Promise<void> =>
+  changeAll(storage, () => ({ brighten }));
+
+/** Searches a piece's original for its sheet. */
+export async function findEdges({ services }: Storage, { originalPath }: Recipe): Promise<Quad | null> {
+  const photo = await services.files.read(originalPath);
+  return (await services.pixels.run('look', { photo, effort: 'still' })).finding.quad;
+}

@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+import range from 'lodash/range';
+
+import { counted } from '@/core/words';
+import { sampleJpeg } from '@/dev/art/samples';
+
+import { button, expect, heading, sheet } from './browser';
+
+/** A card in Review, counted from 1. */
+export const card = (page: Page, number: number) =>
+  page.getByRole('group', { name: `Piece ${number}`, exact: true });
+
+export const counter = (page: Page, count: number) =>
+  page.getByText(`${counted(count, 'piece')} scanned`, { exact: true });
+
+/** From any tab. */
+export async function openScanner(page: Page, way: 'Scan' | 'Batch scan' = 'Batch scan') {
+  await button(page, 'Add').click();
+  await button(sheet(page), new RegExp(`^${way}`)).click();
+}
+
+/** From any tab to Review, with that many shots from the sample camera. */
+export async function scanPieces(page: Page, count: number) {
+  await openScanner(page);
+  for (let shot = 0; shot < count; shot++) await button(page, 'Take photo').click();
+  await expect(counter(page, count)).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(heading(page, 'Review')).toBeVisible();
+}
+
+export const jpegFile = (name: string, bytes: Uint8Array) => ({
+  name,
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from(bytes),
+});
+
+/** Photos of generated drawings on a table, as the picker takes them. */
+export const tablePhotos = (count: number) =>
+  Promise.all(range(count).map(async (seed) => jpegFile(`IMG_${seed}.jpg`, await sampleJpeg('photo', seed))));
+
+/** Answers the photo picker that the "Import from photos" button on screen opens. */
+export async function pickFiles(page: Page, files: ReturnType<typeof jpegFile>[]) {
+  const [picker] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, /^Import from photos/)
+      .last()
+      .click(),
+  ]);
+  await picker.setFiles(files);
+  await expect(heading(page, 'Review')).toBeVisible();
+}
+
+/** From any tab to Review, with these files or that many generated photos. */
+export async function importPieces(page: Page, files: number | ReturnType<typeof jpegFile>[]) {
+  await button(page, 'Add').click();
+  await expect(sheet(page)).toBeVisible();
+  await pickFiles(page, typeof files === 'number' ? await tablePhotos(files) : files);
+}
+
+/** From Review to the Library. */
+export async function savePieces(page: Page, count: number) {
+  await button(page, `Save ${counted(count, 'piece')}`).click();
+  await expect(heading(page, 'Library')).toBeVisible({ timeout: 150_000 });
+}
