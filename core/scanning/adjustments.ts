@@ -1,7 +1,7 @@
 import { UserError } from '../errors';
 import type { Storage } from '../pegline';
 import { isConvex, isWholePhoto, turned, type Quad } from '../pictures/geometry';
-import type { Draft, Recipe } from '../storage/records';
+import type { Draft, Recipe, Rotation } from '../storage/records';
 import type { Transaction } from '../storage/transaction';
 
 /** How a picture is made from its original, which itself never changes. */

@@ -62,3 +62,33 @@ export async function savePieces(page: Page, count: number) {
   await button(page, `Save ${counted(count, 'piece')}`).click();
   await expect(heading(page, 'Library')).toBeVisible({ timeout: 150_000 });
 }
+
+/** The batch's drafts in order, once every shot has been looked at and every edit written. */
+export const draftsIn = (page: Page) =>
+  page.evaluate(async () => {
+    const { intake, store } = window.dev.pegline;
+    await intake.settled();
+    const drafts = await store.write((tx) => tx.all('drafts'));
+    return drafts.filter(({ binned }) => !binned).sort((a, b) => a.position - b.position);
+  });
+
+export async function handleCentre(page: Page, name: string) {
+  const { x, y, width, height } = await page.getByRole('radio', { name }).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Drags a handle of the corner editor by so many points. */
+export async function dragHandle(
+  page: Page,
+  name: string,
+  dx: number,
+  dy: number,
+  whileHeld?: () => Promise<unknown>,
+) {
+  await page.getByRole('radio', { name }).hover();
+  const { x, y } = await handleCentre(page, name);
+  await page.mouse.down();
+  await page.mouse.move(x + dx, y + dy, { steps: 6 });
+  await whileHeld?.();
+  await page.mouse.up();
+}

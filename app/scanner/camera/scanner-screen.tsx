@@ -74,7 +74,12 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
                 Retake
               </Text>
             ) : (
-              <Segments label="How many pieces" options={MODES} value={mode} onChange={setMode} />
+              <Segments<typeof mode>
+                label="How many pieces"
+                options={MODES}
+                value={mode}
+                onChange={setMode}
+              />
             )}
           </View>
           <IconButton

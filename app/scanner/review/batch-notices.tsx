@@ -76,7 +76,7 @@ export function CheckEdgesRow(): ReactNode {
     <Row
       icon="alert-circle-outline"
       label="Check edges"
-      detail={`Pegline wasn’t sure about ${counted(ids.length, 'piece')}`}
+      detail={`Not sure about ${counted(ids.length, 'piece')}`}
       onPress={() => navigation.navigate('Crop', { ids })}
     />
   );

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
 import { useReportError } from '@/components/use-action';
-import { GAP, RADIUS, SHADOW, TOUCH } from '@/constants/theme';
+import { GAP, RADIUS, TOUCH } from '@/constants/theme';
 import {
   fitInside,
   isWholePhoto,
@@ -118,18 +118,21 @@ export function ReviewCard({ id, number, width }: { id: string; number: number; 
         <Text variant="cardTitle" style={styles.number}>
           {number}
         </Text>
+        {draft && needsCheck(draft) && (
+          <View style={styles.flag}>
+            <Icon name="alert-circle" size={16} color="danger" />
+            <Text variant="smallLabel" color="danger">
+              Check edges
+            </Text>
+          </View>
+        )}
+        <View style={styles.spacer} />
         {draft && <OtherCrops draft={draft} />}
       </View>
       <Pressable accessible={false} tabIndex={-1} disabled={!draft} onPress={crop} style={styles.mount}>
         <ResultPicture id={id} box={box} />
         {draft?.foundQuad && isCropOffered(draft) && (
           <OfferedCrop draft={draft} found={draft.foundQuad} box={box} />
-        )}
-        {draft && needsCheck(draft) && (
-          <View style={styles.flag}>
-            <Icon name="alert-circle" size={16} color="danger" />
-            <Text variant="smallLabel">Check edges</Text>
-          </View>
         )}
       </Pressable>
       <View style={styles.foot}>
@@ -148,7 +151,8 @@ export function ReviewCard({ id, number, width }: { id: string; number: number; 
 const useStyles = themedStyles((colors) => ({
   card: { margin: GAP / 2, padding: PADDING, paddingTop: 0, gap: 0 },
   heading: { minHeight: TOUCH, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  number: { flexGrow: 1, paddingLeft: GAP },
+  number: { paddingHorizontal: PADDING },
+  spacer: { flexGrow: 1 },
   shortcut: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6 },
   mount: {
     padding: GAP,
@@ -158,18 +162,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.inset,
     overflow: 'hidden',
   },
-  flag: {
-    position: 'absolute',
-    top: PADDING,
-    left: PADDING,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    paddingVertical: 4,
-    paddingHorizontal: 10,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.card,
-    boxShadow: SHADOW.paper,
-  },
+  flag: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   foot: { minHeight: 58, paddingTop: 6, justifyContent: 'center' },
 }));
