@@ -1,53 +1,86 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import keyBy from 'lodash/keyBy';
 import type { ReactNode } from 'react';
 
+import { PieceList } from '@/components/art/piece-list';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Segments } from '@/components/ui/segments';
-import { useAction, useReportError } from '@/components/use-action';
-import { updateBook, type BookInput } from '@/core/books/books';
-import { exportBook } from '@/core/books/export';
-import { PAPER_NAMES } from '@/core/books/paper';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/components/use-action';
+import { pageNumberOf, pagesIn, type BookContents } from '@/core/books/contents';
+import { addPieces, BOOK } from '@/core/library/collections';
+import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
-import { useServices } from '@/hooks/services';
 
-const TEMPLATES = { minimal: 'Minimal', grid: 'Grid', timeline: 'Timeline' };
+import { BookDesign } from './book-design';
+import { BookGone } from './book-gone';
+import { SoftPrintNotice, TooLongNotice } from './book-notices';
+import { CaptionToggle } from './caption-toggle';
+import { ExportBar } from './export-bar';
+import { pickSource } from './pick-source';
+import { useBook } from './use-book';
+
+function EditorHeader({ contents }: { contents: BookContents }): ReactNode {
+  const pegline = usePegline();
+  const hasArt = useRecords(({ artworks }) => artworks.size > 0);
+  const { run } = useAction();
+  const { book, pieces } = contents;
+
+  const add = async (): Promise<void> => {
+    const present = pieces.map(({ artwork }) => artwork.id);
+    const source = await pickSource(pegline, 'Add to the book', present);
+    if (source) await addPieces(pegline, BOOK, book.id, source.artworkIds);
+  };
+  const addButton = <Button kind="soft" icon="add" label="Add pieces" onPress={() => run(add)} />;
+  const nextStep = hasArt
+    ? 'Add at least one piece to export it.'
+    : 'Scan some artwork first, then add it here.';
+
+  return (
+    <>
+      {pieces.length === 0 && (
+        <Notice message={`This book is empty. ${nextStep}`}>{hasArt && addButton}</Notice>
+      )}
+      <TooLongNotice contents={contents} />
+      <SoftPrintNotice contents={contents} />
+      <BookDesign contents={contents} />
+      {pieces.length > 0 && (
+        <Section title="Pages">
+          <Text variant="small" color="secondary">
+            {book.template === 'timeline' ? 'A timeline goes by date made.' : 'Drag to reorder.'} Tap Aa to
+            show or hide a caption.
+          </Text>
+          {addButton}
+        </Section>
+      )}
+    </>
+  );
+}
 
 export function BookEditorScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
-  const pegline = usePegline();
-  const { share } = useServices();
-  const book = useRecords(({ books }) => books.get(route.params.id));
-  const { run, busy } = useAction();
-  const reportError = useReportError();
-  if (!book) return null;
+  const contents = useBook(route.params.id);
+  if (!contents) return <BookGone />;
 
-  const change = (edit: Partial<BookInput>): void =>
-    void updateBook(pegline, book.id, edit).catch(reportError);
-  const exportPdf = async (): Promise<void> => share(await exportBook(pegline, book), 'application/pdf');
+  const { book, pieces } = contents;
+  const byId = keyBy(pieces, ({ artwork }) => artwork.id);
   return (
     <Screen
-      title={book.title}
-      footer={
-        <Button label="Export PDF" icon="document-text-outline" busy={busy} onPress={() => run(exportPdf)} />
-      }
+      key={book.id}
+      fill
+      title="Your book"
+      subtitle={`${counted(pieces.length, 'piece')}, ${counted(pagesIn(contents), 'page')}`}
+      footer={<ExportBar withPreview contents={contents} />}
     >
-      <Section title="Template">
-        <Segments
-          label="Template"
-          options={TEMPLATES}
-          value={book.template}
-          onChange={(template) => change({ template })}
-        />
-      </Section>
-      <Section title="Paper">
-        <Segments
-          label="Paper"
-          options={PAPER_NAMES}
-          value={book.paper}
-          onChange={(paper) => change({ paper })}
-        />
-      </Section>
+      <PieceList
+        kind={BOOK}
+        ownerId={book.id}
+        header={<EditorHeader contents={contents} />}
+        fixedOrder={book.template === 'timeline' ? pieces.map(({ artwork }) => artwork.id) : undefined}
+        labelOf={(_, index) => `Page ${pageNumberOf(book.template, index)}`}
+        renderExtra={(id) => byId[id] && <CaptionToggle bookId={book.id} piece={byId[id]} />}
+      />
     </Screen>
   );
 }

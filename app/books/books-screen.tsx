@@ -1,42 +1,71 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { pickArtworks } from '@/components/pickers/library-picker';
-import { IconButton } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
+import { Button, IconButton } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useAction } from '@/components/use-action';
+import { ADD_BUTTON_CLEARANCE, GUTTER } from '@/constants/theme';
 import { listBooks } from '@/core/books/books';
 import { requireRoom } from '@/core/pro/limits';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
+import { pickSource } from './pick-source';
+import { SHELF_SPACING, ShelvedBook } from './shelved-book';
 import { useMakeBook } from './use-make-book';
 
+const SHELF_END = GUTTER - SHELF_SPACING;
+
+function Shelves({ ids }: { ids: string[] }): ReactNode {
+  const { left, right } = useSafeAreaInsets();
+  const room = useWindowDimensions().width - left - right - 2 * SHELF_END;
+  const columns = Math.max(2, Math.floor(room / 190));
+  return (
+    <FlatList
+      key={columns}
+      data={ids}
+      numColumns={columns}
+      initialNumToRender={3}
+      windowSize={5}
+      keyExtractor={(id) => id}
+      contentContainerStyle={styles.shelves}
+      renderItem={({ item }) => <ShelvedBook id={item} width={Math.floor(room / columns)} />}
+    />
+  );
+}
+
 export function BooksScreen(): ReactNode {
-  const navigation = useNavigation();
   const pegline = usePegline();
-  const books = useRecords(listBooks);
+  const ids = useRecords((records) => listBooks(records).map(({ id }) => id));
   const makeBook = useMakeBook();
   const { run } = useAction();
-  const create = async (): Promise<void> => {
-    requireRoom(pegline, 'books');
-    const ids = await pickArtworks({ title: 'Choose pieces' });
-    if (ids) await makeBook('Our art book', ids);
-  };
+  const create = (): void =>
+    run(async () => {
+      requireRoom(pegline, 'books');
+      const source = await pickSource(pegline, 'What goes in the book?');
+      if (source) await makeBook(source.title, source.artworkIds);
+    });
+  const isEmpty = ids.length === 0;
+
   return (
     <Screen
       tab
+      fill
       title="Books"
-      actions={<IconButton icon="add" ground="inset" label="New book" onPress={() => run(create)} />}
+      actions={!isEmpty && <IconButton icon="add" ground="inset" label="New book" onPress={create} />}
     >
-      {books.map(({ id, title }) => (
-        <Row
-          key={id}
-          icon="book-outline"
-          label={title}
-          onPress={() => navigation.navigate('BookEditor', { id })}
-        />
-      ))}
+      {isEmpty ? (
+        <EmptyState title="No books yet" message="Turn a box of drawings into a book to print, keep or give.">
+          <Button label="New book" icon="book-outline" onPress={create} />
+        </EmptyState>
+      ) : (
+        <Shelves ids={ids} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  shelves: { paddingHorizontal: SHELF_END, paddingBottom: ADD_BUTTON_CLEARANCE },
+});

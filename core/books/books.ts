@@ -1,12 +1,16 @@
 import orderBy from 'lodash/orderBy';
+import uniq from 'lodash/uniq';
 import { z } from 'zod';
 
-import { appendItems, BOOK } from '../library/collections';
+import { childOf } from '../library/captions';
+import { appendItems, BOOK, itemId } from '../library/collections';
+import { yearOf } from '../library/made-on';
 import { checked, textRule } from '../library/rules';
 import type { Storage } from '../pegline';
 import { createLimited } from '../pro/limits';
 import { derived } from '../storage/derived';
 import { paperSchema, templateSchema, type Book } from '../storage/records';
+import type { Snapshot } from '../storage/transaction';
 
 export const bookRule = z.object({
   title: textRule(80, 'Enter a title.'),
@@ -20,19 +24,29 @@ export type BookInput = z.infer<typeof bookRule>;
 
 export const listBooks = derived(['books'], ({ books }) => orderBy([...books.values()], 'createdAt', 'desc'));
 
+/** "Name & Name · 2022–2025", or the years alone where the names would be too long. */
+function suggestSubtitle(records: Snapshot, artworkIds: string[]): string {
+  const artworks = artworkIds.flatMap((id) => records.artworks.get(id) ?? []);
+  const years = uniq(artworks.map(({ madeOn }) => yearOf(madeOn))).sort();
+  const span = uniq([years[0], years.at(-1)]).join('–');
+  const names = uniq(artworks.flatMap((artwork) => childOf(records, artwork)?.name ?? []));
+  const makers = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' & ');
+  return bookRule.shape.subtitle.catch(span).parse(makers ? `${makers} · ${span}` : span);
+}
+
 export function createBook(
   storage: Storage,
   input: Partial<BookInput> & { title: string },
   artworkIds: string[],
 ): Promise<Book> {
-  const defaults = {
-    subtitle: '',
-    template: 'minimal',
-    paper: storage.settings.getState().defaultPaper,
-    showCaptions: true,
-  };
   return storage.store.write((tx) => {
-    const fields = checked(bookRule, { ...defaults, ...input });
+    const fields = checked(bookRule, {
+      subtitle: suggestSubtitle(tx.before, artworkIds),
+      template: 'minimal',
+      paper: storage.settings.getState().defaultPaper,
+      showCaptions: true,
+      ...input,
+    });
     const book = createLimited(storage, tx, 'books', {
       ...fields,
       coverArtworkId: null,
@@ -46,4 +60,23 @@ export function createBook(
 
 export function updateBook({ store }: Storage, id: string, edit: Partial<BookInput>): Promise<void> {
   return store.write((tx) => tx.update('books', id, checked(bookRule.partial(), edit)), { showAtOnce: true });
+}
+
+/** Puts one of the book's own pieces on its cover. */
+export function setBookCover({ store }: Storage, id: string, artworkId: string): Promise<void> {
+  return store.write((tx) => {
+    if (tx.get('bookPages', itemId(id, artworkId))) tx.update('books', id, { coverArtworkId: artworkId });
+  });
+}
+
+/** Turns one piece's caption on or off. A piece that then agrees with the book follows the book again. */
+export function toggleCaption({ store }: Storage, id: string, artworkId: string): Promise<void> {
+  return store.write(
+    (tx) => {
+      const usual = tx.get('books', id)?.showCaptions;
+      const shown = !(tx.get('bookPages', itemId(id, artworkId))?.showCaption ?? usual);
+      tx.update('bookPages', itemId(id, artworkId), { showCaption: shown === usual ? null : shown });
+    },
+    { showAtOnce: true },
+  );
 }

@@ -1,69 +1,153 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import noop from 'lodash/noop';
+import sumBy from 'lodash/sumBy';
 
-import { UserError } from '../errors';
-import { bylineOf, childOf } from '../library/captions';
-import { BOOK } from '../library/collections';
+import { isOutOfSpace, throwIfCancelled, UserError } from '../errors';
 import type { Pegline } from '../pegline';
 import { isPro } from '../pro/limits';
+import { createQueue } from '../queue';
 import type { WorkOptions } from '../services';
-import type { Book } from '../storage/records';
-import { safeFileName } from '../words';
-import { pagesToHtml } from './html';
-import { layOutBook, type BookPiece } from './layout';
-import { PAPER_SIZES } from './paper';
+import { contentsOf, exportObstacle, nameOf, type BookContents } from './contents';
+import { PDF_FOLDER, PRINT_SIZE_FOLDER } from './folders';
+import type { PlacedPicture } from './page';
+import { compose } from './pdf/compose';
+import { printText } from './pdf/print';
+import { writePdf } from './pdf/write';
+import { atPrintSize, nullUnlessFull } from './print-sizes';
+import { DPI, pixelsFor } from './resolution';
+import { clearFolder, trimPrintSizes } from './tidy';
+import { volumesOf, type ExportChoice, type Volume } from './volumes';
 
-async function piecesOf({ store, darkroom }: Pegline, book: Book): Promise<BookPiece[]> {
-  const snapshot = store.getState();
-  const pieces: BookPiece[] = [];
-  for (const { artworkId, showCaption } of BOOK.items(snapshot, book.id)) {
-    const artwork = snapshot.artworks.get(artworkId);
-    const picture = await darkroom.finish(artworkId);
-    if (!artwork || !picture) continue;
-    const caption = [artwork.title, bylineOf(artwork, childOf(snapshot, artwork))]
-      .filter(Boolean)
-      .join(' · ');
-    pieces.push({
-      ...picture,
-      madeOn: artwork.madeOn,
-      caption: (showCaption ?? book.showCaptions) ? caption : '',
+export interface ExportedFile {
+  part: Volume['part'];
+  path: string;
+  pages: number;
+  bytes: number;
+}
+
+type ExportOptions = Partial<ExportChoice> & WorkOptions;
+type JpegSource = (picture: PlacedPicture) => Promise<Uint8Array>;
+
+const damaged = (contents: BookContents, artworkId: string): UserError =>
+  new UserError(
+    `The picture of ${nameOf(contents, artworkId)} is missing or damaged. Take it out of the book and try again.`,
+  );
+
+function exportable({ store }: Pegline, bookId: string): BookContents {
+  const contents = contentsOf(store.getState(), bookId);
+  if (!contents) throw new UserError('This book has been deleted.');
+  const obstacle = exportObstacle(contents.book.template, contents.pieces.length);
+  if (obstacle) throw new UserError(obstacle);
+  return contents;
+}
+
+/** Waits for the turns and crops that haven't reached their files yet. */
+async function finishPictures(pegline: Pegline, contents: BookContents, signal?: AbortSignal): Promise<void> {
+  for (const { artwork } of contents.pieces) {
+    throwIfCancelled(signal);
+    if (!(await pegline.darkroom.finish(artwork.id).catch(nullUnlessFull)))
+      throw damaged(contents, artwork.id);
+  }
+}
+
+async function writeVolume(
+  { services }: Pegline,
+  volume: Volume,
+  {
+    path,
+    title,
+    jpegFor,
+    signal,
+  }: { path: string; title: string; jpegFor: JpegSource; signal?: AbortSignal },
+): Promise<void> {
+  const { pdf, slots } = await compose(
+    await printText(services.printer, volume.pages, signal),
+    volume,
+    signal,
+  );
+  pdf.setTitle(title);
+  pdf.setCreator('Pegline');
+  const file = await services.files.create(path);
+  try {
+    await writePdf(file, pdf, slots, jpegFor);
+  } finally {
+    await file.close();
+  }
+}
+
+/** Puts finished files where the share sheet finds them, and counts the export. */
+async function publish(
+  { services: { files }, store }: Pegline,
+  bookId: string,
+  finished: { volume: Volume; path: string }[],
+): Promise<ExportedFile[]> {
+  const exported: ExportedFile[] = [];
+  for (const { volume, path: temporary } of finished) {
+    const path = `${PDF_FOLDER}/${volume.fileName}`;
+    await files.move(temporary, path);
+    exported.push({
+      part: volume.part,
+      path,
+      pages: volume.pages.length,
+      bytes: (await files.size(path)) ?? 0,
     });
   }
-  return pieces;
+  await store.write((tx) => {
+    const exportCount = (tx.get('books', bookId)?.exportCount ?? 0) + 1;
+    tx.update('books', bookId, { lastExportAt: tx.now, exportCount });
+  });
+  return exported;
 }
 
-/** Writes the book as a PDF, and returns its path. */
-export async function exportBook(
+async function runExport(
   pegline: Pegline,
-  book: Book,
-  { onProgress }: WorkOptions = {},
-): Promise<string> {
-  const { services, store, vault } = pegline;
-  const pages = layOutBook(book, await piecesOf(pegline, book), !isPro(pegline));
-  if (pages.length === 0) throw new UserError('Add at least one piece before exporting.');
+  bookId: string,
+  { kind = 'pages', spine, signal, onProgress }: ExportOptions,
+): Promise<ExportedFile[]> {
+  await finishPictures(pegline, exportable(pegline, bookId), signal);
+  const contents = exportable(pegline, bookId);
+  const { pictures } = pegline.store.getState();
+  const dpi = isPro(pegline) ? DPI.pro : DPI.free;
+  const volumes = volumesOf(contents, { kind, spine }, isPro(pegline));
 
-  const paper = PAPER_SIZES[book.paper];
-  const pixelsPerPoint = (isPro(pegline) ? 300 : 150) / 72;
-  const pdf = await PDFDocument.load(await services.printer.print(pagesToHtml(pages, paper), paper));
-  for (const [index, { pictures }] of pages.entries()) {
-    onProgress?.(index, pages.length);
-    const page = pdf.getPage(index);
-    page.setSize(paper.width, paper.height);
-    for (const { piece, box } of pictures) {
-      const picture = await services.files.read(piece.imagePath);
-      const { bytes } = await services.pixels.run('resize', {
-        picture,
-        longSide: Math.max(box.width, box.height) * pixelsPerPoint,
-      });
-      page.drawImage(await pdf.embedJpg(bytes), { ...box, y: paper.height - box.y - box.height });
-    }
+  const total = sumBy(volumes, ({ pages }) => sumBy(pages, (page) => page.pictures.length));
+  const used = new Set<string>();
+  let done = 0;
+  const jpegFor: JpegSource = async ({ artworkId, box }) => {
+    const picture = pictures.get(artworkId);
+    const sized = picture && (await atPrintSize(pegline, picture, pixelsFor(box, dpi)));
+    if (!sized) throw damaged(contents, artworkId);
+    used.add(sized.path);
+    onProgress?.(++done, total);
+    throwIfCancelled(signal);
+    return sized.bytes;
+  };
+
+  await clearFolder(pegline, PDF_FOLDER);
+  try {
+    await pegline.vault.requireSpace(0);
+    return await pegline.vault.withNewFiles(async (newFiles) => {
+      const files = volumes.map((volume) => ({ volume, path: newFiles.reserve('temp', 'pdf') }));
+      for (const { volume, path } of files) {
+        await writeVolume(pegline, volume, { path, title: contents.book.title, jpegFor, signal });
+      }
+      return publish(pegline, bookId, files);
+    });
+  } catch (error) {
+    await clearFolder(pegline, PDF_FOLDER);
+    // A failed export mustn't be what keeps the disk full.
+    if (isOutOfSpace(error)) await clearFolder(pegline, PRINT_SIZE_FOLDER);
+    throw error;
+  } finally {
+    await trimPrintSizes(pegline, used).catch(noop);
   }
-
-  const path = `exports/${safeFileName(book.title, 'Art book')}.pdf`;
-  await vault.withNewFiles(async (newFiles) =>
-    services.files.move(await newFiles.write('temp', 'pdf', await pdf.save()), path),
-  );
-  await store.write((tx) =>
-    tx.update('books', book.id, { lastExportAt: tx.now, exportCount: book.exportCount + 1 }),
-  );
-  return path;
 }
+
+// Exports share their folders, and a cancelled one may still be clearing up when the next begins.
+const enqueue = createQueue();
+
+/** Writes a book as one PDF, or as two for a print service. They replace those of the export before. */
+export const exportBook = (
+  pegline: Pegline,
+  bookId: string,
+  options: ExportOptions = {},
+): Promise<ExportedFile[]> => enqueue(() => runExport(pegline, bookId, options));

@@ -1,20 +1,62 @@
 import escape from 'lodash/escape';
 
 import type { Size } from '../pictures/geometry';
-import type { Page } from './layout';
+import { grown, INK, wholeOf, type Box, type Page, type TextBlock } from './page';
+import { BLEED } from './paper';
 
-/** The pages' text alone. The pictures are drawn into the printed PDF afterwards. */
-export function pagesToHtml(pages: Page[], paper: Size): string {
-  const body = pages.map(({ texts }) => {
-    const lines = texts.map(
-      ({ text, size, box }) =>
-        `<p dir="auto" style="left:${box.x}pt;top:${box.y}pt;width:${box.width}pt;font-size:${size}pt">${escape(text)}</p>`,
-    );
-    return `<section>${lines.join('')}</section>`;
-  });
-  return `<!doctype html><meta charset="utf-8"><style>
-    @page { margin: 0 } body, p { margin: 0 }
-    section { position: relative; height: ${paper.height - 4}pt } section + section { break-before: page }
-    p { position: absolute; text-align: center; font-family: Georgia, serif; color: #666 }
-  </style>${body.join('')}`;
+/**
+ * A white bar printed above each page, outside its bleed. Web views scale and shift what they print, each in its
+ * own way; where the bar lands tells by how much. Its sides are whole CSS pixels, so that none is rounded.
+ */
+export const MARK: Box = { x: 12, y: -30, width: 480, height: 12 };
+/** Room around the page for the mark and the bleed. */
+const SURROUND = 36;
+
+/** The sheet to ask for: in whole points, as Android needs, and with room for a page at any web view's scale. */
+export const sheetFor = ({ width, height }: Size): Size => ({
+  width: Math.ceil((width + 2 * SURROUND) * 1.4),
+  height: Math.ceil((height + 2 * SURROUND) * 1.4),
+});
+
+const pt = (length: number): string => `${length.toFixed(2)}pt`;
+
+const placed = ({ x, y, width, height }: Box): string =>
+  `left:${pt(x + SURROUND)};top:${pt(y + SURROUND)};width:${pt(width)};height:${pt(height)}`;
+
+function paragraph({ lines, box, face, size, colour, align, sideways }: TextBlock): string {
+  if (lines.length === 0) return '';
+  const type = `font-size:${pt(size)};line-height:${pt(box.height / lines.length)};color:${colour};text-align:${align}`;
+  const classes = sideways ? `${face} sideways` : face;
+  return `<p dir="auto" class="${classes}" style="${placed(box)};${type}">${escape(lines.join('\n'))}</p>`;
 }
+
+/** As SVG, since a web view may leave CSS backgrounds unprinted. */
+const rectangle = (box: Box, colour: string): string =>
+  `<svg style="${placed(box)}"><rect width="100%" height="100%" fill="${colour}"/></svg>`;
+
+function section(page: Page): string {
+  const ground = page.ground === INK.paper ? '' : rectangle(grown(wholeOf(page), BLEED + 3), page.ground);
+  return `<section>${rectangle(MARK, INK.paper)}${ground}${page.texts.map(paragraph).join('')}</section>`;
+}
+
+/** The pages' text on its ground: a web view sets every script and emoji. The rest is drawn into its PDF. */
+export function pagesToHtml(pages: Page[]): string {
+  const { width, height } = grown(wholeOf(pages[0]), SURROUND);
+  return `<!doctype html><html><head><meta charset="utf-8"><style>
+    @page { margin: 0 }
+    body, p { margin: 0; -webkit-text-size-adjust: none; text-rendering: geometricPrecision }
+    section { position: relative; width: ${pt(width)}; height: ${pt(height)} }
+    section + section { page-break-before: always }
+    section > * { position: absolute; white-space: pre; font-variant-ligatures: no-common-ligatures }
+    .serif { font-family: BookSerif, serif }
+    .sans { font-family: -apple-system, sans-serif }
+    .sideways { -webkit-transform: rotate(90deg); transform: rotate(90deg) }
+  </style></head><body>${pages.map(section).join('')}</body></html>`;
+}
+
+/** For a printer, which knows where its platform keeps the font file. Local files don't load in a print view. */
+export const withSerif = (html: string, base64Font: string): string =>
+  html.replace(
+    '<style>',
+    `<style>@font-face { font-family: BookSerif; font-display: swap; src: url(data:font/ttf;base64,${base64Font}) }`,
+  );

@@ -1,8 +1,13 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Browser } from '@playwright/test';
 
+import { withSerif } from '@/core/books/html';
 import type { Printer } from '@/core/services';
 
 import { launchChromium } from './chromium';
+
+const SERIF_FILE = require.resolve('@expo-google-fonts/lora/400Regular_Italic/Lora_400Regular_Italic.ttf');
 
 export interface ChromiumPrinter extends Printer {
   close(): Promise<void>;
@@ -18,7 +23,7 @@ export function createChromiumPrinter(): ChromiumPrinter {
       ).newPage({ javaScriptEnabled: false, offline: true });
       try {
         await page.route('**', (route) => route.abort());
-        await page.setContent(html);
+        await page.setContent(withSerif(html, await readFile(SERIF_FILE, 'base64')));
         return new Uint8Array(
           await page.pdf({ width: `${width / 72}in`, height: `${height / 72}in`, printBackground: true }),
         );

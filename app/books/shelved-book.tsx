@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { askForName } from '@/components/rename-sheet';
+import { IconButton } from '@/components/ui/button';
+import { choose, confirm } from '@/components/ui/dialogs';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useAction } from '@/components/use-action';
+import { SHADOW } from '@/constants/theme';
+import { bookRule, updateBook } from '@/core/books/books';
+import { pagesIn } from '@/core/books/contents';
+import { PAPER_NAMES, PAPER_SIZES } from '@/core/books/paper';
+import { BOOK, deleteCollection } from '@/core/library/collections';
+import type { Pegline } from '@/core/pegline';
+import type { Book } from '@/core/storage/records';
+import { counted } from '@/core/words';
+import { usePegline } from '@/hooks/pegline';
+import { themedStyles } from '@/hooks/theme';
+
+import { BookCover } from './book-cover';
+import { useBook } from './use-book';
+
+/** The room on each side of a book. */
+export const SHELF_SPACING = 10;
+const TALLEST = PAPER_SIZES.a4.height / PAPER_SIZES.a4.width;
+
+async function openMenu(pegline: Pegline, { id, title }: Book): Promise<void> {
+  const choice = await choose(title, [
+    { value: 'rename', label: 'Rename', icon: 'pencil-outline' },
+    { value: 'delete', label: 'Delete book', icon: 'trash-outline', danger: true },
+  ]);
+  if (choice === 'rename') {
+    const save = (name: string): Promise<void> => updateBook(pegline, id, { title: name });
+    await askForName({
+      title: 'Rename book',
+      label: 'Title',
+      rule: bookRule.shape.title,
+      initial: title,
+      save,
+    });
+  }
+  if (choice !== 'delete') return;
+  const message = `“${title}” will be deleted. Its pieces stay in your Library.`;
+  if (await confirm({ title: 'Delete this book?', message, confirmLabel: 'Delete', danger: true })) {
+    await deleteCollection(pegline, BOOK, id);
+  }
+}
+
+/** A book standing on its own length of shelf. */
+export function ShelvedBook({ id, width }: { id: string; width: number }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const pegline = usePegline();
+  const contents = useBook(id);
+  const { run } = useAction();
+  if (!contents) return null;
+
+  const { book, pieces } = contents;
+  const coverWidth = width - 2 * SHELF_SPACING;
+  const length =
+    pieces.length > 0 ? `${counted(pagesIn(contents), 'page')} · ${PAPER_NAMES[book.paper]}` : 'Empty';
+  const exported = book.lastExportAt
+    ? `Exported ${format(book.lastExportAt, 'd MMM yyyy')}`
+    : 'Not exported yet';
+  return (
+    <View testID="book" style={[styles.place, { width }]}>
+      <Touchable
+        aria-label={`Open ${book.title}`}
+        onPress={() => navigation.navigate('BookEditor', { id })}
+        style={[styles.stand, { height: coverWidth * TALLEST }]}
+      >
+        <BookCover contents={contents} width={coverWidth} />
+      </Touchable>
+      <View style={styles.plank} />
+      <View style={styles.label}>
+        <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+          {book.title}
+        </Text>
+        <Text variant="meta" color="secondary">
+          {length}
+        </Text>
+        <Text variant="meta" color="secondary">
+          {exported}
+        </Text>
+        <View style={styles.menu}>
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`Rename or delete ${book.title}`}
+            onPress={() => run(() => openMenu(pegline, book))}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: { paddingBottom: 28 },
+  stand: { alignItems: 'center', justifyContent: 'flex-end' },
+  plank: { height: 7, backgroundColor: colors.rose, boxShadow: SHADOW.button },
+  label: { paddingHorizontal: SHELF_SPACING, paddingTop: 12 },
+  title: { marginRight: 28, marginBottom: 2 },
+  menu: { position: 'absolute', top: 3, right: 0 },
+}));

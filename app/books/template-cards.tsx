@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { COLUMN_WIDTH, GUTTER, RADIUS, SHADOW } from '@/constants/theme';
+import { inPrintOrder, type BookContents } from '@/core/books/contents';
+import { layOutPage } from '@/core/books/layout';
+import type { Page } from '@/core/books/page';
+import { templateSchema, type Template } from '@/core/storage/records';
+import { themedStyles } from '@/hooks/theme';
+
+import { PageView } from './page-view';
+
+const TEMPLATES: Record<Template, { name: string; detail: string }> = {
+  minimal: { name: 'Minimal', detail: 'One a page' },
+  grid: { name: 'Grid', detail: 'Four a page' },
+  timeline: { name: 'Timeline', detail: 'By date' },
+};
+const SPACING = 8;
+
+const firstPageIn = (template: Template, contents: BookContents): Page =>
+  layOutPage(
+    { ...contents, book: { ...contents.book, template }, pieces: inPrintOrder(template, contents.pieces) },
+    0,
+    { watermark: false },
+  );
+
+interface Props {
+  contents: BookContents;
+  onChange(template: Template): void;
+}
+
+/** Each template, shown as this book's own first page. */
+export function TemplateCards({ contents, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (GUTTER + SPACING);
+  return (
+    <View role="radiogroup" aria-label="Template" style={styles.cards}>
+      {templateSchema.options.map((template) => {
+        const { name, detail } = TEMPLATES[template];
+        const selected = template === contents.book.template;
+        return (
+          <Card
+            key={template}
+            role="radio"
+            aria-checked={selected}
+            aria-label={`${name}. ${detail}`}
+            onPress={() => onChange(template)}
+            style={[styles.card, { minWidth: Math.floor(room / 3) }, selected && styles.chosen]}
+          >
+            <View style={styles.miniature}>
+              <PageView page={firstPageIn(template, contents)} width={(room / 3) * 0.74} />
+            </View>
+            <Text variant="smallLabel">{name}</Text>
+            <Text variant="meta" color="secondary">
+              {detail}
+            </Text>
+            {selected && (
+              <View style={styles.tick}>
+                <Icon name="checkmark" size={14} color="onAccent" />
+              </View>
+            )}
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 0,
+    paddingHorizontal: 2,
+    paddingVertical: 12,
+    borderWidth: 2,
+    borderRadius: RADIUS.row,
+  },
+  chosen: { borderColor: colors.accent },
+  miniature: { marginBottom: 8, boxShadow: SHADOW.paper },
+  tick: {
+    position: 'absolute',
+    top: 4,
+    right: 4,
+    padding: 4,
+    borderRadius: 12,
+    backgroundColor: colors.accent,
+  },
+}));

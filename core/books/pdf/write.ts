@@ -1,0 +1,86 @@
+import {
+  JpegEmbedder,
+  PDFCrossRefSection,
+  PDFStream,
+  PDFTrailer,
+  PDFTrailerDict,
+  typedArrayFor,
+  type PDFDocument,
+  type PDFObject,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+import sortBy from 'lodash/sortBy';
+
+import type { FileWriter } from '../../services';
+import type { Slot } from './compose';
+
+const BUFFER_BYTES = 64 * 1024;
+
+interface Output {
+  position(): number;
+  put(part: string | Uint8Array): Promise<void>;
+  flush(): Promise<void>;
+}
+
+/** Gathers small parts into one write, and hands large ones straight to the file. */
+function bufferedOutput(file: FileWriter): Output {
+  const buffer = new Uint8Array(BUFFER_BYTES);
+  let held = 0;
+  let position = 0;
+  const flush = async (): Promise<void> => {
+    if (held > 0) await file.append(buffer.slice(0, held));
+    held = 0;
+  };
+  return {
+    flush,
+    position: () => position,
+    async put(part) {
+      const bytes = typedArrayFor(part);
+      position += bytes.length;
+      if (held + bytes.length > BUFFER_BYTES) await flush();
+      if (bytes.length > BUFFER_BYTES) return file.append(bytes);
+      buffer.set(bytes, held);
+      held += bytes.length;
+    },
+  };
+}
+
+/**
+ * Writes a document object by object, with one JPEG in memory at a time. The library's own `save` would hold
+ * them all, and copy each byte by byte.
+ */
+export async function writePdf(
+  file: FileWriter,
+  { context }: PDFDocument,
+  slots: Slot[],
+  jpegFor: (slot: Slot) => Promise<Uint8Array>,
+): Promise<void> {
+  const output = bufferedOutput(file);
+  const written: { ref: PDFRef; position: number }[] = [];
+
+  async function putObject(ref: PDFRef, object: PDFObject): Promise<void> {
+    written.push({ ref, position: output.position() });
+    const opening = `${ref.objectNumber} ${ref.generationNumber} obj\n`;
+    if (!(object instanceof PDFStream)) return output.put(`${opening}${object}\nendobj\n`);
+    object.updateDict();
+    await output.put(`${opening}${object.dict}\nstream\n`);
+    await output.put(object.getContents());
+    await output.put('\nendstream\nendobj\n');
+  }
+
+  // The second line tells programs that the file is binary.
+  await output.put('%PDF-1.7\n%\x81\x81\x81\x81\n');
+  for (const [ref, object] of context.enumerateIndirectObjects()) await putObject(ref, object);
+  for (const slot of slots) {
+    await (await JpegEmbedder.for(await jpegFor(slot))).embedIntoContext(context, slot.ref);
+    await putObject(slot.ref, context.lookup(slot.ref, PDFStream));
+    context.delete(slot.ref);
+  }
+
+  const index = PDFCrossRefSection.create();
+  for (const { ref, position } of sortBy(written, 'ref.objectNumber')) index.addEntry(ref, position);
+  const { Root, Info, ID } = context.trailerInfo;
+  const trailer = PDFTrailerDict.of(context.obj({ Size: context.largestObjectNumber + 1, Root, Info, ID }));
+  await output.put(`${index}${trailer}\n${PDFTrailer.forLastCrossRefSectionOffset(output.position())}\n`);
+  await output.flush();
+}
