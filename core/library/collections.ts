@@ -76,7 +76,7 @@ export function appendItems(tx: Transaction, kind: Collection, ownerId: string, 
 }
 
 /** Takes a piece out of a list, and off its cover. */
-export function removeItem(tx: Transaction, kind: Collection, ownerId: string, artworkId: string): void {
+function removeItem(tx: Transaction, kind: Collection, ownerId: string, artworkId: string): void {
   tx.remove(kind.table, itemId(ownerId, artworkId));
   if (kind.owners !== 'exhibitions' && tx.get(kind.owners, ownerId)?.coverArtworkId === artworkId) {
     tx.update(kind.owners, ownerId, { coverArtworkId: null });
