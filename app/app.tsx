@@ -16,6 +16,7 @@ import { themedStyles } from '@/hooks/theme';
 import { BackgroundWork } from './background-work';
 import { Navigation } from './navigation/navigation';
 import { CrashBoundary, Trouble } from './trouble';
+import { RecorderHost } from './voice/recorder-host';
 import { WidgetFeed } from './widget-feed';
 
 void SplashScreen.preventAutoHideAsync();
@@ -65,6 +66,7 @@ export function App({ services, children }: Props): ReactNode {
                 <Navigation />
               </CrashBoundary>
               <BackgroundWork />
+              <RecorderHost />
               <WidgetFeed />
               {children}
             </PeglineContext>
