@@ -4,7 +4,7 @@ import { useController, useForm, type Control, type UseFormReturn } from 'react-
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { TOUCH } from '@/constants/theme';
+import { GAP, TOUCH } from '@/constants/theme';
 import {
   childRule,
   CRAYONS,
@@ -108,7 +108,14 @@ export async function openChildForm(pegline: Pegline, child?: Child): Promise<st
 }
 
 const useStyles = themedStyles((colors) => ({
-  crayons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 6, marginHorizontal: -6 },
+  crayons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: 6,
+    columnGap: GAP,
+    rowGap: 4,
+    maxWidth: 4 * (TOUCH + GAP),
+  },
   crayon: {
     width: TOUCH,
     height: TOUCH,
