@@ -31,7 +31,7 @@ const LOOKS: Record<string, Look> = {
   'widget-mark': { scale: 3, reach: 46, side: 320 },
 };
 
-function drawMark({ scale, reach, side = 1024, ground, stencil }: Look): Promise<Buffer> {
+function drawMark({ scale, reach, side = 1024, ground, stencil }: Look): Buffer {
   const canvas = createCanvas(side, side);
   const context = canvas.getContext('2d');
   const draw = ({ d, colour, stroke }: MarkPath): void => {
@@ -56,11 +56,11 @@ function drawMark({ scale, reach, side = 1024, ground, stencil }: Look): Promise
     stroke: 2,
   });
   SHEETS.rainbow.forEach(draw);
-  return canvas.encode('png');
+  return canvas.encodeSync('png');
 }
 
 /** What Android's widget gallery shows. */
-function drawWidget(wide: boolean): Promise<Buffer> {
+function drawWidget(wide: boolean): Buffer {
   const canvas = createCanvas(wide ? 680 : 320, 320);
   const context = canvas.getContext('2d');
   context.fillStyle = PALETTES.light.inset;
@@ -74,7 +74,7 @@ function drawWidget(wide: boolean): Promise<Buffer> {
   );
   Object.assign(context, { font: `38px ${SERIF}`, textAlign: 'center', fillStyle: PALETTES.light.title });
   if (wide) context.fillText(subjectOf(0).title, 520, 172);
-  return canvas.encode('png');
+  return canvas.encodeSync('png');
 }
 
 command(async () => {
@@ -84,5 +84,5 @@ command(async () => {
     'widget-medium': drawWidget(true),
   };
   for (const [name, png] of Object.entries(pictures))
-    await writeFile(join(ROOT, 'assets', `${name}.png`), await png);
+    await writeFile(join(ROOT, 'assets', `${name}.png`), png);
 });
