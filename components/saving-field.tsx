@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
@@ -13,6 +13,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur'
   /** The stored text. Give the field a `key` if it can come to show another record. */
   value: string;
   rule: z.ZodType<string, string>;
+  /** Resolves once `value` has become this text. */
   onSave(text: string): Promise<unknown>;
   /** Told whether the field holds text that broke the rule or failed to save. */
   onUnsaved?: (unsaved: boolean) => void;
@@ -31,11 +32,13 @@ export function SavingField({ value, rule, onSave, onUnsaved, ...input }: Props)
   } = useController({ control, name: 'text' });
 
   // A change from elsewhere, such as sync, shows here unless it would overwrite what is being typed.
-  const saving = useRef(0);
+  const [saves, setSaves] = useState(0);
   const follow = useEffectEvent((text: string) => {
-    if (saving.current === 0 && !invalid && rule.safeParse(typed).data !== text) reset({ text });
+    if (!invalid && rule.safeParse(typed).data !== text) reset({ text });
   });
-  useEffect(() => follow(value), [value]);
+  useEffect(() => {
+    if (saves === 0) follow(value);
+  }, [value, saves]);
 
   const tell = useEffectEvent((unsaved: boolean) => onUnsaved?.(unsaved));
   useEffect(() => {
@@ -45,11 +48,11 @@ export function SavingField({ value, rule, onSave, onUnsaved, ...input }: Props)
   }, [invalid]);
 
   const save = async (): Promise<void> => {
-    saving.current += 1;
+    setSaves((count) => count + 1);
     await handleSubmit(({ text }) => onSave(text))().catch((failure: unknown) =>
       setError('text', { message: messageOf(failure) }),
     );
-    saving.current -= 1;
+    setSaves((count) => count - 1);
   };
 
   return (

@@ -22,6 +22,8 @@ export interface SampleOptions {
   albums?: number;
   /** Whether every fifth piece is a favourite. */
   favourites?: boolean;
+  /** Stores every picture at a thumbnail's size, so that thousands fit. */
+  small?: boolean;
 }
 
 const CHILDREN = [
@@ -77,8 +79,11 @@ export function loadSampleLibrary(
     children = isPro(storage) ? 2 : 1,
     albums = 3,
     favourites = true,
+    small = false,
   } = options;
-  const drawing = memoize((seed: number) => Promise.all([source('drawing', seed), source('thumb', seed)]));
+  const drawing = memoize((seed: number) =>
+    Promise.all([source(small ? 'thumb' : 'drawing', seed), source('thumb', seed)]),
+  );
 
   return storage.vault.withNewFiles(async (newFiles) => {
     const writeFiles = async (index: number): Promise<string[]> => {
@@ -96,7 +101,7 @@ export function loadSampleLibrary(
       const childIds = addChildren(tx, children);
       const ids = written.map(([originalPath, imagePath, thumbPath], index) => {
         const { title, note, tags } = subjectOf(index);
-        const { width, height } = drawingSize(index);
+        const { width, height } = drawingSize(index, small ? 400 : undefined);
         const artwork = tx.put('artworks', storage.services.newId(), {
           originalPath,
           originalWidth: width,

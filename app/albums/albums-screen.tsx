@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContentWidth } from '@/components/art/grid-geometry';
 import { openAlbumForm } from '@/components/pickers/album-form';
@@ -42,9 +41,11 @@ export function AlbumsScreen(): ReactNode {
       subtitle={counted(albums.length, 'album')}
       actions={<IconButton icon="add" ground="inset" label="New album" onPress={create} />}
     >
-      <FlashList
+      <FlatList
         data={chunk(albums, columns)}
-        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={(_, index) => String(index)}
+        initialNumToRender={5}
+        windowSize={5}
         contentContainerStyle={styles.list}
         renderItem={({ item: row }) => (
           <View style={styles.row}>

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
@@ -32,10 +32,12 @@ interface Props {
 export function SortableGrid({ ids, selection, onPress, onMove }: Props): ReactNode {
   const geometry = useGridGeometry();
   const { columns, side, rowHeight } = geometry;
+  const [height, setHeight] = useState(0);
   const still = useReducedMotion();
   const { drag, gesture, finger, gridRef, onScroll } = useDrag({
     ids,
     geometry,
+    height,
     onMove,
     onHold: selection.toggle,
   });
@@ -69,7 +71,11 @@ export function SortableGrid({ ids, selection, onPress, onMove }: Props): ReactN
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.grid}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={styles.grid}
+      >
         <ArtGrid
           ref={gridRef}
           sections={[{ ids }]}

@@ -26,6 +26,8 @@ export interface Drag {
 interface Options {
   ids: string[];
   geometry: GridGeometry;
+  /** Of the part of the grid that is on screen. */
+  height: number;
   onMove(id: string, to: number): Promise<unknown>;
   /** The piece was held and let go without being moved. */
   onHold(id: string): void;
@@ -44,7 +46,13 @@ interface Dragging {
  * Hold and drag in a grid of even rows. Places come from arithmetic, not from the cells, so the grid still mounts
  * only what is on screen, however far a piece is carried.
  */
-export function useDrag({ ids, geometry: { columns, side, rowHeight }, onMove, onHold }: Options): Dragging {
+export function useDrag({
+  ids,
+  geometry: { columns, side, rowHeight },
+  height,
+  onMove,
+  onHold,
+}: Options): Dragging {
   const gridRef = useRef<GridHandle>(null);
   const finger = useSharedValue({ x: 0, y: 0 });
   const scrolled = useSharedValue(0);
@@ -79,7 +87,7 @@ export function useDrag({ ids, geometry: { columns, side, rowHeight }, onMove, o
     const grid = gridRef.current;
     if (!grid || !strayed.get()) return;
     const { y } = finger.get();
-    const overshoot = y - clamp(y, EDGE, grid.getWindowSize().height - EDGE);
+    const overshoot = y - clamp(y, EDGE, height - EDGE);
     const offset = Math.max(0, scrolled.get() + (overshoot / EDGE) * POINTS_PER_FRAME);
     if (overshoot !== 0) grid.scrollToOffset({ offset, animated: false });
     const to = Math.min(placeUnderFinger(), last);

@@ -15,6 +15,8 @@ import type { Child } from '@/core/storage/records';
 import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
+import { confirmDeletion } from '../library/piece-actions';
+
 const SHOWN = 4;
 const SPACING = 8;
 
@@ -48,6 +50,7 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
 
   const remove = async (): Promise<void> => {
     const theirArt = await askAboutArt(child, ids.length);
+    if (theirArt === 'delete' && !(await confirmDeletion(pegline, ids))) return;
     if (theirArt) await deleteChild(pegline, child.id, theirArt);
   };
 

@@ -1,39 +1,45 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 
-import { ADD_BUTTON_CLEARANCE, GUTTER, TOUCH } from '@/constants/theme';
+import { ADD_BUTTON_CLEARANCE, GUTTER } from '@/constants/theme';
 import type { Section } from '@/core/library/browse';
 import { counted } from '@/core/words';
 
 import { Dot } from '../ui/chip';
 import { Text } from '../ui/text';
 import { ArtCell, type CellHandlers } from './art-cell';
-import { CELL_GAP, useGridGeometry } from './grid-geometry';
+import { CELL_GAP, useGridGeometry, type GridGeometry } from './grid-geometry';
 import { SelectAll, type Selection } from './selection';
 
 /** A section's heading, or the row of its pieces that begins at `start`. */
 interface Line {
   section: Section;
   start?: number;
+  offset: number;
+  length: number;
 }
 
-export type GridHandle = FlashListRef<Line>;
+export type GridHandle = FlatList<Line>;
 
-function linesOf(sections: Section[], columns: number): Line[] {
+function linesOf(sections: Section[], { columns, rowHeight, headingHeight }: GridGeometry): Line[] {
   const lines: Line[] = [];
+  let offset = 0;
+  const add = (section: Section, length: number, start?: number): void => {
+    lines.push({ section, start, offset, length });
+    offset += length;
+  };
   for (const section of sections) {
-    if (section.title) lines.push({ section });
-    for (let start = 0; start < section.ids.length; start += columns) lines.push({ section, start });
+    if (section.title) add(section, headingHeight);
+    for (let start = 0; start < section.ids.length; start += columns) add(section, rowHeight, start);
   }
   return lines;
 }
 
-function Heading({ section, selection }: { section: Section; selection?: Selection }): ReactNode {
+function Heading({ line: { section, length }, selection }: { line: Line; selection?: Selection }): ReactNode {
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, { minHeight: length }]}>
       {section.colour !== undefined && <Dot colour={section.colour} />}
-      <Text role="heading" variant="cardTitle" numberOfLines={2} style={styles.title}>
+      <Text role="heading" variant="cardTitle" numberOfLines={1} style={styles.title}>
         {section.title}
       </Text>
       {selection ? (
@@ -47,7 +53,7 @@ function Heading({ section, selection }: { section: Section; selection?: Selecti
   );
 }
 
-interface Props extends CellHandlers, Pick<FlashListProps<Line>, 'ListHeaderComponent' | 'onScroll'> {
+interface Props extends CellHandlers, Pick<FlatListProps<Line>, 'ListHeaderComponent' | 'onScroll'> {
   ref?: Ref<GridHandle>;
   sections: Section[];
   /** Given while pieces are being selected: a tap then ticks a piece, in place of `onPress`. */
@@ -56,12 +62,18 @@ interface Props extends CellHandlers, Pick<FlashListProps<Line>, 'ListHeaderComp
   wrapCell?: (cell: ReactElement, index: number) => ReactNode;
 }
 
-/** Thumbnails in sections. Only the rows near the screen are mounted, and they are reused as it scrolls. */
+/**
+ * Thumbnails in sections, of which only the rows near the screen are mounted. Heights are worked out and not
+ * measured: a list that measures finds every row empty while its screen is hidden, and mounts them all.
+ */
 export function ArtGrid({ sections, selection, onPress, onHold, wrapCell, ...list }: Props): ReactNode {
-  const { columns, side, rowHeight } = useGridGeometry();
-  const renderLine = ({ item: { section, start } }: { item: Line }): ReactElement =>
+  const geometry = useGridGeometry();
+  const { columns, side, rowHeight } = geometry;
+  const { height } = useWindowDimensions();
+  const lines = linesOf(sections, geometry);
+  const renderLine = ({ item, item: { section, start } }: { item: Line }): ReactElement =>
     start === undefined ? (
-      <Heading section={section} selection={selection} />
+      <Heading line={item} selection={selection} />
     ) : (
       <View style={[styles.row, { minHeight: rowHeight }]}>
         {section.ids.slice(start, start + columns).map((id, column) => {
@@ -80,13 +92,17 @@ export function ArtGrid({ sections, selection, onPress, onHold, wrapCell, ...lis
     );
 
   return (
-    <FlashList
+    <FlatList
       {...list}
       testID="art-grid"
-      data={linesOf(sections, columns)}
+      data={lines}
       renderItem={renderLine}
-      getItemType={({ start }) => (start === undefined ? 'heading' : 'row')}
-      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={(_, index) => String(index)}
+      getItemLayout={(_, index) => ({ ...lines[index], index })}
+      initialNumToRender={Math.floor(height / rowHeight)}
+      windowSize={4}
+      removeClippedSubviews={false}
+      scrollEventThrottle={16}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -98,7 +114,6 @@ const styles = StyleSheet.create({
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
   row: { flexDirection: 'row', gap: CELL_GAP, paddingHorizontal: GUTTER },
   heading: {
-    minHeight: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

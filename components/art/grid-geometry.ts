@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, TYPE } from '@/constants/theme';
+import { GUTTER, TOUCH, TYPE } from '@/constants/theme';
 
 export const CELL_GAP = 8;
 /** The space above and below a cell's caption, together. */
@@ -12,6 +12,7 @@ export interface GridGeometry {
   /** The side of a cell's square mount. */
   side: number;
   rowHeight: number;
+  headingHeight: number;
 }
 
 /** The width between a screen's gutters. */
@@ -26,5 +27,10 @@ export function useGridGeometry(): GridGeometry {
   const room = useContentWidth() + CELL_GAP;
   const columns = Math.max(textScale > 1.25 ? 2 : 3, Math.floor(room / 150));
   const side = room / columns - CELL_GAP;
-  return { columns, side, rowHeight: Math.ceil(side + TYPE.meta.lineHeight * textScale + CAPTION_SPACE) };
+  return {
+    columns,
+    side,
+    rowHeight: Math.ceil(side + TYPE.meta.lineHeight * textScale + CAPTION_SPACE),
+    headingHeight: Math.max(TOUCH, Math.ceil(TYPE.cardTitle.lineHeight * textScale)),
+  };
 }
