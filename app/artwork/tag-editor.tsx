@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SavingField } from '@/components/saving-field';
 import { Chip, Chips } from '@/components/ui/chip';
 import { useReportError } from '@/components/use-action';
-import { editArtworks } from '@/core/library/artworks';
+import { distinctTags, editArtworks } from '@/core/library/artworks';
 import { splitTags, suggestTags, typedTagsRule } from '@/core/library/tags';
 import type { Artwork } from '@/core/storage/records';
 import { usePegline, useRecords } from '@/hooks/pegline';
@@ -18,16 +18,20 @@ interface Props {
 export function TagEditor({ artwork, onUnsaved }: Props): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
-  const [typing, setTyping] = useState<{ text: string; entered: string[] } | null>(null);
-  const { text, entered } = typing ?? { text: '', entered: artwork.tags };
+  const [draft, setDraft] = useState<{ text: string; entered: string[] } | null>(null);
+  const { text, entered } = draft ?? { text: '', entered: artwork.tags };
   const typed = splitTags(text);
   const suggestions = useRecords((records) => suggestTags(records, typed.at(-1) ?? '', artwork.tags));
 
   const save = (tags: string[], inField: string): Promise<void> => {
-    setTyping(inField ? { text: inField, entered: tags } : null);
-    return editArtworks(pegline, [artwork.id], { tags: [...tags, ...splitTags(inField)] });
+    // Held until it is stored, so that a quick second change builds on this one.
+    const next = { text: inField, entered: tags };
+    const letGo = (): void => setDraft((current) => (current === next && !inField ? null : current));
+    setDraft(next);
+    return editArtworks(pegline, [artwork.id], { tags: [...tags, ...splitTags(inField)] }).finally(letGo);
   };
-  const enter = (tags: string[]): void => void save([...entered, ...tags], '').catch(reportError);
+  const enter = (tags: string[]): void =>
+    void save(distinctTags([...entered, ...tags]), '').catch(reportError);
   const remove = (tag: string): void =>
     void save(
       entered.filter((other) => other !== tag),

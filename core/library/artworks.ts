@@ -10,10 +10,12 @@ import { isMadeOn } from './made-on';
 import { byCapture, ordering } from './ordering';
 import { checked, textRule } from './rules';
 
+export const distinctTags = (tags: string[]): string[] => uniqBy(tags, (tag) => tag.toLowerCase());
+
 export const artworkRule = z.object({
   title: textRule(80),
   note: textRule(1000),
-  tags: z.array(textRule(40, 'Enter a tag.')).transform((tags) => uniqBy(tags, (tag) => tag.toLowerCase())),
+  tags: z.array(textRule(40, 'Enter a tag.')).transform(distinctTags),
   madeOn: z.string().refine(isMadeOn, 'Choose a date.'),
   childId: z.string().nullable(),
   favourite: z.boolean(),

@@ -56,6 +56,7 @@ test('every field is saved as it changes, a tag that is still being typed too', 
   await expect(field(page, 'Tags')).toHaveValue('');
   await field(page, 'Tags').pressSequentially('crayon, red\n');
   await expect(button(page, 'Remove tag red')).toBeVisible();
+  await expect(field(page, 'Tags')).toHaveValue('');
   await field(page, 'Tags').pressSequentially('redder');
   await stored(page, 'artworks');
 
