@@ -11,7 +11,7 @@ import { derived } from '../storage/derived';
 import type { Draft } from '../storage/records';
 import type { Transaction } from '../storage/transaction';
 import { counted } from '../words';
-import { emptyBin, removeCards } from './bin';
+import { binnedIds, removeCards } from './bin';
 import type { IncomingPhoto } from './intake';
 
 export interface BatchDetails {
@@ -79,9 +79,9 @@ function keepDraft(tx: Transaction, draft: Draft, details: BatchDetails, created
 }
 
 function keepDrafts(tx: Transaction, ids: string[], details: BatchDetails): string[] {
-  emptyBin(tx);
   const kept = ids
     .flatMap((id) => tx.get('drafts', id) ?? [])
+    .filter(({ binned }) => !binned)
     // A millisecond apart, so that `createdAt` holds the capture order.
     .map((draft, index) => keepDraft(tx, draft, details, tx.now + index));
   if (details.albumId) appendItems(tx, ALBUM, details.albumId, kept);
@@ -89,9 +89,9 @@ function keepDrafts(tx: Transaction, ids: string[], details: BatchDetails): stri
 }
 
 /**
- * Finishes each card's picture, commits them together and returns their ids. If one fails, those before it are
- * saved and the rest stay in the batch. Files that Review has already named as unreadable are dropped; one that
- * only now turns out so stays, to be named.
+ * Finishes each card's picture, commits them together and returns their ids. A card that fails stays in the batch,
+ * as do all after it on a full disk: the others are saved, and then the failure is thrown. Files that Review has
+ * already named as unreadable are dropped; one that only now turns out so stays, to be named.
  */
 export async function saveBatch(
   pegline: Pegline,
@@ -100,23 +100,23 @@ export async function saveBatch(
 ): Promise<string[]> {
   const { store, intake, darkroom, settings } = pegline;
   const [unreadable, ids] = partition(listCardIds(store.getState()), intake.isHopeless);
+  await store.write((tx) => removeCards(tx, [...unreadable, ...binnedIds(tx.before)]));
   await settings.update({ lastChildId: details.childId });
-  await discardCards(pegline, unreadable);
   const finished: string[] = [];
-  const commit = (): Promise<string[]> => store.write((tx) => keepDrafts(tx, finished, details));
-  for (const id of ids) {
-    throwIfCancelled(signal);
-    onProgress?.(finished.length, ids.length);
+  let failure: unknown;
+  for (const [index, id] of ids.entries()) {
+    onProgress?.(index, ids.length);
     try {
       await intake.finish(id);
       await darkroom.finish(id);
       finished.push(id);
     } catch (error) {
-      if (intake.isHopeless(id)) continue;
-      await commit();
-      throw error;
+      if (!intake.isHopeless(id)) failure = error;
     }
+    throwIfCancelled(signal);
+    if (isOutOfSpace(failure)) break;
   }
-  throwIfCancelled(signal);
-  return commit();
+  const saved = await store.write((tx) => keepDrafts(tx, finished, details));
+  if (failure) throw failure;
+  return saved;
 }

@@ -1,5 +1,5 @@
 import type { Storage } from '../pegline';
-import type { Transaction } from '../storage/transaction';
+import type { Snapshot, Transaction } from '../storage/transaction';
 
 export function removeCards(tx: Transaction, ids: string[]): void {
   for (const id of ids) {
@@ -10,25 +10,10 @@ export function removeCards(tx: Transaction, ids: string[]): void {
   }
 }
 
-export function emptyBin(tx: Transaction): void {
-  removeCards(
-    tx,
-    tx.all('drafts').flatMap(({ id, binned }) => (binned ? id : [])),
-  );
-}
+export const binnedIds = ({ drafts }: Snapshot): string[] =>
+  [...drafts.values()].flatMap(({ id, binned }) => (binned ? id : []));
 
-/** Deletes a draft. That can be undone until the next is deleted, the batch is saved or the app restarts. */
-export function binDraft({ store }: Storage, id: string): Promise<void> {
-  return store.write(
-    (tx) => {
-      if (tx.get('drafts', id)?.binned !== false) return;
-      emptyBin(tx);
-      tx.update('drafts', id, { binned: true });
-    },
-    { showAtOnce: true },
-  );
-}
-
-export function restoreDraft({ store }: Storage, id: string): Promise<void> {
-  return store.write((tx) => tx.update('drafts', id, { binned: false }));
+/** Deletes drafts, or brings them back. The bin is emptied by Save, and at the next start. */
+export function setBinned({ store }: Storage, ids: string[], binned: boolean): Promise<void> {
+  return store.write((tx) => ids.forEach((id) => tx.update('drafts', id, { binned })), { showAtOnce: true });
 }

@@ -11,7 +11,7 @@ import { createQueue } from '../queue';
 import type { Shot, Source } from '../storage/records';
 import { createWorker } from '../worker';
 import { forgetChoices } from './choices';
-import { removeCards } from './bin';
+import { binnedIds, removeCards } from './bin';
 
 export interface IncomingPhoto {
   uri: string;
@@ -70,26 +70,33 @@ export function createIntake(storage: Storage): Intake {
   const { services, store, vault } = storage;
   const problems = createStore<Record<string, string>>(() => ({}));
   const hopeless = new Set<string>();
+  const attempts = new Map<string, Promise<void>>();
   const enqueue = createQueue();
-  const binnedLastTime = [...store.getState().drafts.values()].flatMap(({ id, binned }) =>
-    binned ? id : [],
-  );
+  const binnedLastTime = binnedIds(store.getState());
+
+  async function attempt(id: string): Promise<void> {
+    const shot = store.getState().shots.get(id);
+    if (!shot) return;
+    if (id in problems.getState()) problems.setState(omit(problems.getState(), id), true);
+    try {
+      await develop(storage, shot);
+    } catch (error) {
+      // A shot discarded meanwhile took its file along.
+      if (!store.getState().shots.has(id)) return;
+      if (error instanceof UnreadablePhotoError && shot.source === 'import') hopeless.add(id);
+      problems.setState({ [id]: messageOf(error) });
+      throw error;
+    }
+  }
 
   const finish: Intake['finish'] = async (id) => {
     if (!store.getState().shots.has(id)) return;
-    await enqueue(async () => {
-      const shot = store.getState().shots.get(id);
-      if (!shot) return;
-      if (id in problems.getState()) problems.setState(omit(problems.getState(), id), true);
-      try {
-        await develop(storage, shot);
-      } catch (error) {
-        if (!store.getState().shots.has(id)) return;
-        if (error instanceof UnreadablePhotoError && shot.source === 'import') hopeless.add(id);
-        problems.setState({ [id]: messageOf(error) });
-        throw error;
-      }
-    });
+    if (!attempts.has(id))
+      attempts.set(
+        id,
+        enqueue(() => attempt(id)).finally(() => attempts.delete(id)),
+      );
+    await attempts.get(id);
   };
 
   const settled = createWorker(async () => {
@@ -107,7 +114,7 @@ export function createIntake(storage: Storage): Intake {
       const rawPath = await newFiles.adopt('inbox', 'photo', uri);
       await store.write((tx) => {
         const cards = [...tx.all('shots'), ...tx.all('drafts')];
-        if (cards.length === 0) forgetChoices(tx);
+        if (cards.every((card) => 'binned' in card && card.binned)) forgetChoices(tx);
         const replaced = replaces ? tx.get('drafts', replaces) : undefined;
         const position = replaced?.position ?? Math.max(0, ...cards.map((card) => card.position + 1));
         tx.put('shots', id, {

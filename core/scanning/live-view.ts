@@ -2,8 +2,8 @@ import { turnedSize, type Quad, type Size } from '../pictures/geometry';
 import type { Sighting } from '../pictures/jobs';
 import type { CoreServices } from '../services';
 import type { Rotation } from '../storage/records';
-import { looksAlike } from './auto-shutter';
 import { turnQuad } from './corners';
+import { looksAlike } from './likeness';
 
 /** The shape of the live view, which is also the shape of a phone's photo. */
 export const VIEW_SHAPE: Size = { width: 3, height: 4 };

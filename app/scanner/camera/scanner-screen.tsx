@@ -44,7 +44,9 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
   const reportError = useReportError();
   const focused = useIsFocused();
   const allowed = useCameraAccess();
-  const auto = useSetting('autoShutter');
+  // After a failed shot, the auto shutter would only fail again and again.
+  const [lastFailed, setLastFailed] = useState(false);
+  const auto = useSetting('autoShutter') && !lastFailed;
   const { count, shooting, covered, shoot, finish, importPhotos, openSystemScanner } = useScanning(replaces);
   const viewfinder = useRef<ViewfinderHandle>(null);
   const [mode, setMode] = useState(params.mode);
@@ -52,9 +54,21 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
   const [ready, setReady] = useState(false);
   const [broken, setBroken] = useState(false);
 
+  const onTaken = (): void => {
+    setLastFailed(false);
+    viewfinder.current?.confirm();
+    if (mode === 'single') finish();
+  };
+  const onFailed = (error: unknown): void => {
+    setLastFailed(true);
+    reportError(error);
+  };
   const takePhoto = (): void => {
-    if (!viewfinder.current) return;
-    shoot(viewfinder.current.capture).then(() => mode === 'single' && finish(), reportError);
+    if (viewfinder.current) shoot(viewfinder.current.capture).then(onTaken, onFailed);
+  };
+  const toggleAuto = (): void => {
+    setLastFailed(false);
+    settings.update({ autoShutter: !auto }).catch(reportError);
   };
 
   if (allowed === false || broken)
@@ -130,7 +144,7 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
                   label="Auto"
                   spokenLabel="Auto shutter"
                   checked={auto}
-                  onPress={() => settings.update({ autoShutter: !auto }).catch(reportError)}
+                  onPress={toggleAuto}
                 />
               </Tools>
             </View>

@@ -34,7 +34,10 @@ const HINTS: Record<Aim, string> = {
   taken: 'Got it. Next piece',
 };
 
-export type ViewfinderHandle = Pick<CameraHandle, 'capture'>;
+export interface ViewfinderHandle extends Pick<CameraHandle, 'capture'> {
+  /** Shows that the shot is safe, so that the sheet may be moved. */
+  confirm(): void;
+}
 
 interface Props {
   ref: Ref<ViewfinderHandle>;
@@ -67,7 +70,7 @@ export function Viewfinder({
     enabled: ready,
     autoShutter,
     sample: () =>
-      view.current && !shooting && AppState.currentState === 'active' ? view.current.sample() : null,
+      view.current && !shooting && AppState.currentState !== 'background' ? view.current.sample() : null,
     onSteady,
   });
   const blink = useSharedValue(0);
@@ -80,11 +83,11 @@ export function Viewfinder({
   useImperativeHandle(ref, () => ({
     async capture() {
       if (!view.current) throw new Error('The camera has closed.');
+      return view.current.capture();
+    },
+    confirm() {
       autoShutter.noteShot();
-      const uri = await view.current.capture();
-      // Only now may the sheet be moved.
       blink.set(withSequence(withTiming(0.8, { duration: 0 }), withTiming(0, { duration: 240 })));
-      return uri;
     },
   }));
 

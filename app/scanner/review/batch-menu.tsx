@@ -5,6 +5,8 @@ import { choose } from '@/components/ui/dialogs';
 import { useAction } from '@/components/use-action';
 import { listCards } from '@/core/scanning/batch';
 import { brightenAll, rotateAll } from '@/core/scanning/adjustments';
+import { binnedIds, setBinned } from '@/core/scanning/bin';
+import { counted } from '@/core/words';
 import { usePegline } from '@/hooks/pegline';
 
 import { useImport } from '../use-import';
@@ -17,6 +19,12 @@ export function BatchMenu(): ReactNode {
 
   const open = async (): Promise<void> => {
     const bright = listCards(pegline.store.getState()).every(({ brighten }) => brighten);
+    const binned = binnedIds(pegline.store.getState());
+    const bringBack = {
+      value: () => setBinned(pegline, binned, false),
+      label: `Bring back ${counted(binned.length, 'deleted piece')}`,
+      icon: 'trash-bin-outline',
+    } as const;
     const command = await choose('Whole batch', [
       { value: () => rotateAll(pegline, 90), label: 'Rotate all right', icon: 'arrow-redo-outline' },
       { value: () => rotateAll(pegline, 270), label: 'Rotate all left', icon: 'arrow-undo-outline' },
@@ -29,6 +37,7 @@ export function BatchMenu(): ReactNode {
         icon: 'sunny-outline',
       },
       { value: importPhotos, label: 'Import from photos', icon: 'images-outline' },
+      ...(binned.length > 0 ? [bringBack] : []),
     ]);
     await command?.();
   };

@@ -22,7 +22,7 @@ import {
 import { cropKeyOf } from '@/core/pictures/darkroom';
 import { turnQuad } from '@/core/scanning/corners';
 import { adjustPieces, cropToFoundEdges, isCropOffered, needsCheck } from '@/core/scanning/adjustments';
-import { binDraft, restoreDraft } from '@/core/scanning/bin';
+import { setBinned } from '@/core/scanning/bin';
 import type { Draft } from '@/core/storage/records';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
@@ -84,9 +84,9 @@ function CardTools({ draft, onCrop }: { draft: Draft; onCrop(): void }): ReactNo
   const reportError = useReportError();
   const { id } = draft;
   const remove = async (): Promise<void> => {
-    await binDraft(pegline, id);
+    await setBinned(pegline, [id], true);
     toast('Piece deleted', {
-      action: { label: 'Undo', onPress: () => restoreDraft(pegline, id).catch(reportError) },
+      action: { label: 'Undo', onPress: () => setBinned(pegline, [id], false).catch(reportError) },
     });
   };
   return (

@@ -1,0 +1,91 @@
+import memoize from 'lodash/memoize';
+import { describe, expect, test } from 'vitest';
+
+import { messageOf } from '@/core/errors';
+import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
+import { adjustPieces, rotateAll } from '@/core/scanning/adjustments';
+import { discardBatch, listCardIds, listDrafts, saveBatch } from '@/core/scanning/batch';
+import { setBinned } from '@/core/scanning/bin';
+import { pixels } from '@/dev/node/pixels';
+
+import { backgroundWork, DETAILS, fillBatch, incoming, smallPhoto, widthOfPhoto } from '../support/batch';
+import { atEveryStep, FAULTS } from '../support/faults';
+
+// Every trial repeats the same pixel jobs, so each is run once.
+const run = memoize(pixels.run, (...job) => JSON.stringify(job));
+const library = { wrap: () => ({ pixels: { run } }) };
+
+const widthsIn = (records) => listDrafts(records()).map(({ originalWidth }) => originalWidth);
+const twoCards = ({ pegline }) => fillBatch(pegline, 2);
+
+describe.each(FAULTS)('with a fault (%s) at each step', (fault) => {
+  test('a shot that was counted is there after reopening, and one that wasn’t is not', () =>
+    atEveryStep(fault, {
+      library,
+      act: ({ pegline }) => fillBatch(pegline, 1),
+      check: ({ records }, { error }) => expect(widthsIn(records)).toEqual(error ? [] : [widthOfPhoto(0)]),
+    }));
+
+  test('a retake leaves the old shot or the new one in its place', () =>
+    atEveryStep(fault, {
+      library,
+      prepare: twoCards,
+      act: ({ pegline }, [replaces]) => pegline.intake.add(incoming(smallPhoto(7), { replaces })),
+      check: ({ records }, { error }) =>
+        expect(widthsIn(records)).toEqual([error ? 0 : 7, 1].map(widthOfPhoto)),
+    }));
+
+  test('saving leaves each piece either saved whole or still in the batch', () =>
+    atEveryStep(fault, {
+      library: { ...library, samples: { pieces: 0, albums: 1 } },
+      prepare: async ({ pegline }) => [
+        ...(await fillBatch(pegline, 1)),
+        await pegline.intake.add(incoming(smallPhoto(1))),
+      ],
+      act: ({ pegline, records }) =>
+        saveBatch(pegline, { ...DETAILS, albumId: [...records().albums.keys()][0] }),
+      check({ records }, { error, prepared }) {
+        const saved = prepared.filter((id) => records().artworks.has(id));
+        expect([...saved, ...listCardIds(records())]).toEqual(prepared);
+        expect(records().albumItems.size).toBe(saved.length);
+        if (!error) expect(saved).toEqual(prepared);
+        else if (fault === 'full') expect(messageOf(error)).toMatch(/^Not enough space/);
+      },
+    }));
+
+  test('a re-crop leaves the old crop or the new one, with a picture to match', () =>
+    atEveryStep(fault, {
+      library,
+      prepare: ({ pegline }) => fillBatch(pegline, 1).then(() => saveBatch(pegline, DETAILS)),
+      act: ({ pegline }, ids) =>
+        adjustPieces(pegline, ids, { cropQuad: WHOLE_PHOTO }).then(() => backgroundWork(pegline)),
+      check({ records }, { error, prepared: [id] }) {
+        expect(isWholePhoto(records().artworks.get(id).cropQuad)).toBe(!error);
+        expect(records().pictures.get(id).width === widthOfPhoto(0)).toBe(!error);
+      },
+    }));
+
+  test('Rotate all turns every card or none', () =>
+    atEveryStep(fault, {
+      library,
+      prepare: twoCards,
+      act: ({ pegline }) => rotateAll(pegline, 90),
+      check: ({ records }, { error }) =>
+        expect([...records().pictures.values()].map(({ rotation }) => rotation)).toEqual(
+          error ? [0, 0] : [90, 90],
+        ),
+    }));
+
+  test.each([
+    ['deleting a card', (pegline, ids) => setBinned(pegline, ids.slice(1), true), 1],
+    ['discarding the batch', discardBatch, 0],
+  ])('%s happens wholly or not at all', (_, remove, left) =>
+    atEveryStep(fault, {
+      library,
+      prepare: twoCards,
+      act: ({ pegline }, ids) => remove(pegline, ids),
+      check: ({ records }, { error, prepared }) =>
+        expect(listCardIds(records())).toEqual(prepared.slice(0, error ? 2 : left)),
+    }),
+  );
+});

@@ -1,0 +1,257 @@
+import { describe, expect, test } from 'vitest';
+
+import { CancelledError } from '@/core/errors';
+import { ALBUM } from '@/core/library/collections';
+import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
+import {
+  adjustPieces,
+  brightenAll,
+  cropAllImports,
+  findEdges,
+  isCropOffered,
+  needsCheck,
+  rotateAll,
+} from '@/core/scanning/adjustments';
+import {
+  addPhotos,
+  discardBatch,
+  discardCards,
+  listCardIds,
+  listDrafts,
+  saveBatch,
+} from '@/core/scanning/batch';
+import { setBinned } from '@/core/scanning/bin';
+import { choicesOf, chooseForBatch } from '@/core/scanning/choices';
+import { createShutter } from '@/core/scanning/shutter';
+
+import { backgroundWork, DETAILS, fillBatch, incoming, smallPhoto, widthOfPhoto } from '../support/batch';
+import { expectWhole, openLibrary } from '../support/library';
+
+const IMPORT = { source: 'import' };
+const NOT_A_PICTURE = new TextEncoder().encode('Dear Grandma');
+
+/** A library whose pixel work stands still until `release`, and whose free space can be set. */
+async function heldLibrary() {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const disk = { free: null };
+  const library = await openLibrary({
+    wrap: ({ pixels, files }) => ({
+      pixels: { run: (name, input) => released.then(() => pixels.run(name, input)) },
+      files: { ...files, freeSpace: async () => disk.free },
+    }),
+  });
+  return { ...library, release, disk };
+}
+
+/** Adds an EXIF block that holds only DateTimeOriginal. */
+function takenAt(jpeg, moment) {
+  const tiff =
+    '4d4d002a00000008' + '000187690004000000010000001a00000000' + '000190030002000000140000002c00000000';
+  const exif = Buffer.concat([Buffer.from('Exif\0\0'), Buffer.from(tiff, 'hex'), Buffer.from(`${moment}\0`)]);
+  return Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.from([0xff, 0xe1, 0, exif.length + 2]),
+    exif,
+    jpeg.subarray(2),
+  ]);
+}
+
+describe('the shutter', () => {
+  test('puts every press on disk, in order, while no earlier shot has been looked at', async () => {
+    const { pegline, records, release } = await heldLibrary();
+    const shutter = createShutter(pegline);
+    const slowly = (index) => () =>
+      new Promise((resolve) => setTimeout(resolve, 12 - 3 * index, incoming(smallPhoto(index)).uri));
+    const presses = [slowly(0), () => Promise.reject(new Error('blurred')), slowly(2), slowly(3)].map(
+      (capture) => shutter.press(capture),
+    );
+    expect(shutter.pending.getState()).toBe(4);
+
+    const outcomes = await Promise.allSettled(presses);
+    expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual([true, false, true, true]);
+    expect(shutter.pending.getState()).toBe(0);
+    expect(await pegline.services.files.list('inbox')).toHaveLength(3);
+    release();
+    await backgroundWork(pegline);
+    expect(listDrafts(records()).map(({ originalWidth }) => originalWidth)).toEqual(
+      [0, 2, 3].map(widthOfPhoto),
+    );
+  });
+
+  test('takes no photo that it has no room for', async () => {
+    const { pegline, disk } = await heldLibrary();
+    disk.free = 1e6;
+    await expect(createShutter(pegline).press(() => expect.unreachable())).rejects.toThrow(
+      'Not enough space',
+    );
+  });
+});
+
+describe('cards', () => {
+  test('a scan arrives cropped, an import with its crop on offer, and the system scanner’s page as it is', async () => {
+    const { pegline, records } = await openLibrary();
+    for (const kind of [{}, IMPORT, { precropped: true }]) await fillBatch(pegline, 1, kind);
+    expect(
+      listDrafts(records()).map((draft) => [isWholePhoto(draft.cropQuad), isCropOffered(draft)]),
+    ).toEqual([
+      [false, false],
+      [true, true],
+      [true, false],
+    ]);
+  });
+
+  test('commands for the whole batch also reach the photos that are still waiting', async () => {
+    const { pegline, records, release } = await heldLibrary();
+    await pegline.intake.add(incoming(smallPhoto(0), IMPORT));
+    await Promise.all([cropAllImports(pegline), rotateAll(pegline, 270), brightenAll(pegline, true)]);
+    release();
+    await backgroundWork(pegline);
+    const [draft] = listDrafts(records());
+    expect(draft).toMatchObject({ cropQuad: draft.foundQuad, rotation: 270, brighten: true });
+  });
+
+  test('a doubt outlasts a turn, and ends with a crop by hand', async () => {
+    const { pegline, records } = await openLibrary();
+    const ids = await fillBatch(pegline, 1);
+    await adjustPieces(pegline, ids, { doubtful: true });
+    await adjustPieces(pegline, ids, { rotation: 90 });
+    expect(listDrafts(records()).map(needsCheck)).toEqual([true]);
+    await adjustPieces(pegline, ids, { cropQuad: WHOLE_PHOTO });
+    expect(listDrafts(records()).map(needsCheck)).toEqual([false]);
+    const [a, b, c, d] = WHOLE_PHOTO;
+    await expect(adjustPieces(pegline, ids, { cropQuad: [a, c, b, d] })).rejects.toThrow('can’t cross');
+  });
+
+  test('deleted cards return to their places, until the app restarts', async () => {
+    const { pegline, records, reopen } = await openLibrary();
+    const ids = await fillBatch(pegline, 3);
+    for (const id of ids.slice(0, 2)) await setBinned(pegline, [id], true);
+    expect(listCardIds(records())).toEqual([ids[2]]);
+    await setBinned(pegline, [ids[0]], false);
+    expect(listCardIds(records())).toEqual([ids[0], ids[2]]);
+
+    const later = await reopen();
+    expect(later.records().drafts.size).toBe(2);
+    await expectWhole(later.pegline);
+  });
+
+  test('a retake that can’t be read gives the old shot back', async () => {
+    const { pegline, records } = await openLibrary();
+    const ids = await fillBatch(pegline, 2);
+    const retake = await pegline.intake.add(incoming(NOT_A_PICTURE, { replaces: ids[0] }));
+    await backgroundWork(pegline);
+    expect(listCardIds(records())).toEqual([retake, ids[1]]);
+    await discardCards(pegline, [retake]);
+    expect(listCardIds(records())).toEqual(ids);
+    await expectWhole(pegline);
+  });
+
+  test('a batch discarded in the middle of the background work leaves nothing behind', async () => {
+    const { pegline, records, release } = await heldLibrary();
+    await addPhotos(pegline, [incoming(smallPhoto(0)), incoming(smallPhoto(1)), incoming(smallPhoto(2))]);
+    await discardBatch(pegline);
+    release();
+    await backgroundWork(pegline);
+    expect([listCardIds(records()), pegline.intake.problems.getState()]).toEqual([[], {}]);
+    await expectWhole(pegline);
+  });
+
+  test('a picked file that has vanished is named, and the rest go on', async () => {
+    const { pegline, records } = await openLibrary();
+    const photo = incoming(smallPhoto(0), IMPORT);
+    const vanished = { ...photo, uri: `${photo.uri}-gone`, name: 'gone.jpg' };
+    await expect(addPhotos(pegline, [photo, vanished, photo])).rejects.toThrow(
+      '“gone.jpg” couldn’t be added',
+    );
+    expect(listCardIds(records())).toHaveLength(2);
+  });
+});
+
+describe('saving', () => {
+  test('keeps the order, gives each piece the batch’s details, and leaves out what was deleted', async () => {
+    const { pegline, records } = await openLibrary({ samples: { pieces: 0, albums: 1, children: 2 } });
+    const [[, childId], [albumId]] = [records().children.keys(), records().albums.keys()];
+    const [first, deleted, last] = await fillBatch(pegline, 3);
+    await setBinned(pegline, [deleted], true);
+    await chooseForBatch(pegline, { childId, albumId, madeOn: '2021' });
+
+    expect(await saveBatch(pegline, choicesOf(records(), null))).toEqual([first, last]);
+    expect(ALBUM.items(records(), albumId).map(({ artworkId }) => artworkId)).toEqual([first, last]);
+    const [a, b] = [first, last].map((id) => records().artworks.get(id));
+    expect([a, b]).toMatchObject(Array(2).fill({ childId, madeOn: '2021', source: 'scan' }));
+    expect(a.createdAt).toBeLessThan(b.createdAt);
+    expect(records().drafts.size).toBe(0);
+    await expectWhole(pegline);
+
+    await fillBatch(pegline, 1);
+    const next = choicesOf(records(), pegline.settings.getState().lastChildId);
+    expect(next).toMatchObject({ childId, albumId: null, madeOn: null });
+  });
+
+  test.each([
+    [true, ['2019-12-31', DETAILS.madeOn]],
+    [false, [DETAILS.madeOn, DETAILS.madeOn]],
+  ])('with own dates %s, dates the photos %j', async (ownDates, dates) => {
+    const { pegline, records } = await openLibrary();
+    const photos = [takenAt(smallPhoto(0), '2019:12:31 23:59:00'), smallPhoto(1)];
+    await addPhotos(
+      pegline,
+      photos.map((bytes) => incoming(bytes, IMPORT)),
+    );
+    const ids = await saveBatch(pegline, { ...DETAILS, ownDates });
+    expect(ids.map((id) => records().artworks.get(id).madeOn)).toEqual(dates);
+  });
+
+  test('drops an unreadable import only after it could be named', async () => {
+    const { pegline, records } = await openLibrary();
+    await fillBatch(pegline, 1, IMPORT);
+    const bad = await pegline.intake.add(incoming(NOT_A_PICTURE, { ...IMPORT, name: 'letter.jpg' }));
+    expect(await saveBatch(pegline, DETAILS)).toHaveLength(1);
+    expect(listCardIds(records())).toEqual([bad]);
+    expect(pegline.intake.problems.getState()[bad]).toContain('letter.jpg');
+    await saveBatch(pegline, DETAILS);
+    expect(listCardIds(records())).toEqual([]);
+  });
+
+  test('never drops a camera shot that fails, and saves those after it', async () => {
+    const { pegline, records } = await openLibrary();
+    const bad = await pegline.intake.add(incoming(NOT_A_PICTURE, { name: 'Scan 1' }));
+    const good = await fillBatch(pegline, 1);
+    await expect(saveBatch(pegline, DETAILS)).rejects.toThrow('Scan 1');
+    expect([listCardIds(records()), [...records().artworks.keys()]]).toEqual([[bad], good]);
+  });
+
+  test('on a disk that fills in mid-save says so, keeps no partial record, and leaves the rest in the batch', async () => {
+    const { pegline, records, release, disk } = await heldLibrary();
+    release();
+    const ids = await fillBatch(pegline, 4);
+    disk.free = 0;
+    await adjustPieces(pegline, [ids[2]], { cropQuad: WHOLE_PHOTO });
+    await expect(saveBatch(pegline, DETAILS)).rejects.toThrow('Not enough space');
+    expect([[...records().artworks.keys()], listCardIds(records())]).toEqual([ids.slice(0, 2), ids.slice(2)]);
+    await expectWhole(pegline);
+
+    disk.free = null;
+    expect(await saveBatch(pegline, DETAILS)).toEqual(ids.slice(2));
+  });
+
+  test('when stopped, leaves the batch as it was', async () => {
+    const { pegline, records } = await openLibrary();
+    const ids = await fillBatch(pegline, 2);
+    const stop = new AbortController();
+    const options = { signal: stop.signal, onProgress: (done) => done === 1 && stop.abort() };
+    await expect(saveBatch(pegline, DETAILS, options)).rejects.toThrow(CancelledError);
+    expect([listCardIds(records()), records().artworks.size]).toEqual([ids, 0]);
+  });
+
+  test('keeps the original, in which Re-crop finds the same sheet', async () => {
+    const { pegline, records } = await openLibrary();
+    await fillBatch(pegline, 1);
+    const [id] = await saveBatch(pegline, DETAILS);
+    const artwork = records().artworks.get(id);
+    expect(await findEdges(pegline, artwork)).toEqual(
+      artwork.cropQuad.map(({ x, y }) => ({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) })),
+    );
+  });
+});
