@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useReportError } from '@/components/use-action';
 import { rotatePieces } from '@/core/library/artworks';
-import { adjustPieces } from '@/core/scanning/adjustments';
+import { adjustPiece } from '@/core/scanning/adjustments';
 import type { Artwork, Draft } from '@/core/storage/records';
 import { usePegline } from '@/hooks/pegline';
 
@@ -38,7 +38,10 @@ export function BrightenTool({
       spokenLabel="Brighten paper"
       checked={piece.brighten}
       onPress={() =>
-        adjustPieces(pegline, [piece.id], { brighten: !piece.brighten }).then(onChange, reportError)
+        adjustPiece(pegline, piece.id, ({ brighten }) => ({ brighten: !brighten })).then(
+          onChange,
+          reportError,
+        )
       }
     />
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { TOUCH } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles, useColors } from '@/hooks/theme';
 
 interface Props {
   icon: IconName;
@@ -15,12 +15,22 @@ interface Props {
   /** Set it, true or false, on a tool that can be in effect. */
   checked?: boolean;
   role?: 'button' | 'switch' | 'radio';
+  busy?: boolean;
   onPress(): void;
 }
 
 /** An icon over its name. */
-export function Tool({ icon, label, spokenLabel, checked, role = 'button', onPress }: Props): ReactNode {
+export function Tool({
+  icon,
+  label,
+  spokenLabel,
+  checked,
+  role = 'button',
+  busy,
+  onPress,
+}: Props): ReactNode {
   const styles = useStyles();
+  const { title } = useColors();
   return (
     <Touchable
       role={role}
@@ -30,7 +40,11 @@ export function Tool({ icon, label, spokenLabel, checked, role = 'button', onPre
       style={styles.tool}
     >
       <View style={[styles.pill, checked && styles.checked]}>
-        <Icon name={icon} size={22} color={checked ? 'onRose' : 'title'} />
+        {busy ? (
+          <ActivityIndicator aria-hidden color={title} />
+        ) : (
+          <Icon name={icon} size={22} color={checked ? 'onRose' : 'title'} />
+        )}
       </View>
       <Text variant="tab" centred>
         {label}

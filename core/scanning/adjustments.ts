@@ -15,22 +15,25 @@ export const isCropOffered = ({ source, foundQuad, cropQuad }: Draft): boolean =
 export const needsCheck = ({ doubtful, source, cropQuad }: Draft): boolean =>
   doubtful && (source === 'scan' || !isWholePhoto(cropQuad));
 
-/** Adjusts drafts or saved pieces. A crop that the user chose needs no more checking. */
-export function adjustPieces(
+/**
+ * Adjusts a draft or a saved piece. `adjust` is given the piece as the write finds it, so quick taps add up. A crop
+ * that the user chose needs no more checking.
+ */
+export function adjustPiece(
   { store }: Storage,
-  ids: string[],
-  { doubtful, ...adjustment }: Adjustment,
+  id: string,
+  adjust: (piece: Recipe) => Adjustment,
 ): Promise<void> {
   return store.write(
     (tx) => {
-      const { cropQuad } = adjustment;
-      if (cropQuad && !isConvex(cropQuad)) throw new UserError('The corners can’t cross.');
-      for (const id of ids) {
-        const draft = tx.get('drafts', id);
-        if (draft)
-          tx.update('drafts', id, { ...adjustment, doubtful: doubtful ?? (draft.doubtful && !cropQuad) });
-        else tx.update('artworks', id, adjustment);
-      }
+      const draft = tx.get('drafts', id);
+      const piece = draft ?? tx.get('artworks', id);
+      if (!piece) return;
+      const { doubtful, ...recipe } = adjust(piece);
+      if (recipe.cropQuad && !isConvex(recipe.cropQuad)) throw new UserError('The corners can’t cross.');
+      if (draft)
+        tx.update('drafts', id, { ...recipe, doubtful: doubtful ?? (draft.doubtful && !recipe.cropQuad) });
+      else tx.update('artworks', id, recipe);
     },
     { showAtOnce: true },
   );

@@ -6,7 +6,7 @@ import type { Sighting } from '../pictures/jobs';
 /** The level to which each channel's mean is brought, which evens out exposure and white balance. */
 const LEVEL = 200;
 /** How far into the next cell the drawing may slip, as the outline wavers from frame to frame. */
-const SLIP = 0.3;
+const SLIP = 0.5;
 /** Two drawings on white paper differ in few places, so only the most changed cells are counted. */
 const CELLS_COUNTED = 8;
 const CHANGED_BY = 9;

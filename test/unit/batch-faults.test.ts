@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { messageOf } from '@/core/errors';
 import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
-import { adjustPieces, rotateAll } from '@/core/scanning/adjustments';
+import { adjustPiece, rotateAll } from '@/core/scanning/adjustments';
 import { discardBatch, listCardIds, listDrafts, saveBatch } from '@/core/scanning/batch';
 import { setBinned } from '@/core/scanning/bin';
 import { pixels } from '@/dev/node/pixels';
@@ -58,7 +58,7 @@ describe.each(FAULTS)('with a fault (%s) at each step', (fault) => {
       library,
       prepare: ({ pegline }) => fillBatch(pegline, 1).then(() => saveBatch(pegline, DETAILS)),
       act: ({ pegline }, ids) =>
-        adjustPieces(pegline, ids, { cropQuad: WHOLE_PHOTO }).then(() => backgroundWork(pegline)),
+        adjustPiece(pegline, ids[0], () => ({ cropQuad: WHOLE_PHOTO })).then(() => backgroundWork(pegline)),
       check({ records }, { error, prepared: [id] }) {
         expect(isWholePhoto(records().artworks.get(id).cropQuad)).toBe(!error);
         expect(records().pictures.get(id).width === widthOfPhoto(0)).toBe(!error);

@@ -4,7 +4,7 @@ import { CancelledError } from '@/core/errors';
 import { ALBUM } from '@/core/library/collections';
 import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
 import {
-  adjustPieces,
+  adjustPiece,
   brightenAll,
   cropAllImports,
   findEdges,
@@ -114,13 +114,15 @@ describe('cards', () => {
   test('a doubt outlasts a turn, and ends with a crop by hand', async () => {
     const { pegline, records } = await openLibrary();
     const ids = await fillBatch(pegline, 1);
-    await adjustPieces(pegline, ids, { doubtful: true });
-    await adjustPieces(pegline, ids, { rotation: 90 });
+    await adjustPiece(pegline, ids[0], () => ({ doubtful: true }));
+    await adjustPiece(pegline, ids[0], () => ({ rotation: 90 }));
     expect(listDrafts(records()).map(needsCheck)).toEqual([true]);
-    await adjustPieces(pegline, ids, { cropQuad: WHOLE_PHOTO });
+    await adjustPiece(pegline, ids[0], () => ({ cropQuad: WHOLE_PHOTO }));
     expect(listDrafts(records()).map(needsCheck)).toEqual([false]);
     const [a, b, c, d] = WHOLE_PHOTO;
-    await expect(adjustPieces(pegline, ids, { cropQuad: [a, c, b, d] })).rejects.toThrow('can’t cross');
+    await expect(adjustPiece(pegline, ids[0], () => ({ cropQuad: [a, c, b, d] }))).rejects.toThrow(
+      'can’t cross',
+    );
   });
 
   test('deleted cards return to their places, until the app restarts', async () => {
@@ -227,7 +229,7 @@ describe('saving', () => {
     release();
     const ids = await fillBatch(pegline, 4);
     disk.free = 0;
-    await adjustPieces(pegline, [ids[2]], { cropQuad: WHOLE_PHOTO });
+    await adjustPiece(pegline, ids[2], () => ({ cropQuad: WHOLE_PHOTO }));
     await expect(saveBatch(pegline, DETAILS)).rejects.toThrow('Not enough space');
     expect([[...records().artworks.keys()], listCardIds(records())]).toEqual([ids.slice(0, 2), ids.slice(2)]);
     await expectWhole(pegline);

@@ -72,7 +72,7 @@ interface Props {
   recipe: Recipe;
   /** Outlines whose corners stay within reach, though they may lie outside the photo. */
   within: Quad[];
-  onChange(cropQuad: Quad): void;
+  onChange(change: (cropQuad: Quad) => Quad): void;
 }
 
 /** The original with the crop on it, and arrows that move the chosen handle a little at a time. */
@@ -81,9 +81,10 @@ export function CornerEditor({ recipe, within, onChange }: Props): ReactNode {
   const [selected, setSelected] = useState<Grip>();
   const corners = turnQuad(cropQuad, rotation);
   const reach = reachOf([cropQuad, ...within].map((quad) => turnQuad(quad, rotation)));
-  const change = (moved: Quad): void => onChange(turnQuad(moved, turned(0, -rotation)));
+  const change = (move: (shown: Quad) => Quad): void =>
+    onChange((current) => turnQuad(move(turnQuad(current, rotation)), turned(0, -rotation)));
   const nudge = (grip: Grip, direction: Direction): void =>
-    change(moveCorners(corners, grip.corners, DIRECTIONS[direction].shift, reach));
+    change((shown) => moveCorners(shown, grip.corners, DIRECTIONS[direction].shift, reach));
 
   return (
     <>
@@ -94,7 +95,7 @@ export function CornerEditor({ recipe, within, onChange }: Props): ReactNode {
             stage={stageFor(recipe, reach, room)}
             onSelect={setSelected}
             onNudge={nudge}
-            onDrop={change}
+            onDrop={(dropped) => change(() => dropped)}
           />
         )}
       </Measured>

@@ -8,9 +8,10 @@ import { Screen } from '@/components/ui/screen';
 import { toast } from '@/components/ui/toast';
 import { useAction, useReportError } from '@/components/use-action';
 import { GUTTER } from '@/constants/theme';
-import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
-import { adjustPieces, findEdges, type Adjustment } from '@/core/scanning/adjustments';
-import type { Artwork, Draft } from '@/core/storage/records';
+import { isWholePhoto, WHOLE_PHOTO, type Quad } from '@/core/pictures/geometry';
+import { createQueue } from '@/core/queue';
+import { adjustPiece, findEdges, type Adjustment } from '@/core/scanning/adjustments';
+import type { Artwork, Draft, Recipe } from '@/core/storage/records';
 import { usePegline } from '@/hooks/pegline';
 
 import { Measured } from '../measured';
@@ -32,22 +33,28 @@ interface Props {
 export function CropEditor({ piece, title, subtitle, doneLabel, onDone, onCancel }: Props): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
-  const { run } = useAction();
+  const leaving = useAction();
+  const search = useAction();
   const [before] = useState(piece);
   // A saved piece is searched again when Auto is first asked for.
   const [found, setFound] = useState('foundQuad' in piece ? piece.foundQuad : undefined);
   const [previewing, setPreviewing] = useState(false);
 
-  const adjust = (adjustment: Adjustment): Promise<void> => adjustPieces(pegline, [piece.id], adjustment);
-  const change = (adjustment: Adjustment): void => void adjust(adjustment).catch(reportError);
+  // The search takes a moment, and whatever is tapped meanwhile must come after it.
+  const [inTurn] = useState(createQueue);
+  const adjust = (how: (current: Recipe) => Adjustment): Promise<void> =>
+    inTurn(() => adjustPiece(pegline, piece.id, how));
+  const crop = (how: (cropQuad: Quad) => Quad): void =>
+    void adjust(({ cropQuad }) => ({ cropQuad: how(cropQuad) })).catch(reportError);
   const cropToSheet = async (): Promise<void> => {
     const cropQuad = found === undefined ? await findEdges(pegline, piece) : found;
     setFound(cropQuad);
-    if (cropQuad) await adjust({ cropQuad });
+    if (cropQuad) await adjustPiece(pegline, piece.id, () => ({ cropQuad }));
     else toast('No sheet was found in this photo. Drag the corners to crop it.', { tone: 'info' });
   };
   const cancel = (): Promise<void> =>
-    adjust(pick(before, 'cropQuad', 'rotation', 'brighten', 'doubtful')).then(onCancel);
+    adjust(() => pick(before, 'cropQuad', 'rotation', 'brighten', 'doubtful')).then(onCancel);
+  const accept = (): Promise<void> => adjust(() => ({ doubtful: false })).then(onDone);
 
   return (
     <Screen
@@ -71,22 +78,23 @@ export function CropEditor({ piece, title, subtitle, doneLabel, onDone, onCancel
               icon="scan-outline"
               label="Auto"
               checked={isEqual(piece.cropQuad, found)}
-              onPress={() => run(cropToSheet)}
+              busy={search.busy && found === undefined}
+              onPress={() => search.run(() => inTurn(cropToSheet))}
             />
             <Tool
               role="radio"
               icon="expand-outline"
               label="Whole photo"
               checked={isWholePhoto(piece.cropQuad)}
-              onPress={() => change({ cropQuad: WHOLE_PHOTO })}
+              onPress={() => crop(() => WHOLE_PHOTO)}
             />
             <RotateTool piece={piece} />
             <BrightenTool piece={piece} onChange={() => setPreviewing(true)} />
           </Tools>
           <ButtonRow
             buttons={[
-              { label: 'Cancel', kind: 'quiet', onPress: () => run(cancel) },
-              { label: doneLabel, onPress: () => run(() => adjust({ doubtful: false }).then(onDone)) },
+              { label: 'Cancel', kind: 'quiet', onPress: () => leaving.run(cancel) },
+              { label: doneLabel, onPress: () => leaving.run(accept) },
             ]}
           />
         </>
@@ -99,11 +107,7 @@ export function CropEditor({ piece, title, subtitle, doneLabel, onDone, onCancel
           )}
         </Measured>
       ) : (
-        <CornerEditor
-          recipe={piece}
-          within={[before.cropQuad, found ?? WHOLE_PHOTO]}
-          onChange={(cropQuad) => change({ cropQuad })}
-        />
+        <CornerEditor recipe={piece} within={[before.cropQuad, found ?? WHOLE_PHOTO]} onChange={crop} />
       )}
     </Screen>
   );
