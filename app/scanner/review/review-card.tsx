@@ -21,7 +21,7 @@ import {
 } from '@/core/pictures/geometry';
 import { cropKeyOf } from '@/core/pictures/darkroom';
 import { turnQuad } from '@/core/scanning/corners';
-import { adjustPieces, cropToFoundEdges, isCropOffered, needsCheck } from '@/core/scanning/adjustments';
+import { adjustPiece, cropToFoundEdges, isCropOffered, needsCheck } from '@/core/scanning/adjustments';
 import { setBinned } from '@/core/scanning/bin';
 import type { Draft } from '@/core/storage/records';
 import { usePegline, useRecords } from '@/hooks/pegline';
@@ -71,7 +71,7 @@ function OtherCrops({ draft: { id, foundQuad, cropQuad } }: { draft: Draft }): R
         <Shortcut
           icon="expand-outline"
           label="Whole photo"
-          onPress={() => adjustPieces(pegline, [id], { cropQuad: WHOLE_PHOTO }).catch(reportError)}
+          onPress={() => adjustPiece(pegline, id, () => ({ cropQuad: WHOLE_PHOTO })).catch(reportError)}
         />
       )}
     </>
