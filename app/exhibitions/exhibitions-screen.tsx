@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { askForName } from '@/components/rename-sheet';
 import { RoundButton } from '@/components/round-button';
@@ -95,13 +94,19 @@ export function ExhibitionsScreen(): ReactNode {
       title="Exhibitions"
       actions={<IconButton icon="add" ground="inset" label="New exhibition" onPress={create} />}
     >
-      <FlashList
+      <FlatList
+        key={columns}
         data={exhibitions}
         numColumns={columns}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={4}
+        windowSize={7}
         contentContainerStyle={styles.list}
-        renderItem={({ item }) => <ExhibitionCard exhibition={item} />}
+        renderItem={({ item }) => (
+          <View style={{ width: `${100 / columns}%` }}>
+            <ExhibitionCard exhibition={item} />
+          </View>
+        )}
       />
     </Screen>
   );

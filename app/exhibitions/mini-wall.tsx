@@ -15,7 +15,7 @@ const COLUMNS = [
   { places: [2, 4], width: 0.22, height: 0.2 },
 ];
 
-/** An exhibition's first pieces on a small gallery wall, or bare hooks if it has none. */
+/** An exhibition's first pieces on a small gallery wall, or empty frames if it has none. */
 export function MiniWall({ exhibitionId }: { exhibitionId: string }): ReactNode {
   const styles = useStyles();
   const [wallWidth, setWallWidth] = useState(0);

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
 import { PegLine } from '@/components/ui/peg-line';
@@ -15,11 +15,13 @@ import { Checkout } from './checkout';
 export function UpgradeScreen({ route }: StaticScreenProps<{ limit?: Limit }>): ReactNode {
   const isPro = useIsPro();
   const { limit } = route.params;
+  // On a short screen, what Pro gives matters more than the picture.
+  const roomy = useWindowDimensions().height > 760;
   return (
     <Screen title={isPro ? 'Your plan' : 'Upgrade'} footer={!isPro && <Checkout />}>
       {limit && !isPro && <Notice icon="lock-closed-outline" message={LIMIT_MESSAGES[limit]} />}
       <View style={styles.hero}>
-        <PegLine width={220} />
+        {roomy && <PegLine width={220} />}
         <Text role="heading" variant="tabTitle" centred>
           Pegline Pro
         </Text>
