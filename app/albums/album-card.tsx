@@ -16,6 +16,8 @@ import { useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
 const PADDING = 10;
+/** Below this width, an ordinary long word would break in the middle. */
+const NARROW = 156;
 /** The cover lies straight on top of the pile, with the next pieces askew beneath it. */
 const PILE = ['0deg', '7deg', '-8deg'];
 
@@ -45,7 +47,7 @@ export function AlbumCard({ album, width }: { album: Album; width: number }): Re
           ))
           .reverse()}
       </View>
-      <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+      <Text variant="cardTitle" numberOfLines={2} style={[styles.name, width < NARROW && styles.smaller]}>
         {album.name}
       </Text>
       <View style={styles.facts}>
@@ -86,6 +88,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  count: { flexGrow: 1 },
+  smaller: { fontSize: 16, lineHeight: 22 },
+  count: { flexGrow: 1, flexShrink: 0 },
   child: { flexShrink: 1 },
 }));

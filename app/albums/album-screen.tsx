@@ -1,16 +1,18 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useSelection } from '@/components/art/selection';
 import { openAlbumForm } from '@/components/pickers/album-form';
 import { pickArtworks } from '@/components/pickers/library-picker';
-import { Button, ButtonRow, IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { choose, confirm, type Option } from '@/components/ui/dialogs';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useAction, useReportError } from '@/components/use-action';
+import { GAP } from '@/constants/theme';
 import { albumPieceIds, setAlbumCover } from '@/core/library/albums';
 import { childOf } from '@/core/library/captions';
 import { addPieces, ALBUM, deleteCollection, movePiece, removePieces } from '@/core/library/collections';
@@ -137,19 +139,21 @@ function OpenAlbum({ album, ids }: AlbumProps): ReactNode {
           Hold a piece, then drag to move it.
         </Text>
       )}
-      <ButtonRow
-        buttons={[
-          { label: 'Add artwork', kind: 'quiet', onPress: add },
-          { label: 'Make a book', onPress: () => run(() => makeBook(album.name, ids)) },
-        ]}
-      />
+      <View style={styles.buttons}>
+        <Button label="Add artwork" kind="quiet" onPress={add} style={styles.button} />
+        <Button
+          label="Make a book"
+          onPress={() => run(() => makeBook(album.name, ids))}
+          style={styles.button}
+        />
+      </View>
     </>
   );
 
   return (
     <Screen
       fill
-      title={album.name}
+      title={selecting ? 'Select' : album.name}
       subtitle={
         selecting
           ? `${ticked.length} selected`
@@ -186,3 +190,9 @@ export function AlbumScreen({ route }: StaticScreenProps<{ id: string }>): React
   const ids = useRecords((records) => albumPieceIds(records, id));
   return album ? <OpenAlbum album={album} ids={ids} /> : <Leave />;
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: GAP },
+  // Side by side on the narrowest phone too, where stacking would cost the grid a row.
+  button: { flex: 1, paddingHorizontal: 8 },
+});

@@ -57,22 +57,10 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
   return (
     <Card>
       <View style={styles.top}>
-        <Dot colour={child.colour} size={20} />
-        <View style={styles.words}>
-          <Text role="heading" variant="cardTitle">
-            {child.name}
-          </Text>
-          <Text variant="small" color="secondary">
-            {child.birthYear !== null && `Born ${child.birthYear} · `}
-            {counted(ids.length, 'piece')}
-          </Text>
-        </View>
-        <IconButton
-          icon="create-outline"
-          label={`Edit ${child.name}`}
-          onPress={() => run(() => openChildForm(pegline, child))}
-        />
-        <IconButton icon="trash-outline" label={`Delete ${child.name}`} onPress={() => run(remove)} />
+        <Dot colour={child.colour} size={16} />
+        <Text role="heading" variant="cardTitle" style={styles.words}>
+          {child.name}
+        </Text>
       </View>
       {ids.length > 0 && (
         <View style={styles.strip} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
@@ -81,12 +69,25 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
           ))}
         </View>
       )}
+      <View style={styles.foot}>
+        <Text variant="small" color="secondary" style={styles.words}>
+          {child.birthYear !== null && `Born ${child.birthYear} · `}
+          {counted(ids.length, 'piece')}
+        </Text>
+        <IconButton
+          icon="create-outline"
+          label={`Edit ${child.name}`}
+          onPress={() => run(() => openChildForm(pegline, child))}
+        />
+        <IconButton icon="trash-outline" label={`Delete ${child.name}`} onPress={() => run(remove)} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', marginLeft: 4, marginRight: -6 },
-  words: { flex: 1, marginLeft: 12 },
+  top: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 4 },
+  foot: { flexDirection: 'row', alignItems: 'center', marginLeft: 4, marginRight: -6, marginVertical: -8 },
+  words: { flex: 1 },
   strip: { flexDirection: 'row', gap: SPACING },
 });

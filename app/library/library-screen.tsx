@@ -10,7 +10,6 @@ import { useBrowser } from '@/components/art/use-browser';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useAction } from '@/components/use-action';
 import { GAP, GUTTER } from '@/constants/theme';
 import { listArtworks } from '@/core/library/artworks';
 import { counted } from '@/core/words';
@@ -18,7 +17,6 @@ import { useRecords } from '@/hooks/pegline';
 
 import { BackupSuggestion } from '../backup/backup-suggestion';
 import { ResumeNotice } from '../scanner/resume-notice';
-import { useImport } from '../scanner/use-import';
 import { SelectionButtons, SelectionTools, tickedAmong } from './selection-tools';
 
 function Notices(): ReactNode {
@@ -34,8 +32,6 @@ function Notices(): ReactNode {
 
 function EmptyLibrary(): ReactNode {
   const navigation = useNavigation();
-  const importPhotos = useImport();
-  const { run, busy } = useAction();
   return (
     <Screen tab fill title="Library">
       <Notices />
@@ -48,7 +44,6 @@ function EmptyLibrary(): ReactNode {
           icon="scan-outline"
           onPress={() => navigation.navigate('Scanner', { mode: 'single' })}
         />
-        <Button label="Import photos" kind="plain" busy={busy} onPress={() => run(importPhotos)} />
       </EmptyState>
     </Screen>
   );

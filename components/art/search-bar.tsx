@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 
-import { GUTTER, RADIUS, TYPE } from '@/constants/theme';
+import { ADD_BUTTON_CLEARANCE, GAP, GUTTER, RADIUS, TYPE } from '@/constants/theme';
 import { EVERYTHING, type Query, type Sort } from '@/core/library/browse';
 import { themedStyles, useColors } from '@/hooks/theme';
 
 import { Button, IconButton } from '../ui/button';
 import { choose } from '../ui/dialogs';
-import { EmptyState } from '../ui/empty-state';
-import { Icon } from '../ui/icon';
+import { Icon, IconTile } from '../ui/icon';
+import { Text } from '../ui/text';
 
 const SORT_LABELS: Record<Sort, string> = {
   newest: 'Date added, newest first',
@@ -81,14 +81,22 @@ export function SearchBar({ query: { text, sort }, onChange }: QueryProps): Reac
   );
 }
 
+/** Short and at the top, since the keyboard is usually up. */
 export function NothingMatches({ onClear }: { onClear(): void }): ReactNode {
+  const styles = useStyles();
   return (
-    <EmptyState
-      title="Nothing matches"
-      message="Search looks in titles, notes, tags, and the names of children and albums."
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.nothing}>
+      <IconTile name="telescope-outline" />
+      <View>
+        <Text role="heading" variant="sheetTitle" centred>
+          Nothing matches
+        </Text>
+        <Text color="secondary" centred>
+          Try fewer words or filters.
+        </Text>
+      </View>
       <Button label="Clear" kind="soft" icon="close-circle-outline" onPress={onClear} />
-    </EmptyState>
+    </ScrollView>
   );
 }
 
@@ -107,4 +115,12 @@ const useStyles = themedStyles((colors) => ({
   },
   lens: { position: 'absolute', left: 15, pointerEvents: 'none' },
   erase: { position: 'absolute', right: 2 },
+  nothing: {
+    flexGrow: 0.3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP,
+    padding: GUTTER,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
 }));

@@ -59,7 +59,7 @@ export function SelectAll({ selection, ids, within }: SelectAllProps): ReactNode
       onPress={() => selection.setAll(ids, !all)}
       style={styles.button}
     >
-      <Text variant="smallLabel" color="accent">
+      <Text variant="smallLabel" color="accent" maxFontSizeMultiplier={1.5}>
         {within ? verb : `${verb} all`}
       </Text>
     </Touchable>
