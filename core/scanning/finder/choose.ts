@@ -1,0 +1,54 @@
+import type { Quad, Size } from '../../pictures/geometry';
+import type { Outline } from './outlines';
+import { areaInView, sharedArea, toFractions } from './overlap';
+
+interface Choice {
+  picks: number[];
+  /** As fractions of the photo. */
+  quad: Quad;
+  /** The chance that it is right. */
+  right: number;
+}
+
+const FINALISTS = 14;
+/** Cutting into the art costs this much on top of being wrong. */
+const CUT_COST = 0.7;
+
+function ramp(value: number, from: number, to: number): number {
+  'worklet';
+  return Math.max(0, Math.min(1, (value - from) / (to - from)));
+}
+
+/** Takes each of the best outlines for the truth in turn, and picks the one that fares best over all. */
+export function chooseOutline(ranked: Outline[], plate: Size): Choice {
+  'worklet';
+  const finalists = ranked
+    .slice(0, FINALISTS)
+    .filter(({ score }) => score > ranked[0].score - 5)
+    .map(({ picks, corners, score }) => {
+      const quad = toFractions(corners, plate);
+      return {
+        picks,
+        quad,
+        area: areaInView(quad) + 1e-9,
+        odds: Math.exp(score - ranked[0].score),
+        right: 0,
+        cuts: 0,
+      };
+    });
+  const total = finalists.reduce((sum, { odds }) => sum + odds, 0);
+  finalists.forEach((one, index) => {
+    one.right += one.odds / total;
+    for (const other of finalists.slice(0, index)) {
+      const shared = sharedArea(one.quad, other.quad);
+      const alike = ramp(shared / (one.area + other.area - shared), 0.91, 0.98) / total;
+      one.right += other.odds * alike;
+      other.right += one.odds * alike;
+      one.cuts += (other.odds / total) * ramp(shared / other.area, 0.97, 0.93);
+      other.cuts += (one.odds / total) * ramp(shared / one.area, 0.97, 0.93);
+    }
+  });
+  return finalists.reduce((best, next) =>
+    next.right - CUT_COST * next.cuts > best.right - CUT_COST * best.cuts ? next : best,
+  );
+}
