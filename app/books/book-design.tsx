@@ -9,6 +9,7 @@ import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAction, useReportError } from '@/components/use-action';
+import { useUnsavedGuard } from '@/components/use-unsaved-guard';
 import { GAP } from '@/constants/theme';
 import { bookRule, setBookCover, updateBook, type BookInput } from '@/core/books/books';
 import type { BookContents } from '@/core/books/contents';
@@ -23,6 +24,7 @@ export function BookDesign({ contents }: { contents: BookContents }): ReactNode 
   const pegline = usePegline();
   const reportError = useReportError();
   const { run } = useAction();
+  const onUnsaved = useUnsavedGuard();
   const { book, pieces } = contents;
 
   const save = (edit: Partial<BookInput>): Promise<void> => updateBook(pegline, book.id, edit);
@@ -55,6 +57,7 @@ export function BookDesign({ contents }: { contents: BookContents }): ReactNode 
             value={book.title}
             rule={bookRule.shape.title}
             enterKeyHint="done"
+            onUnsaved={onUnsaved}
             onSave={(title) => save({ title })}
           />
           <SavingField
@@ -62,6 +65,7 @@ export function BookDesign({ contents }: { contents: BookContents }): ReactNode 
             value={book.subtitle}
             rule={bookRule.shape.subtitle}
             enterKeyHint="done"
+            onUnsaved={onUnsaved}
             onSave={(subtitle) => save({ subtitle })}
           />
         </View>
@@ -91,5 +95,5 @@ export function BookDesign({ contents }: { contents: BookContents }): ReactNode 
 const styles = StyleSheet.create({
   front: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: 18 },
   cover: { alignItems: 'center', gap: 8 },
-  fields: { flex: 1, minWidth: 140, gap: GAP },
+  fields: { flex: 1, minWidth: 180, gap: GAP },
 });

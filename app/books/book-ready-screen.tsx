@@ -41,22 +41,7 @@ export function BookReadyScreen({
       ? 'Print it, save it or send it to someone who will love it.'
       : `Save both files and upload them to your print service. Choose ${paper}, perfect bound.`;
   return (
-    <Screen
-      title="Your book is ready"
-      footer={
-        <>
-          {files.map(({ part, path }) => (
-            <Button
-              key={part}
-              icon="share-outline"
-              label={SHARE_LABELS[part]}
-              onPress={() => run(() => share(path, 'application/pdf'))}
-            />
-          ))}
-          <Button kind="quiet" label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />
-        </>
-      }
-    >
+    <Screen title="Your book is ready">
       <View style={styles.stage}>
         <Appear rise={24} duration={500} style={styles.book}>
           <BookCover contents={contents} width={Math.min(260, height * 0.26)} />
@@ -68,12 +53,21 @@ export function BookReadyScreen({
           {advice}
         </Text>
       </View>
+      {files.map(({ part, path }) => (
+        <Button
+          key={part}
+          icon="share-outline"
+          label={SHARE_LABELS[part]}
+          onPress={() => run(() => share(path, 'application/pdf'))}
+        />
+      ))}
+      <Button kind="quiet" label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6 },
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, paddingBottom: 12 },
   book: { marginBottom: 24 },
   advice: { maxWidth: 320 },
 });

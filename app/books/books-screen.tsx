@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ import { requireRoom } from '@/core/pro/limits';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { pickSource } from './pick-source';
-import { SHELF_SPACING, ShelvedBook } from './shelved-book';
+import { Shelf, SHELF_SPACING } from './shelf';
 import { useMakeBook } from './use-make-book';
 
 const SHELF_END = GUTTER - SHELF_SPACING;
@@ -23,14 +24,12 @@ function Shelves({ ids }: { ids: string[] }): ReactNode {
   const columns = Math.max(2, Math.floor(room / 190));
   return (
     <FlatList
-      key={columns}
-      data={ids}
-      numColumns={columns}
+      data={chunk(ids, columns)}
       initialNumToRender={3}
       windowSize={5}
-      keyExtractor={(id) => id}
+      keyExtractor={([first]) => first}
       contentContainerStyle={styles.shelves}
-      renderItem={({ item }) => <ShelvedBook id={item} width={Math.floor(room / columns)} />}
+      renderItem={({ item }) => <Shelf ids={item} width={Math.floor(room / columns)} />}
     />
   );
 }

@@ -15,7 +15,7 @@ import { askExportChoice, EXPORT_KINDS } from './export-choice-sheet';
 import { setExportChoice, useExport, useExportChoice } from './use-export';
 
 const QUALITY = {
-  free: `Free: ${DPI.free} dpi, with a small watermark on each page`,
+  free: `Free: ${DPI.free} dpi, with a small watermark`,
   pro: `Print quality, ${DPI.pro} dpi`,
 };
 

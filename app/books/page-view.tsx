@@ -3,7 +3,7 @@ import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
 import { ArtPicture } from '@/components/art/art-picture';
 import { SERIF } from '@/constants/theme';
-import type { Box, Page, TextBlock } from '@/core/books/page';
+import { INK, type Box, type Page, type TextBlock } from '@/core/books/page';
 
 /** Smaller than this, words are only a smudge. */
 const SMALLEST_TEXT = 2.5;
@@ -62,6 +62,7 @@ export function PageView({ page, width }: { page: Page; width: number }): ReactN
             box={{ width: box.width * scale, height: box.height * scale }}
             full={Math.max(box.width, box.height) * scale > THUMBNAIL_SIDE}
           />
+          {width > THUMBNAIL_SIDE && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
         </View>
       ))}
       {page.texts.map((text, index) => (
@@ -73,6 +74,7 @@ export function PageView({ page, width }: { page: Page; width: number }): ReactN
 
 const styles = StyleSheet.create({
   page: { overflow: 'hidden', pointerEvents: 'none' },
+  outline: { borderWidth: StyleSheet.hairlineWidth, borderColor: INK.rule },
   unbounded: { height: 'auto' },
   round: { borderRadius: '50%' },
 });

@@ -4,13 +4,14 @@ import uniq from 'lodash/uniq';
 import { fitInside } from '../pictures/geometry';
 import type { BookContents } from './contents';
 import { watermarkAt, type Edition } from './layout';
-import { blankPage, grown, hang, INK, moved, type Box, type Page } from './page';
+import { blankPage, grown, INK, moved, type Box, type Page } from './page';
 import { INCH, MARGIN, PAPER_SIZES } from './paper';
 import { typeset, widthOf, type Style } from './typeset';
 
-const TITLE: Style = { face: 'serif', colour: INK.title, align: 'center', sizes: [46, 36, 28] };
-const SUBTITLE: Style = { face: 'sans', colour: INK.title, align: 'center', sizes: [14, 12] };
+const TITLE: Style = { face: 'serif', colour: INK.title, align: 'center', sizes: [46, 36, 28], room: 190 };
+const SUBTITLE: Style = { face: 'sans', colour: INK.title, align: 'center', sizes: [14, 12], room: 60 };
 const SIDE = INCH;
+const FOOT = 1.2 * INCH;
 const MAT = 14;
 const BELOW_PICTURE = 40;
 const ORNAMENT_HEIGHT = 34;
@@ -35,7 +36,7 @@ const ornamentOf = (contents: BookContents): string => mixed(crayonOf(contents),
 
 function mount(page: Page, artworkId: string, box: Box, mat: number): void {
   page.fills.push({ box: grown(box, mat), colour: INK.paper });
-  hang(page, artworkId, box);
+  page.pictures.push({ artworkId, box });
 }
 
 function addFront(page: Page, contents: BookContents, left: number, { watermark }: Edition): void {
@@ -44,13 +45,13 @@ function addFront(page: Page, contents: BookContents, left: number, { watermark 
   const middle = column.x + column.width / 2;
   const title = typeset(book.title, TITLE, column, 0);
   const subtitle = typeset(book.subtitle, SUBTITLE, column, title.box.height + ORNAMENT_HEIGHT);
-  const spare = page.height - 2 * SIDE - subtitle.box.y - subtitle.box.height;
+  const spare = page.height - SIDE - FOOT - subtitle.box.y - subtitle.box.height;
 
   let top = SIDE + spare * 0.4;
   if (coverPiece) {
     const room = { width: column.width - 2 * MAT, height: spare - BELOW_PICTURE - 2 * MAT };
     const size = fitInside(coverPiece.pixels, room);
-    const y = SIDE + MAT + (room.height - size.height) * 0.45;
+    const y = SIDE + MAT + (room.height - size.height) / 2;
     mount(page, coverPiece.artwork.id, { x: middle - size.width / 2, y, ...size }, MAT);
     top = y + size.height + MAT + BELOW_PICTURE;
   }

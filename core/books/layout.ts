@@ -1,11 +1,11 @@
+import chunk from 'lodash/chunk';
+import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
 
 import { bylineOf } from '../library/captions';
-import { fitInside } from '../pictures/geometry';
-import type { Template } from '../storage/records';
+import { fitInside, type Size } from '../pictures/geometry';
 import { pagesIn, PIECES_PER_PAGE, type BookContents, type BookPiece } from './contents';
-import { blankPage, HAIRLINE, hang, INK, moved, type Box, type Page, type TextBlock } from './page';
+import { blankPage, HAIRLINE, INK, moved, type Box, type Page, type TextBlock } from './page';
 import { BINDING_MARGIN, boundPageCount, MARGIN, PAPER_SIZES } from './paper';
 import { addTimeline } from './timeline';
 import { typeset, type Column, type Style } from './typeset';
@@ -24,13 +24,23 @@ interface CaptionStyle {
 
 const TITLE = { face: 'serif', colour: INK.title, align: 'center' } as const;
 const SMALL = { face: 'sans', colour: INK.quiet, align: 'center' } as const;
-const LARGE_CAPTION = { gap: 18, title: { ...TITLE, sizes: [18, 14] }, byline: { ...SMALL, sizes: [10] } };
-const SMALL_CAPTION = { gap: 10, title: { ...TITLE, sizes: [12.5, 10] }, byline: { ...SMALL, sizes: [8.5] } };
+const LARGE_CAPTION = {
+  gap: 18,
+  title: { ...TITLE, sizes: [18, 14], room: 90 },
+  byline: { ...SMALL, sizes: [10], room: 45 },
+};
+const SMALL_CAPTION = {
+  gap: 10,
+  title: { ...TITLE, sizes: [12.5, 10], room: 75 },
+  byline: { ...SMALL, sizes: [8.5], room: 40 },
+};
 const FOLIO: Style = { ...TITLE, colour: INK.quiet, sizes: [9] };
 
 const FOOT_LINE = 14;
 const ABOVE_FOOT = 18;
 const GRID_GAP = 26;
+/** Keeps a tall picture, alone on its page, from crowding the top edge. */
+const HEADROOM = 14;
 
 export const watermarkAt = (column: Column, page: Page, align: Style['align']): TextBlock =>
   typeset(
@@ -50,47 +60,42 @@ function captionOf(piece: BookPiece, style: CaptionStyle, column: Column): TextB
 }
 
 interface Row {
-  pieces: BookPiece[];
-  /** The first piece's room. The second has the same, beside it. */
-  cell: Box;
-  caption: CaptionStyle;
-  /** The share of the spare height that goes above the row. */
-  drop: number;
+  height: number;
+  hang(page: Page, left: number, top: number): void;
 }
 
-/** Stands the pictures on one line, so that their captions start level. */
-function hangRow(page: Page, { pieces, cell, caption, drop }: Row): void {
-  const plates = pieces.map((piece, place) => {
-    const x = cell.x + place * (cell.width + GRID_GAP);
-    const texts = captionOf(piece, caption, { x, width: cell.width });
-    return { piece, x, texts, below: texts.length && caption.gap + sumBy(texts, ({ box }) => box.height) };
-  });
-  const below = Math.max(...plates.map((plate) => plate.below));
-  const room = { width: cell.width - 2 * HAIRLINE, height: cell.height - 2 * HAIRLINE - below };
+/** Pieces side by side, each in a cell. They stand on one line, so that their captions start level. */
+function rowOf(pieces: BookPiece[], cell: Size, style: CaptionStyle): Row {
+  const captions = pieces.map((piece) => captionOf(piece, style, { x: 0, width: cell.width }));
+  const below = Math.max(HAIRLINE, ...captions.flat().map(({ box }) => box.y + box.height));
+  const room = { width: cell.width - 2 * HAIRLINE, height: cell.height - HAIRLINE - below };
   const sizes = pieces.map(({ pixels }) => fitInside(pixels, room));
-  const tallest = Math.max(...sizes.map(({ height }) => height));
-  const line = cell.y + HAIRLINE + (room.height - tallest) * drop + tallest;
-
-  plates.forEach(({ piece, x, texts }, place) => {
-    const size = sizes[place];
-    hang(page, piece.artwork.id, { x: x + (cell.width - size.width) / 2, y: line - size.height, ...size });
-    page.texts.push(...texts.map((text) => moved(text, 0, line)));
-  });
+  const above = HAIRLINE + Math.max(...sizes.map(({ height }) => height));
+  return {
+    height: above + below,
+    hang: (page, left, top) =>
+      sizes.forEach((size, place) => {
+        const x = left + place * (cell.width + GRID_GAP);
+        const box = { x: x + (cell.width - size.width) / 2, y: top + above - size.height, ...size };
+        page.pictures.push({ artworkId: pieces[place].artwork.id, box });
+        page.texts.push(...captions[place].map((text) => moved(text, x, top + above)));
+      }),
+  };
 }
 
-function hangOne(page: Page, pieces: BookPiece[], area: Box): void {
-  hangRow(page, { pieces, cell: area, caption: LARGE_CAPTION, drop: 0.5 });
+function hangOne(page: Page, pieces: BookPiece[], { x, y, width, height }: Box): void {
+  const row = rowOf(pieces, { width, height: height - HEADROOM }, LARGE_CAPTION);
+  row.hang(page, x, y + (HEADROOM + height - row.height) / 2);
 }
 
-function hangFour(page: Page, pieces: BookPiece[], area: Box): void {
-  const cell = { ...area, width: (area.width - GRID_GAP) / 2, height: (area.height - GRID_GAP) / 2 };
-  const lower = { ...cell, y: cell.y + cell.height + GRID_GAP };
-  // Both rows lean to the middle, so that four wide pictures read as one group.
-  hangRow(page, { pieces: pieces.slice(0, 2), cell, caption: SMALL_CAPTION, drop: 0.75 });
-  hangRow(page, { pieces: pieces.slice(2), cell: lower, caption: SMALL_CAPTION, drop: 0.2 });
+function hangFour(page: Page, pieces: BookPiece[], { x, y, width, height }: Box): void {
+  const cell = { width: (width - GRID_GAP) / 2, height: (height - GRID_GAP) / 2 };
+  const rows = chunk(pieces, 2).map((pair) => rowOf(pair, cell, SMALL_CAPTION));
+  // The rows stay together as one group. A lone row sits where it would with its twin below.
+  const spare = height - GRID_GAP - 2 * meanBy(rows, 'height');
+  const step = rows[0].height + GRID_GAP + spare * 0.15;
+  rows.forEach((row, place) => row.hang(page, x, y + spare * 0.45 + place * step));
 }
-
-const HANGINGS: Record<Template, typeof hangOne> = { minimal: hangOne, grid: hangFour, timeline: hangOne };
 
 /** One inside page, counted from 0. Each is laid out alone, so Preview pays only for those that it shows. */
 export function layOutPage({ book, pieces }: BookContents, index: number, edition: Edition): Page {
@@ -109,7 +114,8 @@ export function layOutPage({ book, pieces }: BookContents, index: number, editio
   if (shown.length > 0) {
     const area = { ...column, y: MARGIN, height: foot - ABOVE_FOOT - MARGIN };
     const room = book.template === 'timeline' ? addTimeline(page, pieces, index, area) : area;
-    HANGINGS[book.template](page, shown, room);
+    if (book.template === 'grid') hangFour(page, shown, room);
+    else hangOne(page, shown, room);
     page.texts.push(typeset(String(index + 1), FOLIO, third(1), foot));
   }
   if (edition.watermark) page.texts.push(watermarkAt(third(2), page, 'right'));

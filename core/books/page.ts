@@ -9,8 +9,8 @@ export const INK = {
   title: '#3D332B',
   quiet: '#6B6259',
   accent: '#92634E',
-  rule: '#CFC7BE',
-  watermark: '#666666',
+  rule: '#C6BDB3',
+  watermark: '#555555',
 };
 
 export interface Fill {
@@ -72,10 +72,5 @@ export const moved = <Item extends { box: Box }>(item: Item, across: number, dow
   box: { ...item.box, x: item.box.x + across, y: item.box.y + down },
 });
 
-/** The width of rules, and of the line that sets white paper off from the white page. */
+/** The width of rules, and of the line round each picture that sets white paper off from the white page. */
 export const HAIRLINE = 0.5;
-
-export function hang(page: Page, artworkId: string, box: Box): void {
-  page.fills.push({ box: grown(box, HAIRLINE), colour: INK.rule });
-  page.pictures.push({ artworkId, box });
-}

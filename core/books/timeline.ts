@@ -7,7 +7,7 @@ import { typeset, type Style } from './typeset';
 
 const HEADER: Style = { face: 'serif', colour: INK.accent, align: 'left', sizes: [44] };
 const HEADER_WIDTH = 116;
-const HEADER_HEIGHT = 76;
+const HEADER_HEIGHT = 62;
 const RULER_HEIGHT = 46;
 const MOST_LABELS = 12;
 

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 
-import { characterCount } from '../library/rules';
+import { charactersOf } from '../library/rules';
 import type { TextBlock, Type } from './page';
 
 /**
@@ -32,17 +32,6 @@ export const widthOf = (line: string): number =>
 // follows may not begin one.
 const UNBROKEN =
   /[「『（]*[\u2E80-\u9FFF]\p{M}*[、。，！？」』）ーっゃゅょッャュョ]* ?|[^ \u2E80-\u9FFF][^ _\u2E80-\u9FFF-]*[_-]* ?/gu;
-
-/** A text's characters as a reader sees them, each with its accents or joined emoji. */
-export function charactersOf(text: string): string[] {
-  const characters: string[] = [];
-  for (const sign of text) {
-    const last = characters.length - 1;
-    if (last >= 0 && characterCount(characters[last] + sign) === 1) characters[last] += sign;
-    else characters.push(sign);
-  }
-  return characters;
-}
 
 interface Word {
   text: string;
@@ -81,6 +70,8 @@ function breakLines(text: string, measure: number): string[] {
 export interface Style extends Omit<Type, 'size'> {
   /** Largest first. A text takes the next when it would run past two lines. */
   sizes: number[];
+  /** The height that it may take. A text that would need more is shrunk further, never cut. */
+  room?: number;
 }
 
 export interface Column {
@@ -89,11 +80,12 @@ export interface Column {
 }
 
 /** Sets a text in a column, with its top at `y`. An empty text has no height. */
-export function typeset(text: string, { sizes, ...type }: Style, { x, width }: Column, y: number): TextBlock {
+export function typeset(text: string, style: Style, column: Column, y: number): TextBlock {
+  const { sizes, room = Infinity, ...type } = style;
   const [size, ...smaller] = sizes;
-  const lines = breakLines(text.replace(/[\s\p{Cc}]+/gu, ' ').trim(), width / size);
-  if (lines.length > 2 && smaller.length > 0)
-    return typeset(text, { ...type, sizes: smaller }, { x, width }, y);
-  const leading = size * (size > 20 ? 1.3 : 1.45);
-  return { ...type, size, lines, box: { x, y, width, height: lines.length * leading } };
+  const lines = breakLines(text.replace(/[\s\p{Cc}]+/gu, ' ').trim(), column.width / size);
+  const height = lines.length * size * (size > 20 ? 1.3 : 1.45);
+  if (lines.length > 2 && smaller.length > 0) return typeset(text, { ...style, sizes: smaller }, column, y);
+  if (height > room) return typeset(text, { ...style, sizes: [size * 0.9] }, column, y);
+  return { ...type, size, lines, box: { x: column.x, y, width: column.width, height } };
 }

@@ -3,7 +3,7 @@ import round from 'lodash/round';
 
 import { throwIfCancelled, UserError } from '../../errors';
 import { MARK } from '../html';
-import { grown, wholeOf, type Box, type Fill, type Page, type PlacedPicture } from '../page';
+import { grown, HAIRLINE, INK, wholeOf, type Box, type Fill, type Page, type PlacedPicture } from '../page';
 import { findMark } from './find-mark';
 
 /** A picture that a page refers to, and that the document doesn't hold yet. */
@@ -26,6 +26,9 @@ function paint({ box: { x, y, width, height }, colour, round: isDisc }: Fill): s
   const [across, up] = [x + width / 2, y + height / 2];
   return `${rgb(colour)} RG 1 J ${numbers(width)} w ${numbers(across, up)} m ${numbers(across + 0.01, up)} l S`;
 }
+
+const outline = ({ x, y, width, height }: Box): string =>
+  `${rgb(INK.rule)} RG ${HAIRLINE} w ${numbers(x, y, width, height)} re S`;
 
 /** The matrix that carries the printed text to where the layout has it. */
 function correction(sheet: PDFPage, page: Page, wanted: Box): string {
@@ -55,7 +58,10 @@ function composePage(sheet: PDFPage, page: Page, bleed: number): Slot[] {
     const name = PDFName.of(`Art${ref.objectNumber}`);
     const { x, y, width, height } = onSheet(box);
     sheet.node.setXObject(name, ref);
-    drawing.push(`q ${numbers(width, 0, 0, height, x, y)} cm ${name} Do Q`);
+    drawing.push(
+      `q ${numbers(width, 0, 0, height, x, y)} cm ${name} Do Q`,
+      outline(grown(onSheet(box), HAIRLINE / 2)),
+    );
   }
 
   // Drawn over the printed layer, since a web view may paint its sheet white.

@@ -9,12 +9,15 @@ import {
   type PDFObject,
   type PDFRef,
 } from '@cantoo/pdf-lib';
+import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 
 import type { FileWriter } from '../../services';
 import type { Slot } from './compose';
 
 const BUFFER_BYTES = 64 * 1024;
+/** The system shrinks pictures on other threads. Each needs about 25 MB while it does. */
+const PICTURES_AT_ONCE = 3;
 
 interface Output {
   position(): number;
@@ -46,8 +49,8 @@ function bufferedOutput(file: FileWriter): Output {
 }
 
 /**
- * Writes a document object by object, with one JPEG in memory at a time. The library's own `save` would hold
- * them all, and copy each byte by byte.
+ * Writes a document object by object, with a few JPEGs in memory at a time. The library's own `save` would
+ * hold them all, and copy each byte by byte.
  */
 export async function writePdf(
   file: FileWriter,
@@ -71,10 +74,15 @@ export async function writePdf(
   // The second line tells programs that the file is binary.
   await output.put('%PDF-1.7\n%\x81\x81\x81\x81\n');
   for (const [ref, object] of context.enumerateIndirectObjects()) await putObject(ref, object);
-  for (const slot of slots) {
-    await (await JpegEmbedder.for(await jpegFor(slot))).embedIntoContext(context, slot.ref);
-    await putObject(slot.ref, context.lookup(slot.ref, PDFStream));
-    context.delete(slot.ref);
+  for (const batch of chunk(slots, PICTURES_AT_ONCE)) {
+    const jpegs = batch.map(jpegFor);
+    // If one fails, the others must end before the caller clears up.
+    await Promise.allSettled(jpegs);
+    for (const [place, { ref }] of batch.entries()) {
+      await (await JpegEmbedder.for(await jpegs[place])).embedIntoContext(context, ref);
+      await putObject(ref, context.lookup(ref, PDFStream));
+      context.delete(ref);
+    }
   }
 
   const index = PDFCrossRefSection.create();

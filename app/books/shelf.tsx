@@ -25,7 +25,10 @@ import { useBook } from './use-book';
 
 /** The room on each side of a book. */
 export const SHELF_SPACING = 10;
-const TALLEST = PAPER_SIZES.a4.height / PAPER_SIZES.a4.width;
+
+/** The height of the tallest book that fits a place of this width. */
+const headroomFor = (width: number): number =>
+  ((width - 2 * SHELF_SPACING) * PAPER_SIZES.a4.height) / PAPER_SIZES.a4.width;
 
 async function openMenu(pegline: Pegline, { id, title }: Book): Promise<void> {
   const choice = await choose(title, [
@@ -49,8 +52,7 @@ async function openMenu(pegline: Pegline, { id, title }: Book): Promise<void> {
   }
 }
 
-/** A book standing on its own length of shelf. */
-export function ShelvedBook({ id, width }: { id: string; width: number }): ReactNode {
+function ShelvedBook({ id, width }: { id: string; width: number }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const pegline = usePegline();
@@ -59,7 +61,6 @@ export function ShelvedBook({ id, width }: { id: string; width: number }): React
   if (!contents) return null;
 
   const { book, pieces } = contents;
-  const coverWidth = width - 2 * SHELF_SPACING;
   const length =
     pieces.length > 0 ? `${counted(pagesIn(contents), 'page')} · ${PAPER_NAMES[book.paper]}` : 'Empty';
   const exported = book.lastExportAt
@@ -70,38 +71,65 @@ export function ShelvedBook({ id, width }: { id: string; width: number }): React
       <Touchable
         aria-label={`Open ${book.title}`}
         onPress={() => navigation.navigate('BookEditor', { id })}
-        style={[styles.stand, { height: coverWidth * TALLEST }]}
+        style={[styles.stand, { height: headroomFor(width) }]}
       >
-        <BookCover contents={contents} width={coverWidth} />
+        <BookCover contents={contents} width={width - 2 * SHELF_SPACING} />
       </Touchable>
-      <View style={styles.plank} />
       <View style={styles.label}>
-        <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+        <Text variant="cardTitle" numberOfLines={2}>
           {book.title}
         </Text>
-        <Text variant="meta" color="secondary">
-          {length}
-        </Text>
-        <Text variant="meta" color="secondary">
-          {exported}
-        </Text>
-        <View style={styles.menu}>
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={`Rename or delete ${book.title}`}
-            onPress={() => run(() => openMenu(pegline, book))}
-          />
+        <View style={styles.facts}>
+          <Text variant="meta" color="secondary" style={styles.besideMenu}>
+            {length}
+          </Text>
+          <Text variant="meta" color="secondary">
+            {exported}
+          </Text>
+          <View style={styles.menu}>
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={`Rename or delete ${book.title}`}
+              onPress={() => run(() => openMenu(pegline, book))}
+            />
+          </View>
         </View>
       </View>
     </View>
   );
 }
 
+/** One row of books, each in a place of the given width. */
+export function Shelf({ ids, width }: { ids: string[]; width: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.shelf}>
+      <View style={[styles.plank, { top: headroomFor(width) }]} />
+      {ids.map((id) => (
+        <ShelvedBook key={id} id={id} width={width} />
+      ))}
+    </View>
+  );
+}
+
+const PLANK = 7;
+
 const useStyles = themedStyles((colors) => ({
-  place: { paddingBottom: 28 },
+  shelf: { flexDirection: 'row' },
+  plank: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: PLANK,
+    borderRadius: 3,
+    backgroundColor: colors.rose,
+    boxShadow: SHADOW.button,
+  },
+  place: { paddingBottom: 24 },
   stand: { alignItems: 'center', justifyContent: 'flex-end' },
-  plank: { height: 7, backgroundColor: colors.rose, boxShadow: SHADOW.button },
-  label: { paddingHorizontal: SHELF_SPACING, paddingTop: 12 },
-  title: { marginRight: 28, marginBottom: 2 },
-  menu: { position: 'absolute', top: 3, right: 0 },
+  label: { paddingLeft: SHELF_SPACING, paddingTop: PLANK + 12 },
+  // Reaches up to hold the whole of the menu's touch area.
+  facts: { marginTop: -11, paddingTop: 13 },
+  besideMenu: { marginRight: 32 },
+  menu: { position: 'absolute', top: 0, right: 0 },
 }));
