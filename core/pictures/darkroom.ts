@@ -98,7 +98,7 @@ export function createDarkroom({ services: { files, pixels }, store, vault }: St
       const recipe = outdatedRecipe(store.getState(), id);
       if (!recipe) return;
       await render(id, recipe).catch((error: unknown) => {
-        // A piece deleted or retaken meanwhile took its original along.
+        // A piece deleted meanwhile took its original along.
         if (recipeOf(store.getState(), id)?.originalPath === recipe.originalPath) throw error;
       });
     });

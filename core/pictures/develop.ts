@@ -76,7 +76,7 @@ export async function developPhoto(
       : await decoder.decode(path, { longSide: ORIGINAL_LONG_SIDE, keepTransparency });
     const plain = await isPlainJpeg(photo);
     const keep = plain && photo.length <= MAX_KEPT_BYTES;
-    return { ...(await pixels.run('original', { photo, plain, keep })), takenOn };
+    return { ...(await pixels.run('develop', { photo, plain, keep })), takenOn };
   } catch (error) {
     throw explain(error, file, name);
   }

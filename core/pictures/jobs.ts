@@ -41,7 +41,7 @@ interface Negative {
 }
 
 /** A photo that Skia reads → the upright sRGB original, and the sheet in it. */
-function original(skia: SkiaApi, { photo, plain, keep }: Negative): { original: Jpeg; finding: Finding } {
+function develop(skia: SkiaApi, { photo, plain, keep }: Negative): { original: Jpeg; finding: Finding } {
   'worklet';
   return atBench(skia, (bench) => {
     const full = plain ? decode(bench, photo) : decodeToSrgb(bench, photo);
@@ -52,11 +52,6 @@ function original(skia: SkiaApi, { photo, plain, keep }: Negative): { original: 
       finding: findSheet(forFinder(bench, image, 'still'), 'still'),
     };
   });
-}
-
-function develop(skia: SkiaApi, photo: Uint8Array): { original: Jpeg; finding: Finding } {
-  'worklet';
-  return original(skia, { photo, plain: true, keep: false });
 }
 
 export interface Sighting extends Size {
@@ -104,7 +99,7 @@ function resize(skia: SkiaApi, input: { picture: Uint8Array; longSide: number })
  * All heavy pixel work. A job takes and returns plain data, and everything it calls is a worklet, so a runner
  * can carry it to another thread.
  */
-export const PIXEL_JOBS = { develop, original, look, render, resize };
+export const PIXEL_JOBS = { develop, look, render, resize };
 
 export type JobName = keyof typeof PIXEL_JOBS;
 export type JobInput<Name extends JobName> = Parameters<(typeof PIXEL_JOBS)[Name]>[1];

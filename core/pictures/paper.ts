@@ -11,6 +11,8 @@ export interface Paper {
   colour: Colour;
   /** The light on each cell, row by row, where 1 is well lit. */
   light: Float32Array;
+  /** It is white, however dim or warm the light. */
+  white: boolean;
 }
 
 /** A cell's colour, apart from its brightness. Differences are natural logarithms. */
@@ -30,6 +32,8 @@ const SOFT_STEP = 0.06;
 const WELL_LIT = 0.95;
 const DEEPEST_SHADOW = 0.45;
 const WHITE = 250;
+/** Glare and glitter outshine white paper, on no more than this share of the sheet. */
+const MAX_GLARE = 0.025;
 
 /** Null where the cell is outside the photo. */
 function cellsOf({ data }: Pixels): (Cell | null)[] {
@@ -131,22 +135,31 @@ function spreadLight(light: Float32Array): void {
   every.reverse().forEach(relax);
 }
 
+/** Whether white paper could have this colour in daylight or under a lamp. Those lights lie along one line. */
+function isWhiteInSomeLight([red, green, blue]: Colour): boolean {
+  'worklet';
+  const warmth = Math.log(red / blue);
+  const offTheLine = Math.log(red / green) - 0.4 * warmth;
+  return Math.max(red, blue) >= 130 && warmth > -0.11 && warmth < 0.42 && Math.abs(offTheLine) < 0.05;
+}
+
+/** Nothing drawn is brighter than white paper. If much is, the "paper" is grey card or grey paint. */
+function isOutshone(cells: (Cell | null)[], paper: Colour, light: Float32Array): boolean {
+  'worklet';
+  const limit = 1.2 * Math.max(...paper);
+  const brighter = cells.filter((cell) => cell && Math.max(...cell.colour) > limit * light[cell.index]);
+  return brighter.length > MAX_GLARE * cells.length;
+}
+
 /** Surveys a straightened sheet, given as CELLS × CELLS pixels. */
 export function surveyPaper(sheet: Pixels): Paper {
   'worklet';
   const cells = cellsOf(sheet);
   const paper = barePaper(cells);
+  const colour: Colour = paper?.colour ?? [WHITE, WHITE, WHITE];
   const light = paper ? lightOnBarePaper(cells, paper) : new Float32Array(cells.length);
   spreadLight(light);
-  return { colour: paper?.colour ?? [WHITE, WHITE, WHITE], light };
-}
-
-/** Whether white paper could have this colour in daylight or under a lamp. Those lights lie along one line. */
-export function isWhite({ colour: [red, green, blue] }: Paper): boolean {
-  'worklet';
-  const warmth = Math.log(red / blue);
-  const offTheLine = Math.log(red / green) - 0.4 * warmth;
-  return Math.max(red, blue) >= 130 && warmth > -0.11 && warmth < 0.42 && Math.abs(offTheLine) < 0.05;
+  return { colour, light, white: isWhiteInSomeLight(colour) && !isOutshone(cells, colour, light) };
 }
 
 /** The blank sheet under its light, with `shade` applied to each channel. */

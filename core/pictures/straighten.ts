@@ -11,7 +11,7 @@ import {
   type Quad,
   type Size,
 } from './geometry';
-import { blankSheet, CELLS, isWhite, surveyPaper, whiteningDodge } from './paper';
+import { blankSheet, CELLS, surveyPaper, whiteningDodge } from './paper';
 import { sheetSize } from './proportions';
 import { cornersOf, reachesOutside, sketch, stretchBrush, warp } from './resample';
 import { insideRim } from './rim';
@@ -38,7 +38,7 @@ function retouch(bench: Bench, sheet: SkImage, wanted: { fill: boolean; brighten
       canvas.drawPaint(stretchBrush(bench, fromPixels(bench, layer), size, blend));
     canvas.drawImage(sheet, 0, 0);
     if (wanted.fill) lay(blankSheet(paper), BLEND.under);
-    if (wanted.brighten && isWhite(paper)) lay(whiteningDodge(paper), BLEND.dodge);
+    if (wanted.brighten && paper.white) lay(whiteningDodge(paper), BLEND.dodge);
   });
 }
 

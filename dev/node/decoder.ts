@@ -21,6 +21,6 @@ export const createNodeDecoder = (files: FileStore): Decoder => ({
     const bytes = await files.read(path);
     if (!jpegFrame(bytes)) return bytes;
     const image = await loadImage(bytes);
-    return new Uint8Array(await scaled(image, capped(image, longSide)).encode('jpeg', JPEG_QUALITY));
+    return new Uint8Array(scaled(image, capped(image, longSide)).encodeSync('jpeg', JPEG_QUALITY));
   },
 });

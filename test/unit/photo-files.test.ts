@@ -1,0 +1,216 @@
+import { truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+
+import { isOutOfSpace, UserError } from '@/core/errors';
+import { developPhoto, UnreadablePhotoError } from '@/core/pictures/develop';
+import { resizePicture } from '@/core/pictures/resize';
+import { createNodeDecoder } from '@/dev/node/decoder';
+import { createNodeFiles } from '@/dev/node/files';
+import { pixels } from '@/dev/node/pixels';
+
+import { testFolder } from '../support/library';
+import {
+  card,
+  cardInP3,
+  cardStoredAs,
+  expectCard,
+  heicShell,
+  joined,
+  PLACE,
+  u32,
+  withExif,
+  withSegment,
+} from '../support/photo-files';
+import { decodePixels, jpegOf, meanDifference } from '../support/pictures';
+
+const JPEG = jpegOf(card());
+const PNG = card().encodeSync('png');
+const WEBP = card().encodeSync('webp', 95);
+
+function onDisk(bytes) {
+  const folder = testFolder();
+  writeFileSync(join(folder, 'file'), bytes);
+  const files = createNodeFiles(folder);
+  return { folder, files, pixels, decoder: createNodeDecoder(files) };
+}
+
+const developWith = (services) => developPhoto(services, { path: 'file', name: 'Cat.jpg' });
+const develop = (bytes) => developWith(onDisk(bytes));
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+  vi.unstubAllGlobals();
+});
+
+describe.each([
+  ['a decoder that converts', develop],
+  [
+    'a decoder that leaves it all to Skia',
+    (bytes) => {
+      const services = onDisk(bytes);
+      return developWith({ ...services, decoder: { decode: services.files.read } });
+    },
+  ],
+])('with %s', (_, develop) => {
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+    'orientation %i comes out upright, with no metadata',
+    async (orientation) => {
+      const { original } = await develop(cardStoredAs(orientation));
+      await expectCard(original.bytes);
+      expect(Buffer.from(original.bytes).toString('latin1')).not.toMatch(new RegExp(`Exif|${PLACE}`));
+    },
+  );
+
+  test('Display P3 keeps its colours', async () => {
+    await expectCard((await develop(cardInP3())).original.bytes);
+  });
+
+  test('a long side over 4096 is brought down to it', async () => {
+    const { original } = await develop(jpegOf(card({ size: { width: 5120, height: 200 } })));
+    await expectCard(original.bytes, { size: { width: 4096, height: 160 } });
+  });
+});
+
+test.each(['png', 'webp'])('transparency in a %s is flattened on white', async (format) => {
+  await expectCard((await develop(card({ ground: 'transparent' }).encodeSync(format))).original.bytes);
+});
+
+test('a picture converted in several strips has no seam and loses no line', async () => {
+  const ruled = card({ size: { width: 4096, height: 1100 } });
+  const context = ruled.getContext('2d');
+  context.resetTransform();
+  context.fillStyle = 'black';
+  for (let y = 0; y < 1100; y += 3) context.fillRect(0, y, 4096, 1);
+  const png = ruled.encodeSync('png');
+  const [before, after] = [await decodePixels(png), await decodePixels((await develop(png)).original.bytes)];
+  const darkRows = ({ data }) => Array.from({ length: 1100 }, (_, y) => data[4 * (y * 4096 + 2048)] < 30);
+  expect(darkRows(after)).toEqual(darkRows(before));
+});
+
+test('a motion photo keeps its exact pixels, and loses its video, thumbnail, place and comment', async () => {
+  const tagged = withSegment(withExif(JPEG, { thumbnail: JPEG }), 0xfe, joined(PLACE));
+  const { original } = await develop(joined(tagged, u32(24), `ftypmp42 ${PLACE}`));
+  expect(meanDifference(await decodePixels(original.bytes), await decodePixels(JPEG))).toBe(0);
+  expect(original.bytes.length).toBeLessThan(JPEG.length);
+  expect(Buffer.from(original.bytes).includes(PLACE)).toBe(false);
+});
+
+describe('the day a photo was taken', () => {
+  test.each(['Pacific/Kiritimati', 'UTC', 'Pacific/Pago_Pago'])('is the same in %s', async (zone) => {
+    vi.stubEnv('TZ', zone);
+    expect((await develop(withExif(JPEG, { taken: '2021:12:31 23:59:59' }))).takenOn).toBe('2021-12-31');
+    expect((await develop(withExif(JPEG, { taken: '2022:01:01 00:00:00' }))).takenOn).toBe('2022-01-01');
+  });
+
+  test('is null where it is absent, unset or impossible', async () => {
+    expect((await develop(JPEG)).takenOn).toBeNull();
+    for (const taken of ['0000:00:00 00:00:00', '    :  :     :  :  ', '2021:02:30 10:00:00'])
+      expect((await develop(withExif(JPEG, { taken }))).takenOn).toBeNull();
+  });
+
+  test('is read without the text decoders that phones lack', async () => {
+    const photo = withExif(JPEG);
+    await develop(photo);
+    vi.stubGlobal('TextDecoder', function refuse() {
+      throw new RangeError('Unknown encoding');
+    });
+    expect((await developWith({ ...onDisk(photo), decoder: null })).takenOn).toBe('2020-05-06');
+  });
+});
+
+describe('refusals', () => {
+  /** Nothing can be decoded with these services, so the refusal comes from the file's structure alone. */
+  async function expectRefused({ files }, cause) {
+    const error = await developWith({ files }).catch((reason) => reason);
+    expect(error).toBeInstanceOf(UnreadablePhotoError);
+    expect(error.message).toContain(`“Cat.jpg” ${cause}`);
+  }
+  const pngOfSize = (width, height) => joined(PNG.subarray(0, 16), u32(width, height), PNG.subarray(24));
+
+  test.each([
+    ['is empty', joined()],
+    ['is not a picture', joined('<html>Not found</html>')],
+    ['is a PDF', joined('%PDF-1.7')],
+    ['is a TIFF or RAW file', joined('II*\0', u32(8))],
+    ['is a video', joined(u32(20), 'ftypqt  ')],
+    ['is damaged', pngOfSize(0, 0)],
+    ['is too large: 256 megapixels', pngOfSize(16000, 16000)],
+    ['is too large: 400 megapixels', heicShell({ width: 20000, height: 20000 })],
+  ])('a file that %s', (cause, bytes) => expectRefused(onDisk(bytes), cause));
+
+  test('a file over 200 MB is not even read', async () => {
+    const { folder, files } = onDisk(JPEG);
+    truncateSync(join(folder, 'file'), 200_000_001);
+    await expectRefused({ files: { size: files.size } }, 'is too large: 201 MB');
+  });
+
+  test.each([
+    ['JPEG with a whole thumbnail', withExif(JPEG, { thumbnail: JPEG })],
+    ['PNG', PNG],
+    ['WebP', WEBP],
+    ['HEIC', heicShell()],
+  ])('a %s, wherever it is cut off', async (_, bytes) => {
+    const cut = fc.asyncProperty(fc.integer({ min: 12, max: bytes.length - 5 }), (length) =>
+      expectRefused(onDisk(bytes.subarray(0, length)), 'is cut off'),
+    );
+    await fc.assert(cut, { seed: 1, numRuns: 60 });
+  });
+
+  test('a JPEG that ends with its thumbnail, or in zeros', async () => {
+    const photo = withExif(JPEG, { thumbnail: JPEG });
+    await expectRefused(onDisk(photo.subarray(0, 2 - JPEG.length)), 'is cut off');
+    await expectRefused(onDisk(photo.fill(0, photo.length - 500)), 'is cut off');
+  });
+
+  test('HEIC is named where the system can’t decode it, and opens where it can', async () => {
+    await expect(develop(heicShell())).rejects.toThrow('“Cat.jpg” is in HEIC format');
+    const { original } = await developWith({
+      ...onDisk(heicShell()),
+      decoder: { decode: async () => cardInP3() },
+    });
+    await expectCard(original.bytes);
+  });
+
+  test('a full disk or a lack of memory doesn’t condemn the photo', async () => {
+    const failing = (message) =>
+      developWith({
+        ...onDisk(cardStoredAs(6)),
+        decoder: { decode: () => Promise.reject(new Error(message)) },
+      }).catch((reason) => reason);
+    expect(isOutOfSpace(await failing('ENOSPC'))).toBe(true);
+    expect(await failing('OutOfMemoryError')).toBeInstanceOf(UserError);
+    expect(await failing('OutOfMemoryError')).not.toBeInstanceOf(UnreadablePhotoError);
+  });
+
+  test('damage anywhere gives a picture or a message with the file’s name', async () => {
+    const files = fc.constantFrom(withExif(JPEG), cardStoredAs(6), cardInP3(), PNG, WEBP);
+    const damage = fc.asyncProperty(files, fc.nat(900), fc.nat(255), async (bytes, at, value) => {
+      const damaged = Uint8Array.from(bytes);
+      damaged[at] = value;
+      await develop(damaged).then(
+        ({ original }) => expect(original.width).toBeGreaterThan(0),
+        (error) => expect(error.message).toContain('“Cat.jpg”'),
+      );
+    });
+    await fc.assert(damage, { seed: 1, numRuns: 40 });
+  });
+});
+
+describe('resizing a stored picture', () => {
+  test('shrinks it to the bound', async () => {
+    const { bytes, ...size } = await resizePicture(onDisk(JPEG), 'file', { longSide: 200 });
+    expect(size).toEqual({ width: 200, height: 150 });
+    await expectCard(bytes, { size });
+  });
+
+  test('leaves a smaller one exactly as it is', async () => {
+    expect((await resizePicture(onDisk(JPEG), 'file', { longSide: 999 })).bytes).toEqual(JPEG);
+  });
+
+  test('throws on half a file', async () => {
+    await expect(resizePicture(onDisk(JPEG.subarray(0, -99)), 'file', { longSide: 200 })).rejects.toThrow();
+  });
+});

@@ -1,0 +1,70 @@
+import { execFile } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+import { expect, test } from 'vitest';
+
+import { photographOnTable } from '@/dev/art/table-photo';
+
+import { testFolder } from '../support/library';
+import { card, cardStoredAs, expectCard } from '../support/photo-files';
+import { decodePixels, jpegOf } from '../support/pictures';
+
+async function scan(...args) {
+  const { stdout } = await promisify(execFile)(process.execPath, [
+    '--import',
+    'tsx',
+    'dev/commands/scan.ts',
+    ...args,
+  ]);
+  return JSON.parse(stdout);
+}
+
+function folderWith(files) {
+  const folder = testFolder();
+  for (const [name, bytes] of Object.entries(files)) writeFileSync(join(folder, name), bytes);
+  return folder;
+}
+
+test('scan crops what it can read, and names the rest', async () => {
+  const { photo, corners } = photographOnTable(1, { width: 600, height: 800 });
+  const folder = folderWith({ 'empty.jpg': '', 'sheet.jpeg': jpegOf(photo) });
+  const out = join(folder, 'out');
+  const answers = await scan(folder, join(folder, 'gone.jpg'), '--out', out);
+
+  const { width, height } = await decodePixels(readFileSync(join(out, 'sheet.jpg')));
+  expect(answers).toEqual({
+    'empty.jpg': { error: '“empty.jpg” is empty.' },
+    'gone.jpg': { error: '“gone.jpg” can’t be found.' },
+    'sheet.jpeg': {
+      width,
+      height,
+      corners: corners.map(({ x, y }) => [expect.closeTo(x, 1), expect.closeTo(y, 1)]),
+    },
+  });
+});
+
+test('scan overwrites nothing, even in the folder that it reads', async () => {
+  const files = {
+    'cat.jpg': cardStoredAs(6),
+    'cat.png': card({ size: { width: 200, height: 100 } }).encodeSync('png'),
+  };
+  const folder = folderWith(files);
+  expect(await scan(folder, '--out', folder, '--no-crop')).toEqual({
+    'cat.jpg': { corners: null, width: 320, height: 240, file: 'cat-2.jpg' },
+    'cat.png': { corners: null, width: 200, height: 100, file: 'cat-3.jpg' },
+  });
+  for (const [name, bytes] of Object.entries(files)) expect(readFileSync(join(folder, name))).toEqual(bytes);
+  await expectCard(readFileSync(join(folder, 'cat-2.jpg')));
+});
+
+test('scan answers for two photos of one name, and doesn’t write the same picture twice', async () => {
+  const [one, other] = [1, 2].map(() => folderWith({ 'cat.jpg': jpegOf(card()) }));
+  const out = testFolder();
+  expect(Object.keys(await scan(one, other, '--out', out, '--no-crop'))).toEqual([
+    'cat.jpg',
+    join(other, 'cat.jpg'),
+  ]);
+  expect(readdirSync(out)).toEqual(['cat.jpg']);
+});

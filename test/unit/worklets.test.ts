@@ -1,0 +1,113 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, resolve } from 'node:path';
+import { compileFunction, createContext, runInContext } from 'node:vm';
+
+import { transformFileSync } from '@babel/core';
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+import { expect, test } from 'vitest';
+
+import { PIXEL_JOBS, runJob } from '@/core/pictures/jobs';
+import { UNDECODABLE } from '@/core/pictures/skia';
+import { photographOnTable } from '@/dev/art/table-photo';
+import { nodeSkia } from '@/dev/node/pixels';
+
+import { cardInP3 } from '../support/photo-files';
+import { jpegOf } from '../support/pictures';
+
+/** A module as Metro compiles it for an iOS release. */
+const loadForPhone = memoize((file: string) => {
+  if (file.endsWith('.json')) return JSON.parse(readFileSync(file, 'utf8'));
+  const { code } = transformFileSync(file, {
+    presets: ['babel-preset-expo'],
+    envName: 'production',
+    caller: {
+      name: 'metro',
+      bundler: 'metro',
+      platform: 'ios',
+      engine: 'hermes',
+      isDev: false,
+      supportsStaticESM: false,
+    },
+  });
+  const load = (name: string) => {
+    if (!name.startsWith('.')) return createRequire(file)(name);
+    const path = resolve(dirname(file), name);
+    return loadForPhone(existsSync(`${path}.ts`) ? `${path}.ts` : path);
+  };
+  const exports = {};
+  compileFunction(code, ['exports', 'require'])(exports, load);
+  return exports;
+});
+
+const runtime = createContext();
+const inRuntime = (code: string) => runInContext(`(${code}\n)`, runtime);
+
+/** Rebuilds a value in the bare runtime, from no more than react-native-worklets carries across. */
+const carried = memoize((value) => {
+  if (typeof value === 'function') {
+    if (!value.__initData) throw new Error(`${value.name} is not a worklet.`);
+    const missing = Object.keys(value.__closure).filter((name) => value.__closure[name] === undefined);
+    if (missing.length > 0) throw new Error(`${value.name} captures ${missing} before it is defined.`);
+    const self = { __closure: carried(value.__closure) };
+    return (self._recur = inRuntime(value.__initData.code).bind(self));
+  }
+  if (typeof value !== 'object' || value === null) return value;
+  if (ArrayBuffer.isView(value)) return inRuntime(value.constructor.name).from(value);
+  if (Array.isArray(value)) return inRuntime('Array').from(value, (item) => carried(item));
+  expect(Object.getPrototypeOf(value)).toBe(Object.prototype);
+  return Object.freeze(mapValues(value, (item) => carried(item)));
+});
+
+const runOnPhone = once(() => carried(loadForPhone(resolve('core/pictures/jobs.ts')).runJob));
+
+const scene = photographOnTable(1, { width: 360, height: 480 });
+const photo = jpegOf(scene.photo);
+const outOfFrame = [{ x: -0.1, y: 0.1 }, ...scene.corners.slice(1)];
+
+const CASES = {
+  develop: [
+    { photo, plain: true, keep: true },
+    { photo: new Uint8Array(cardInP3()), plain: false, keep: false },
+  ],
+  look: [{ photo, effort: 'live' }],
+  render: [
+    { original: photo, cropQuad: scene.corners, rotation: 90, brighten: true },
+    { original: photo, cropQuad: outOfFrame, rotation: 0, brighten: false },
+  ],
+  resize: [{ picture: photo, longSide: 100 }],
+};
+
+const plain = (result) =>
+  JSON.parse(
+    JSON.stringify(result, (_, value) =>
+      ArrayBuffer.isView(value) ? Buffer.from(value).toString('base64') : value,
+    ),
+  );
+
+test.each(Object.keys(PIXEL_JOBS))(
+  '%s gives the same result as a worklet in a bare runtime',
+  async (name) => {
+    const skia = await nodeSkia();
+    for (const input of CASES[name])
+      expect(plain(runOnPhone()(skia, name, carried(input)))).toEqual(plain(runJob(skia, name, input)));
+  },
+);
+
+test('a worklet’s error says what went wrong', async () => {
+  const skia = await nodeSkia();
+  const input = carried({ photo: new Uint8Array(9), effort: 'live' });
+  expect(() => runOnPhone()(skia, 'look', input)).toThrow(UNDECODABLE);
+});
+
+test('a view into a larger buffer decodes, although phones hand Skia the whole buffer', async () => {
+  const skia = await nodeSkia();
+  const phoneSkia = {
+    ...skia,
+    Data: { fromBytes: ({ buffer }) => skia.Data.fromBytes(new Uint8Array(buffer)) },
+  };
+  const view = Uint8Array.from([0, ...photo]).subarray(1);
+  expect(runJob(phoneSkia, 'look', { photo: view, effort: 'live' }).width).toBe(360);
+});
