@@ -29,7 +29,7 @@ const MARGIN = 7;
 const SAME_HUE = 0.07;
 /** A soft shadow changes the level by less than this from cell to cell. The edge of a stroke, by more. */
 const SOFT_STEP = 0.06;
-const WELL_LIT = 0.95;
+const WELL_LIT = { from: 0.95, to: 1.3 };
 const DEEPEST_SHADOW = 0.45;
 const WHITE = 250;
 /** Glare and glitter outshine white paper, on no more than this share of the sheet. */
@@ -100,7 +100,9 @@ function lightOnBarePaper(cells: (Cell | null)[], paper: Cell): Float32Array {
   const candidates = cells.map((cell) => (isBare(cell) ? lightOn(cell) : 0));
 
   const light = new Float32Array(cells.length);
-  const reached = candidates.flatMap((value, index) => (value >= WELL_LIT ? [index] : []));
+  const reached = candidates.flatMap((value, index) =>
+    value >= WELL_LIT.from && value <= WELL_LIT.to ? [index] : [],
+  );
   for (let next = 0; next < reached.length; next++) {
     const index = reached[next];
     if (light[index] > 0 || candidates[index] < DEEPEST_SHADOW) continue;

@@ -30,7 +30,7 @@ const OVERSAMPLED_PIXELS = 4e6;
 const MAX_LINEAR_STRIDE = 1.25;
 
 /** Takes the corners, in the image's pixels, to those of a picture of that size. */
-function quadToSize(corners: Quad, { width, height }: Size): Matrix {
+export function quadToSize(corners: Quad, { width, height }: Size): Matrix {
   'worklet';
   return invert(squareToQuad(corners)).map(
     (value, index) => value * [width, height, 1][Math.floor(index / 3)],
@@ -100,8 +100,6 @@ function doubled({ width, height }: Size): Size {
 function filtered(bench: Bench, image: SkImage, corners: Quad, size: Size): SkImage {
   'worklet';
   const stride = strideOf(corners, size);
-  const matrix = bench.own(bench.skia.Matrix(quadToSize(corners, size)));
-  const tile = reachesOutside(corners, sizeOf(image)) ? TILE.decal : TILE.clamp;
   const pixelForPixel =
     stride === 1 && corners.every(({ x, y }) => Number.isInteger(x) && Number.isInteger(y));
   const linear =
@@ -109,9 +107,16 @@ function filtered(bench: Bench, image: SkImage, corners: Quad, size: Size): SkIm
   // The cubic widens with the stride: from Catmull-Rom, the sharpest, to the B-spline.
   const softness = Math.min(1, Math.max(0, 2.5 * (stride - 1.05)));
   const shader = linear
-    ? image.makeShaderOptions(tile, tile, FILTER.linear, MIPMAP.none, matrix)
-    : image.makeShaderCubic(tile, tile, softness, (1 - softness) / 2, matrix);
-  return paint(bench, size, (canvas) => canvas.drawPaint(brushOf(bench, shader, BLEND.replace)));
+    ? image.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.linear, MIPMAP.none)
+    : image.makeShaderCubic(TILE.clamp, TILE.clamp, softness, (1 - softness) / 2);
+  const brush = brushOf(bench, shader, BLEND.replace);
+  // A soft edge where the image ends would show as a seam once the rest is filled.
+  brush.setAntiAlias(false);
+  return paint(bench, size, (canvas) => {
+    canvas.concat(bench.own(bench.skia.Matrix(quadToSize(corners, size))));
+    if (reachesOutside(corners, sizeOf(image))) canvas.drawRect({ x: 0, y: 0, ...sizeOf(image) }, brush);
+    else canvas.drawPaint(brush);
+  });
 }
 
 /** What lies between the corners, as a sharp picture of that size. Transparent outside the image. */

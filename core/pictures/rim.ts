@@ -9,30 +9,33 @@ const STATIONS = 48;
 /** The spacing of the samples across a side, as a share of the sheet. */
 const STEP = 0.001;
 const STEPS_OUTSIDE = 4;
-/** The widest sliver that is cut away. Anything deeper is taken for art. */
+/** The widest sliver that is cut away. Beyond it, too much art would go along. */
 const MAX_SLIVER_STEPS = 15;
-const STEPS_INSIDE = 20;
+const STEPS_INSIDE = 28;
 /** The colour distance at which table and sheet can be told apart. */
 const MIN_CONTRAST = 30;
+/** The sheet's shadow leaves the table at least this share of its light. */
+const SHADOW = 0.45;
 /** The lens and the resampling filter smear an edge over about this many pixels. */
 const BLUR_PIXELS = 2;
 
-/** How many steps the table's colour reaches into the outline at one station. */
+/** How many steps the table, lit or in the sheet's shadow, reaches into the outline at one station. */
 function sliverAt(samples: Uint8Array, station: number): number {
   'worklet';
   const at = (step: number): number => 4 * ((step + STEPS_OUTSIDE) * STATIONS + station);
-  const apart = (a: number, b: number): number =>
-    Math.hypot(samples[a] - samples[b], samples[a + 1] - samples[b + 1], samples[a + 2] - samples[b + 2]);
   const table = at(-STEPS_OUTSIDE);
-  const sheet = at(STEPS_INSIDE - 1);
-  const contrast = apart(table, sheet);
+  const levelOf = (sample: number): number => samples[sample] + samples[sample + 1] + samples[sample + 2] + 1;
+  const fromTable = (sample: number, light: number): number =>
+    Math.hypot(...[0, 1, 2].map((channel) => samples[sample + channel] - light * samples[table + channel]));
+  const contrast = fromTable(at(STEPS_INSIDE - 1), 1);
   if (samples[table + 3] < 255 || contrast < MIN_CONTRAST) return 0;
-  if (apart(at(0), table) > 0.45 * contrast) return 0;
-  // The sheet's shadow lies between the two, and goes with the table.
-  for (let step = 1; step <= MAX_SLIVER_STEPS; step++) {
-    if (apart(at(step), sheet) < 0.3 * contrast) return step;
-  }
-  return 0;
+
+  const isTable = (sample: number): boolean =>
+    fromTable(sample, Math.min(1, Math.max(SHADOW, levelOf(sample) / levelOf(table)))) < 0.3 * contrast;
+  let depth = 0;
+  while (depth < STEPS_INSIDE && isTable(at(depth))) depth++;
+  // A "shadow" with no end is a sheet of the table's hue.
+  return depth === STEPS_INSIDE ? 0 : Math.min(depth, MAX_SLIVER_STEPS);
 }
 
 function liesOnFrame(a: Point, b: Point, { width, height }: Size): boolean {

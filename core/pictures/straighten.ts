@@ -33,12 +33,14 @@ function retouch(bench: Bench, sheet: SkImage, wanted: { fill: boolean; brighten
   'worklet';
   const size = sizeOf(sheet);
   const paper = surveyPaper(sketch(bench, sheet, { width: CELLS, height: CELLS }));
+  const whiten = wanted.brighten && paper.white;
+  if (!wanted.fill && !whiten) return sheet;
   return paint(bench, size, (canvas) => {
     const lay = (layer: Pixels, blend: number): void =>
       canvas.drawPaint(stretchBrush(bench, fromPixels(bench, layer), size, blend));
     canvas.drawImage(sheet, 0, 0);
     if (wanted.fill) lay(blankSheet(paper), BLEND.under);
-    if (wanted.brighten && paper.white) lay(whiteningDodge(paper), BLEND.dodge);
+    if (whiten) lay(whiteningDodge(paper), BLEND.dodge);
   });
 }
 

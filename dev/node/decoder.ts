@@ -3,7 +3,10 @@ import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canva
 import { capped, type Size } from '@/core/pictures/geometry';
 import { JPEG_QUALITY } from '@/core/pictures/jobs';
 import { jpegFrame } from '@/core/pictures/jpeg';
+import { atBench, open } from '@/core/pictures/skia';
 import type { Decoder, FileStore } from '@/core/services';
+
+import { nodeSkia } from './pixels';
 
 function scaled(source: Image | Canvas, { width, height }: Size): Canvas {
   const canvas = createCanvas(width, height);
@@ -15,11 +18,23 @@ function scaled(source: Image | Canvas, { width, height }: Size): Canvas {
   return canvas;
 }
 
-/** Native code stands in for the phone's decoder. It gets only JPEGs, since a HEIC file crashes it. */
+const MAX_JPEG_SIDE = 65500;
+
+/** A header that the native library can't read crashes the process, so CanvasKit tries it first, on one row. */
+async function checkHeader(jpeg: Uint8Array, { width, height }: Size): Promise<void> {
+  const oneRow = Buffer.from(jpeg);
+  const precisionAndSize = Buffer.from([8, height >> 8, height, width >> 8, width]);
+  if (height <= MAX_JPEG_SIDE) oneRow.writeUInt16BE(1, oneRow.indexOf(precisionAndSize) + 1);
+  atBench(await nodeSkia(), (bench) => open(bench, oneRow));
+}
+
+/** Native code stands in for the phone's decoder. It leaves all but JPEGs to Skia. */
 export const createNodeDecoder = (files: FileStore): Decoder => ({
   async decode(path, { longSide }) {
     const bytes = await files.read(path);
-    if (!jpegFrame(bytes)) return bytes;
+    const frame = jpegFrame(bytes);
+    if (!frame) return bytes;
+    await checkHeader(bytes, frame);
     const image = await loadImage(bytes);
     return new Uint8Array(scaled(image, capped(image, longSide)).encodeSync('jpeg', JPEG_QUALITY));
   },

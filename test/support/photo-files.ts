@@ -1,3 +1,5 @@
+import { expect } from 'vitest';
+
 import { colourAt, decodePixels, drawn, expectColour } from './pictures';
 
 /** Red, green, pale crayon and blue: clockwise from the top left. */
