@@ -28,7 +28,7 @@ function folderWith(files) {
 }
 
 test('scan crops what it can read, and names the rest', async () => {
-  const { photo, corners } = photographOnTable(1, { width: 600, height: 800 });
+  const { photo, corners } = photographOnTable(3, { width: 600, height: 800 });
   const folder = folderWith({ 'empty.jpg': '', 'sheet.jpeg': jpegOf(photo) });
   const out = join(folder, 'out');
   const answers = await scan(folder, join(folder, 'gone.jpg'), '--out', out);

@@ -102,9 +102,13 @@ test('straightening a generated scene recovers its drawing', async () => {
     const { image } = await render(photo, { cropQuad: corners });
     expect(image.width / image.height / (drawing.width / drawing.height)).toBeCloseTo(1, 1.5);
     const size = { width: 80, height: 80 };
+    const rim = 2.5;
+    const trimmed = drawn(image, 'white', (context) =>
+      context.drawImage(drawing, -rim, -rim, image.width + 2 * rim, image.height + 2 * rim),
+    );
     const [seen, drawnThere] = [
       await decodePixels(image.bytes, size),
-      await decodePixels(jpegOf(drawing), size),
+      await decodePixels(jpegOf(trimmed), size),
     ];
     // The scene's light falls off by up to a tenth.
     const astray = seen.data.filter((value, at) => Math.abs(value - drawnThere.data[at]) > 40);
