@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useContentWidth } from '@/components/art/grid-geometry';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -16,12 +16,10 @@ import { pickSource } from './pick-source';
 import { Shelf, SHELF_SPACING } from './shelf';
 import { useMakeBook } from './use-make-book';
 
-const SHELF_END = GUTTER - SHELF_SPACING;
-
 function Shelves({ ids }: { ids: string[] }): ReactNode {
-  const { left, right } = useSafeAreaInsets();
-  const room = useWindowDimensions().width - left - right - 2 * SHELF_END;
-  const columns = Math.max(2, Math.floor(room / 190));
+  const room = useContentWidth() + 2 * SHELF_SPACING;
+  const largeText = useWindowDimensions().fontScale > 1.4;
+  const columns = Math.max(2, Math.floor(room / 190)) - (largeText ? 1 : 0);
   return (
     <FlatList
       data={chunk(ids, columns)}
@@ -66,5 +64,5 @@ export function BooksScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shelves: { paddingHorizontal: SHELF_END, paddingBottom: ADD_BUTTON_CLEARANCE },
+  shelves: { paddingHorizontal: GUTTER - SHELF_SPACING, paddingBottom: ADD_BUTTON_CLEARANCE },
 });

@@ -13,6 +13,7 @@ import { useIsPro } from '@/hooks/pegline';
 
 import { askExportChoice, EXPORT_KINDS } from './export-choice-sheet';
 import { setExportChoice, useExport, useExportChoice } from './use-export';
+import { useKeyboardUp } from './use-keyboard-up';
 
 const QUALITY = {
   free: `Free: ${DPI.free} dpi, with a small watermark`,
@@ -34,6 +35,9 @@ export function ExportBar({ contents, withPreview }: Props): ReactNode {
   const { run } = useAction();
   const busy = progress !== null;
   const { title } = EXPORT_KINDS[choice.kind];
+
+  // On a small phone, the bar and the keyboard together would leave no room for the field being typed in.
+  if (useKeyboardUp() && !busy) return null;
 
   const changeChoice = async (): Promise<void> => {
     const chosen = await askExportChoice(choice, pagesIn(contents));

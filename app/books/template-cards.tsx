@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useContentWidth } from '@/components/art/grid-geometry';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -35,7 +36,7 @@ interface Props {
 /** Each template, shown as this book's own first page. */
 export function TemplateCards({ contents, onChange }: Props): ReactNode {
   const styles = useStyles();
-  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (GUTTER + SPACING);
+  const room = Math.min(useContentWidth(), COLUMN_WIDTH - 2 * GUTTER) - 2 * SPACING;
   return (
     <View role="radiogroup" aria-label="Template" style={styles.cards}>
       {templateSchema.options.map((template) => {

@@ -57,6 +57,10 @@ test('edits are saved at once, and a hidden caption follows its piece into the P
   const ids = await openApp(page, { samples: { pieces: 4 } });
   await makeBook(page, { paper: 'Letter' });
   await expect(rows(page)).toHaveText([/The cat/, /After the rain/, /Rocket/, /Our house/]);
+  await textbox(page, 'Title').fill('x'.repeat(81));
+  await expect(page.getByRole('alert')).toContainText('80 characters');
+  await button(page, 'Back').click();
+  await button(sheet(page), 'Keep editing').click();
   await textbox(page, 'Title').fill('Art 2023/24: <A & B>?');
   await button(page, 'Change cover').click();
   await artCells(page)
