@@ -49,7 +49,10 @@ export function SelectionButtons({
 /** What can be done to many pieces at once. They stay selected, so that several things can be set in a row. */
 export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted(): void }): ReactNode {
   const pegline = usePegline();
-  const { run } = useAction();
+  // One each, so that a tap on Date isn't dropped while the child is still being saved.
+  const settingChild = useAction();
+  const settingDate = useAction();
+  const deleting = useAction();
   const favourite = useFavouriteTool(ids);
 
   const edit = async (what: string, change: ArtworkEdit): Promise<void> => {
@@ -73,10 +76,10 @@ export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted():
 
   const tools: Tool[] = [
     favourite,
-    { label: 'Child', icon: 'person-outline', onPress: () => run(setChild) },
-    { label: 'Date', icon: 'calendar-outline', onPress: () => run(setDate) },
+    { label: 'Child', icon: 'person-outline', onPress: () => settingChild.run(setChild) },
+    { label: 'Date', icon: 'calendar-outline', onPress: () => settingDate.run(setDate) },
     { label: 'Album', icon: 'albums-outline', onPress: () => run(() => editAlbumsOf(ids)) },
-    { label: 'Delete', icon: 'trash-outline', onPress: () => run(remove) },
+    { label: 'Delete', icon: 'trash-outline', onPress: () => deleting.run(remove) },
   ];
   return <Toolbar tools={tools.map((tool) => ({ ...tool, disabled: ids.length === 0 }))} />;
 }

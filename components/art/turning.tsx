@@ -1,30 +1,33 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { turned } from '@/core/pictures/geometry';
 import type { Rotation } from '@/core/storage/records';
 
-interface Props {
-  /** The piece shown. A recycled cell that gets another piece doesn't swing. */
-  id: string;
+interface SwingProps {
   rotation: Rotation;
   children: ReactNode;
 }
 
-/** Swings its picture through the quarter turn that it has just made. */
-export function Turning({ id, rotation, children }: Props): ReactNode {
-  const behind = useSharedValue(0);
-  const last = useRef({ id, rotation });
+// The inner view undoes the turn in the same commit that makes it, and the outer one then redoes it gradually.
+// So the picture never shows turned for a frame before its swing has begun.
+function Swing({ rotation, children }: SwingProps): ReactNode {
+  const angle = useSharedValue<number>(rotation);
+  const target = useRef<number>(rotation);
   useLayoutEffect(() => {
-    if (last.current.id === id && last.current.rotation !== rotation) {
-      behind.set(withSequence(withTiming(-90, { duration: 0 }), withTiming(0, { duration: 180 })));
-    }
-    last.current = { id, rotation };
-  }, [id, rotation, behind]);
-  const swing = useAnimatedStyle(() => ({ transform: [{ rotate: `${behind.get()}deg` }] }));
-  return <Animated.View style={swing}>{children}</Animated.View>;
+    target.current += turned(rotation, -target.current);
+    angle.set(withTiming(target.current, { duration: 180, easing: Easing.out(Easing.cubic) }));
+  }, [rotation, angle]);
+  const swing = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
+  return (
+    <Animated.View style={swing}>
+      <View style={{ transform: [{ rotate: `${-rotation}deg` }] }}>{children}</View>
+    </Animated.View>
+  );
+}
+
+/** Swings its picture through the quarter turn that it has just made. Given another piece, it doesn't swing. */
+export function Turning({ id, ...props }: SwingProps & { id: string }): ReactNode {
+  return <Swing key={id} {...props} />;
 }
