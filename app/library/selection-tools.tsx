@@ -78,7 +78,7 @@ export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted():
     favourite,
     { label: 'Child', icon: 'person-outline', onPress: () => settingChild.run(setChild) },
     { label: 'Date', icon: 'calendar-outline', onPress: () => settingDate.run(setDate) },
-    { label: 'Album', icon: 'albums-outline', onPress: () => run(() => editAlbumsOf(ids)) },
+    { label: 'Album', icon: 'albums-outline', onPress: () => editAlbumsOf(ids) },
     { label: 'Delete', icon: 'trash-outline', onPress: () => deleting.run(remove) },
   ];
   return <Toolbar tools={tools.map((tool) => ({ ...tool, disabled: ids.length === 0 }))} />;

@@ -6,9 +6,9 @@ import { ChildFields, useChildForm } from '@/components/pickers/child-form';
 import { Appear } from '@/components/ui/appear';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon';
 import { useSystemBack } from '@/components/ui/overlays';
 import { PegLine } from '@/components/ui/peg-line';
+import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
 import { GAP, GUTTER } from '@/constants/theme';
@@ -19,12 +19,12 @@ import { themedStyles } from '@/hooks/theme';
 const PROMISES = [
   {
     icon: 'lock-closed-outline',
-    title: 'Private from the start',
+    label: 'Private from the start',
     detail: 'No account, no uploads and no data collected.',
   },
   {
     icon: 'phone-portrait-outline',
-    title: 'Kept on this device',
+    label: 'Kept on this device',
     detail:
       'Art leaves it only when you share, sync or back up. On an iPhone, your own device backup includes it.',
   },
@@ -57,7 +57,7 @@ function Step({ title, message, footer, children }: StepProps): ReactNode {
             {message}
           </Text>
         </View>
-        <Card style={styles.card}>{children}</Card>
+        <View style={styles.cards}>{children}</View>
       </ScrollView>
       <View style={styles.column}>{footer}</View>
     </Appear>
@@ -65,29 +65,21 @@ function Step({ title, message, footer, children }: StepProps): ReactNode {
 }
 
 function PrivacyStep({ onNext }: { onNext(): void }): ReactNode {
-  const styles = useStyles();
   return (
     <Step
       title="Welcome to Pegline"
       message="Scan your children’s art, find any piece in a moment, and print it as books."
       footer={<Button label="Continue" onPress={onNext} />}
     >
-      {PROMISES.map(({ icon, title, detail }) => (
-        <View key={title} style={styles.promise}>
-          <IconTile name={icon} />
-          <View style={styles.grow}>
-            <Text variant="label">{title}</Text>
-            <Text variant="small" color="secondary">
-              {detail}
-            </Text>
-          </View>
-        </View>
+      {PROMISES.map((promise) => (
+        <Row key={promise.label} {...promise} />
       ))}
     </Step>
   );
 }
 
 function ChildStep({ onBack }: { onBack(): void }): ReactNode {
+  const styles = useStyles();
   const pegline = usePegline();
   // There is one already if an earlier try was cut short between its two writes.
   const child = useRecords(listChildren).at(0);
@@ -114,7 +106,9 @@ function ChildStep({ onBack }: { onBack(): void }): ReactNode {
         />
       }
     >
-      <ChildFields control={control} />
+      <Card style={styles.form}>
+        <ChildFields control={control} />
+      </Card>
     </Step>
   );
 }
@@ -147,6 +141,6 @@ const useStyles = themedStyles((colors) => ({
   },
   content: { flexGrow: 1, justifyContent: 'center', gap: GUTTER },
   welcome: { alignItems: 'center', gap: 8 },
-  card: { padding: 20, gap: 16 },
-  promise: { flexDirection: 'row', gap: 14 },
+  form: { padding: 20, gap: 16 },
+  cards: { gap: GAP },
 }));

@@ -9,15 +9,13 @@ const CHARACTER =
 /** A text's characters as a reader would count them. */
 export const charactersOf = (text: string): string[] => text.match(CHARACTER) ?? [];
 
-export const characterCount = (text: string): number => charactersOf(text).length;
-
 /** A text of at most `limit` characters. With `whenEmpty`, it is required. */
 export function textRule(limit: number, whenEmpty?: string): z.ZodString {
   return z
     .string()
     .trim()
     .min(whenEmpty ? 1 : 0, whenEmpty)
-    .refine((text) => characterCount(text) <= limit, `Keep it to ${limit} characters.`);
+    .refine((text) => charactersOf(text).length <= limit, `Keep it to ${limit} characters.`);
 }
 
 /** Applies a form's own rule where the record is written, so that no caller can get around it. */
