@@ -15,7 +15,7 @@ export function ResumeNotice(): ReactNode {
     <Row
       icon="layers-outline"
       label="Finish your batch"
-      detail={`${counted(count, 'piece')} waiting to be saved`}
+      detail={`${counted(count, 'piece')} not saved yet`}
       onPress={() => navigation.navigate('Review')}
     />
   );

@@ -12,6 +12,7 @@ import {
   scanPieces,
   tablePhotos,
 } from '../support/scanning';
+import { takenAt } from '../support/taken-at';
 
 const idsIn = async (page) => (await draftsIn(page)).map(({ id }) => id);
 const artworksIn = (page) => page.evaluate(() => [...window.dev.pegline.store.getState().artworks.values()]);
@@ -71,14 +72,16 @@ test('corners keep clear of the screen’s edge, can’t cross, can be nudged, a
 
   await page.getByRole('radio', { name: 'Top left corner' }).click();
   await button(page, 'Move right').click({ clickCount: 4 });
-  expect((await draftsIn(page))[0].cropQuad[0]).toEqual({ x: expect.closeTo(0.02, 6), y: 0 });
+  const topLeft = async () => (await draftsIn(page))[0].cropQuad[0];
+  await expect.poll(topLeft).toEqual({ x: expect.closeTo(0.02, 6), y: 0 });
 
   await dragHandle(page, 'Top left corner', 200, 280, () =>
     expect(page.getByTestId('magnifier')).toHaveCSS('opacity', '1'),
   );
-  const { x, y } = (await draftsIn(page))[0].cropQuad[0];
-  expect(x + y).toBeGreaterThan(0.9);
-  expect(x + y).toBeLessThan(1);
+  // The line between its neighbours is x + y = 1.
+  const reached = () => topLeft().then(({ x, y }) => x + y);
+  await expect.poll(reached).toBeGreaterThan(0.9);
+  expect(await reached()).toBeLessThan(1);
 
   await button(page, 'Cancel').click();
   await expect(heading(page, 'Review')).toBeVisible();
@@ -115,17 +118,23 @@ test('a long batch draws only the cards in view, and keeps its place across an e
   await expect(card(page, 12)).toBeInViewport();
 });
 
-test('imports arrive uncropped, one tap crops them all, and a bad file is named', async ({ page }) => {
+test('imports arrive uncropped, one tap crops or dates them all, and a bad file is named', async ({
+  page,
+}) => {
   await openApp(page);
   const [photo] = await tablePhotos(1);
-  await importPieces(page, [photo, jpegFile('torn.jpg', photo.buffer.subarray(0, 9000)), photo]);
+  const dated = jpegFile('party.jpg', takenAt(photo.buffer, '2019:12:31 23:59:00'));
+  await importPieces(page, [dated, jpegFile('torn.jpg', photo.buffer.subarray(0, 9000)), photo]);
   await expect(page.getByRole('alert')).toContainText('torn.jpg');
   await expect(card(page, 1).getByTestId('outline')).toBeVisible();
   const drafts = await draftsIn(page);
   expect(drafts.map(({ cropQuad }) => cropQuad)).toEqual([WHOLE_PHOTO, WHOLE_PHOTO]);
 
   await button(page, /^Crop all/).click();
+  await page.getByRole('checkbox', { name: 'Photos’ own dates' }).click();
+  await expect(page.getByText('1 piece with no date will get')).toBeVisible();
   await savePieces(page, 2);
+  expect((await artworksIn(page))[0].madeOn).toBe('2019-12-31');
   expect(await artworksIn(page)).toMatchObject(
     drafts.map(({ foundQuad }) => ({ cropQuad: foundQuad, source: 'import' })),
   );

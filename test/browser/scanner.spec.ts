@@ -1,4 +1,5 @@
 import { formatMadeOn, toMadeOn } from '@/core/library/made-on';
+import { isWholePhoto } from '@/core/pictures/geometry';
 
 import { artCells, button, expect, heading, openApp, relaunch, sheet, test } from '../support/browser';
 import {
@@ -50,6 +51,7 @@ test('twelve quick shots, one adjusted, are all offered in order with their crop
   await button(card(page, 1), 'Crop').click();
   await dragHandle(page, 'Top left corner', 40, 30);
   await button(page, 'Done').click();
+  await expect(heading(page, 'Review')).toBeVisible();
   const adjusted = await draftsIn(page);
   expect(adjusted[0].cropQuad[0].x).toBeGreaterThan(found[0].cropQuad[0].x + 0.1);
 
@@ -118,4 +120,21 @@ test('the next batch is for the same child as the last', async ({ page }) => {
   await savePieces(page, 1);
   await scanPieces(page, 1);
   await expect(button(page, 'Child: Søren')).toBeVisible();
+});
+
+test('pages from the system scanner join the batch as they are', async ({ page }) => {
+  await page.addInitScript(`localStorage['dev.systemScanner'] = 'on'`);
+  await openApp(page);
+  await openScanner(page);
+  await button(page, 'Take photo').click();
+  await button(page, /^System scanner.*Colours may change/).click();
+  await expect(button(page, 'Save 3 pieces')).toBeVisible();
+  expect((await draftsIn(page)).map(({ cropQuad }) => isWholePhoto(cropQuad))).toEqual([false, true, true]);
+});
+
+test('photos picked after the system had closed the app open in Review at launch', async ({ page }) => {
+  await page.addInitScript(`localStorage['dev.pendingPick'] = 'on'`);
+  await openApp(page);
+  await savePieces(page, 2);
+  await expect(artCells(page)).toHaveCount(2);
 });

@@ -26,6 +26,7 @@ import { createShutter } from '@/core/scanning/shutter';
 
 import { backgroundWork, DETAILS, fillBatch, incoming, smallPhoto, widthOfPhoto } from '../support/batch';
 import { expectWhole, openLibrary } from '../support/library';
+import { takenAt } from '../support/taken-at';
 
 const IMPORT = { source: 'import' };
 const NOT_A_PICTURE = new TextEncoder().encode('Dear Grandma');
@@ -42,19 +43,6 @@ async function heldLibrary() {
     }),
   });
   return { ...library, release, disk };
-}
-
-/** Adds an EXIF block that holds only DateTimeOriginal. */
-function takenAt(jpeg, moment) {
-  const tiff =
-    '4d4d002a00000008' + '000187690004000000010000001a00000000' + '000190030002000000140000002c00000000';
-  const exif = Buffer.concat([Buffer.from('Exif\0\0'), Buffer.from(tiff, 'hex'), Buffer.from(`${moment}\0`)]);
-  return Buffer.concat([
-    jpeg.subarray(0, 2),
-    Buffer.from([0xff, 0xe1, 0, exif.length + 2]),
-    exif,
-    jpeg.subarray(2),
-  ]);
 }
 
 describe('the shutter', () => {

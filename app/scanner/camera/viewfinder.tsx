@@ -109,6 +109,7 @@ const useStyles = themedStyles((colors) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'flex-end',
+    borderRadius: RADIUS.button,
     overflow: 'hidden',
     backgroundColor: colors.card,
   },

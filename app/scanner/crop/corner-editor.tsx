@@ -112,7 +112,7 @@ export function CornerEditor({ recipe, within, onChange }: Props): ReactNode {
           ))
         ) : (
           <Text variant="small" color="secondary" centred>
-            Drag the corners to the corners of the paper.
+            Drag the corners to fit the paper.
           </Text>
         )}
       </View>

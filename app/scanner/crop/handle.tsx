@@ -30,8 +30,12 @@ export function Handle({ grip, quad, held, stage, selected, onSelect, onNudge, o
   const start = useSharedValue({ quad: WHOLE_PHOTO, x: 0, y: 0 });
   const drag = Gesture.Pan()
     .minDistance(3)
-    .onBegin(({ absoluteX, absoluteY }) => start.set({ quad: quad.get(), x: absoluteX, y: absoluteY }))
+    .onBegin(({ absoluteX, absoluteY }) => {
+      'worklet';
+      start.set({ quad: quad.get(), x: absoluteX, y: absoluteY });
+    })
     .onUpdate(({ absoluteX, absoluteY }) => {
+      'worklet';
       const from = start.get();
       const shift = {
         x: grip.only === 'y' ? 0 : (absoluteX - from.x) / stage.photo.width,
@@ -40,8 +44,14 @@ export function Handle({ grip, quad, held, stage, selected, onSelect, onNudge, o
       quad.set(moveCorners(from.quad, grip.corners, shift, stage.reach));
       held.set(centreOf(grip, quad.get()));
     })
-    .onEnd(() => scheduleOnRN(onDrop, quad.get()))
-    .onFinalize(() => held.set(null));
+    .onEnd(() => {
+      'worklet';
+      scheduleOnRN(onDrop, quad.get());
+    })
+    .onFinalize(() => {
+      'worklet';
+      held.set(null);
+    });
   const place = useAnimatedStyle(() => {
     const { x, y } = onStage(centreOf(grip, quad.get()), stage);
     return { transform: [{ translateX: x }, { translateY: y }] };

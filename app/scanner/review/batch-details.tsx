@@ -32,7 +32,7 @@ export function BatchDetailChips({ childId, albumId, madeOn, ownDates }: BatchDe
         {dated > 0 && (
           <Chip
             role="checkbox"
-            label="Use each photo’s own date"
+            label="Photos’ own dates"
             icon={ownDates ? 'checkmark-circle' : 'ellipse-outline'}
             selected={ownDates}
             onPress={() => chooseForBatch(pegline, { ownDates: !ownDates }).catch(reportError)}

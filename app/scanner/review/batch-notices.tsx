@@ -61,7 +61,7 @@ export function CropAllRow(): ReactNode {
     <Row
       icon="scan-outline"
       label="Crop all"
-      detail={`Edges found in ${counted(count, 'photo')}`}
+      detail={`${counted(count, 'sheet')} found`}
       onPress={() => run(() => cropAllImports(pegline))}
     />
   );
@@ -76,7 +76,7 @@ export function CheckEdgesRow(): ReactNode {
     <Row
       icon="alert-circle-outline"
       label="Check edges"
-      detail={`Not sure about ${counted(ids.length, 'piece')}`}
+      detail={`${counted(ids.length, 'piece')} to look at`}
       onPress={() => navigation.navigate('Crop', { ids })}
     />
   );

@@ -58,6 +58,14 @@ function Shortcut({ icon, label, onPress }: { icon: IconName; label: string; onP
 function OtherCrops({ draft: { id, foundQuad, cropQuad } }: { draft: Draft }): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
+  const styles = useStyles();
+  if (!foundQuad && isWholePhoto(cropQuad)) {
+    return (
+      <Text variant="meta" color="secondary" style={styles.inset}>
+        Kept whole
+      </Text>
+    );
+  }
   return (
     <>
       {foundQuad && !isEqual(foundQuad, cropQuad) && (
@@ -115,7 +123,7 @@ export function ReviewCard({ id, number, width }: { id: string; number: number; 
   return (
     <Card role="group" aria-label={`Piece ${number}`} style={[styles.card, { width }]}>
       <View style={styles.heading}>
-        <Text variant="cardTitle" style={styles.number}>
+        <Text variant="cardTitle" style={styles.inset}>
           {number}
         </Text>
         {draft && needsCheck(draft) && (
@@ -150,8 +158,14 @@ export function ReviewCard({ id, number, width }: { id: string; number: number; 
 
 const useStyles = themedStyles((colors) => ({
   card: { margin: GAP / 2, padding: PADDING, paddingTop: 0, gap: 0 },
-  heading: { minHeight: TOUCH, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  number: { paddingHorizontal: PADDING },
+  heading: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+  },
+  inset: { paddingHorizontal: PADDING },
   spacer: { flexGrow: 1 },
   shortcut: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6 },
   mount: {
