@@ -26,11 +26,11 @@ const BENEFITS: Benefit[] = [
   { icon: 'chatbubble-ellipses-outline', title: 'Priority support', detail: 'Your questions come first' },
 ];
 
-/** What Pro gives on this device. */
+/** What Pro gives on this device. It takes the focus so that a keyboard can scroll to it. */
 export function Benefits({ owned }: { owned: boolean }): ReactNode {
   const { syncStore } = useServices();
   return (
-    <Card role="list" style={styles.card}>
+    <Card role="list" tabIndex={0} style={styles.card}>
       {BENEFITS.filter((benefit) => benefit !== SYNC || syncStore).map(({ icon, title, detail }) => (
         <View key={title} role="listitem" style={styles.benefit}>
           <IconTile name={icon} />

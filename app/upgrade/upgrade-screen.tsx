@@ -15,8 +15,9 @@ import { Checkout } from './checkout';
 export function UpgradeScreen({ route }: StaticScreenProps<{ limit?: Limit }>): ReactNode {
   const isPro = useIsPro();
   const { limit } = route.params;
-  // On a short screen, what Pro gives matters more than the picture.
-  const roomy = useWindowDimensions().height > 760;
+  const { height, fontScale } = useWindowDimensions();
+  // On a short screen or with large text, what Pro gives matters more than the picture.
+  const roomy = height / fontScale > 760;
   return (
     <Screen title={isPro ? 'Your plan' : 'Upgrade'} footer={!isPro && <Checkout />}>
       {limit && !isPro && <Notice icon="lock-closed-outline" message={LIMIT_MESSAGES[limit]} />}

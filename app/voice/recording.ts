@@ -56,7 +56,7 @@ export const setAudioMode = (mode: 'record' | 'play'): Promise<void> =>
   });
 
 function offerRetry(error: unknown): Promise<boolean> {
-  toast('Your voice note isn’t saved yet. Try again from its piece.', { tone: 'error' });
+  toast('Your voice note isn’t saved yet. You can try again under its artwork.', { tone: 'error' });
   return new Promise<boolean>((retry) => enter({ name: 'unsaved', reason: messageOf(error), retry })).finally(
     () => enter({ name: 'saving' }),
   );
