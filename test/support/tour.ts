@@ -1,0 +1,126 @@
+type Name = string | RegExp;
+
+/** What the tour needs from Playwright or from React Native Testing Library. */
+export interface Visitor {
+  /** Presses the last control of that name, which is the one on top. */
+  tap(name: Name, role?: string): Promise<void>;
+  hold(name: Name): Promise<void>;
+  type(label: string, text: string): Promise<void>;
+  /** Waits for the text, and inspects the screen that shows it. */
+  look(stop: string, text: Name): Promise<void>;
+}
+
+/** Each walk starts from a launch. Together they pass every screen, by pressing what a user would. */
+export const WALKS = {
+  'a first launch': {
+    start: { firstLaunch: true },
+    async walk({ tap, look }: Visitor) {
+      await look('welcome', 'Welcome to Pegline');
+      await tap('Continue');
+      await look('first-child', 'Who’s the artist?');
+      await tap('Skip');
+      await look('library-empty', 'No artwork yet');
+      for (const tab of ['Albums', 'Books', 'Exhibitions']) {
+        await tap(tab, 'tab');
+        await look(`${tab.toLowerCase()}-empty`, `No ${tab.toLowerCase()} yet`);
+      }
+    },
+  },
+  scanning: {
+    start: { samples: { pieces: 0 } },
+    async walk({ tap, look }: Visitor) {
+      await tap('Add');
+      await look('add', 'Add artwork');
+      await tap(/^Batch scan/);
+      for (let shot = 0; shot < 3; shot++) await tap('Take photo');
+      await look('scanner', '3 pieces scanned');
+      await tap('Done');
+      await tap(/^Date made/);
+      await look('date', /^Not sure of the day/);
+      await tap('Cancel');
+      await look('review', 'Save 3 pieces');
+      await tap('Crop');
+      await look('crop', 'Cancel');
+      await tap('Cancel');
+      await tap(/^Child:/);
+      await tap('Add child');
+      await look('upgrade', 'The free version holds 1 child.');
+    },
+  },
+  organizing: {
+    start: { pro: true, samples: { pieces: 18 } },
+    async walk({ tap, hold, type, look }: Visitor) {
+      await look('library', '18 pieces');
+      await tap(/^Our house,/);
+      await look('artwork', 'Re-crop');
+      await tap('Re-crop');
+      await look('recrop', 'Cancel');
+      await tap('Cancel');
+      await tap('Back');
+      await hold(/^Our house,/);
+      await look('selection', /1 selected/);
+      await tap('Delete');
+      await look('delete', /^Delete .*\?$/);
+      await tap('Cancel');
+      await tap('Stop selecting');
+      await type('Search', 'zeppelin');
+      await look('no-match', 'Nothing matches');
+      await tap('Albums', 'tab');
+      await look('albums', 'Kindergarten');
+      await tap(/^Fridge door/);
+      await look('album', 'Make a book');
+      await tap('Add artwork');
+      await look('picker', 'Select all');
+    },
+  },
+  books: {
+    start: { samples: { pieces: 6 } },
+    async walk({ tap, look }: Visitor) {
+      await tap('Books', 'tab');
+      await tap('New book');
+      await look('book-source', 'All pieces');
+      await tap(/^All pieces/);
+      await tap(/^Grid/, 'radio');
+      await look('book-editor', /6 pieces, 2 pages/);
+      await tap(/^Export as/);
+      await look('export-choices', 'For a print service');
+      await tap(/^With cover/, 'radio');
+      await tap('Preview');
+      await look('book-preview', /Cover/);
+      await tap('Export PDF');
+      await look('book-ready', 'Your book is ready');
+      await tap('Done');
+      await look('books', /^Exported/);
+    },
+  },
+  'exhibitions and settings': {
+    start: { pro: true, samples: { pieces: 6 } },
+    async walk({ tap, type, look }: Visitor) {
+      await tap('Exhibitions', 'tab');
+      await tap('New exhibition');
+      await tap('Create');
+      await look('form-error', 'Enter a name.');
+      await type('Exhibition name', 'Sunday at Grandma’s');
+      await tap('Create');
+      await tap('Add pieces');
+      await tap('Select all');
+      await tap('Add 6 pieces');
+      await look('exhibition', 'Captions');
+      await tap('Play');
+      await look('slideshow', /1 of 6/);
+      await tap('Exit slideshow');
+      await tap('Back');
+      await look('exhibitions', 'Sunday at Grandma’s');
+      await tap('Settings', 'tab');
+      await look('settings', 'Default paper');
+      await tap(/^Children/);
+      await look('children', 'Søren');
+      await tap('Edit Zoë');
+      await look('child-form', 'Edit child');
+      await tap('Cancel');
+      await tap('Back');
+      await tap(/^Backup/);
+      await look('backup', 'No backup yet');
+    },
+  },
+};
