@@ -5,16 +5,23 @@ import { looksAlike } from './likeness';
 /** `none`: no sheet in view. `taken`: the sheet in view is the one that was shot last. */
 export type Aim = 'none' | 'moving' | 'steady' | 'taken';
 
-/** How far a corner may drift, as a fraction of the frame, in a hand that is holding still. */
-const TREMOR = 0.025;
+/** How far a corner may stray, as a fraction of the frame. The hand trembles, and the quick search wavers. */
+const TREMOR = 0.05;
 const STEADY_MS = 700;
 /** A sheet that is out of view this long was taken away, so the next is new however alike it looks. */
 const GONE_MS = 1200;
+/** A sheet looks a little different as its outline wavers, so it is known by several views. */
+const VIEWS_KEPT = 6;
 
-function holdsStill(before: Sighting, now: Sighting): boolean {
-  const [from, to] = [before.finding.quad, now.finding.quad];
-  if (!from || !to) return false;
-  return from.every((corner, index) => distance(corner, to[index]) <= TREMOR) && looksAlike(before, now);
+/** The frames since the view last changed. */
+interface Spell {
+  first: Sighting;
+  since: number;
+  views: Sighting[];
+}
+
+function holdsStill({ finding: { quad: from } }: Sighting, { finding: { quad: to } }: Sighting): boolean {
+  return from && to ? from.every((corner, index) => distance(corner, to[index]) <= TREMOR) : from === to;
 }
 
 export interface AutoShutter {
@@ -25,25 +32,26 @@ export interface AutoShutter {
 }
 
 export function createAutoShutter(): AutoShutter {
-  /** The first frame since the view last changed. */
-  let anchor: { sighting: Sighting; at: number } | null = null;
-  let latest: Sighting | null = null;
-  let taken: Sighting | null = null;
+  let spell: Spell | null = null;
+  let taken: Sighting[] = [];
   return {
     see(sighting, at) {
-      const { quad } = sighting.finding;
-      latest = quad && sighting;
-      if (!anchor || (quad ? !holdsStill(anchor.sighting, sighting) : anchor.sighting.finding.quad))
-        anchor = { sighting, at };
-      if (!quad) {
-        if (at - anchor.at >= GONE_MS) taken = null;
+      if (!spell || !holdsStill(spell.first, sighting)) spell = { first: sighting, since: at, views: [] };
+      if (!sighting.finding.quad) {
+        if (at - spell.since >= GONE_MS) taken = [];
         return 'none';
       }
-      if (taken && looksAlike(taken, sighting)) return 'taken';
-      return at - anchor.at >= STEADY_MS ? 'steady' : 'moving';
+      if (taken.some((view) => looksAlike(view, sighting))) {
+        // The next sheet must look new for a whole spell of its own, so one odd frame sets nothing off.
+        spell = null;
+        return 'taken';
+      }
+      spell.views = [...spell.views, sighting].slice(-VIEWS_KEPT);
+      return at - spell.since >= STEADY_MS ? 'steady' : 'moving';
     },
     noteShot() {
-      taken = latest;
+      if (spell) taken = spell.views;
+      spell = null;
     },
   };
 }

@@ -9,7 +9,7 @@ const LEVEL = 200;
 const SLIP = 0.5;
 /** Two drawings on white paper differ in few places, so only the most changed cells are counted. */
 const CELLS_COUNTED = 8;
-const CHANGED_BY = 9;
+const CHANGED_BY = 12;
 
 /** Whether two frames show the same sheet. */
 export function looksAlike({ glance: a }: Sighting, { glance: b }: Sighting): boolean {

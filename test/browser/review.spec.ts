@@ -12,7 +12,7 @@ import {
   scanPieces,
   tablePhotos,
 } from '../support/scanning';
-import { takenAt } from '../support/taken-at';
+import { withExif } from '../support/photo-files';
 
 const idsIn = async (page) => (await draftsIn(page)).map(({ id }) => id);
 const artworksIn = (page) => page.evaluate(() => [...window.dev.pegline.store.getState().artworks.values()]);
@@ -123,7 +123,7 @@ test('imports arrive uncropped, one tap crops or dates them all, and a bad file 
 }) => {
   await openApp(page);
   const [photo] = await tablePhotos(1);
-  const dated = jpegFile('party.jpg', takenAt(photo.buffer, '2019:12:31 23:59:00'));
+  const dated = jpegFile('party.jpg', withExif(photo.buffer, { taken: '2019:12:31 23:59:00' }));
   await importPieces(page, [dated, jpegFile('torn.jpg', photo.buffer.subarray(0, 9000)), photo]);
   await expect(page.getByRole('alert')).toContainText('torn.jpg');
   await expect(card(page, 1).getByTestId('outline')).toBeVisible();

@@ -26,7 +26,7 @@ import { createShutter } from '@/core/scanning/shutter';
 
 import { backgroundWork, DETAILS, fillBatch, incoming, smallPhoto, widthOfPhoto } from '../support/batch';
 import { expectWhole, openLibrary } from '../support/library';
-import { takenAt } from '../support/taken-at';
+import { withExif } from '../support/photo-files';
 
 const IMPORT = { source: 'import' };
 const NOT_A_PICTURE = new TextEncoder().encode('Dear Grandma');
@@ -184,7 +184,7 @@ describe('saving', () => {
     [false, [DETAILS.madeOn, DETAILS.madeOn]],
   ])('with own dates %s, dates the photos %j', async (ownDates, dates) => {
     const { pegline, records } = await openLibrary();
-    const photos = [takenAt(smallPhoto(0), '2019:12:31 23:59:00'), smallPhoto(1)];
+    const photos = [withExif(smallPhoto(0), { taken: '2019:12:31 23:59:00' }), smallPhoto(1)];
     await addPhotos(
       pegline,
       photos.map((bytes) => incoming(bytes, IMPORT)),
