@@ -5,6 +5,9 @@ import { AppState } from 'react-native';
 import { resumeWork } from '@/core/pegline';
 import { refreshEntitlement } from '@/core/pro/purchases';
 import { usePegline } from '@/hooks/pegline';
+import { useStayAwake } from '@/hooks/stay-awake';
+
+import { useJob } from './backup/job';
 
 /** What runs unasked, at launch and on each return to the app. Whatever fails is tried again next time. */
 export function BackgroundWork(): null {
@@ -20,5 +23,7 @@ export function BackgroundWork(): null {
     return () => listener.remove();
   }, [pegline]);
   useEffect(() => pegline.sync.watch(), [pegline]);
+  // A phone that locks itself suspends the app, and a backup or restore with it.
+  useStayAwake(useJob((job) => job !== null));
   return null;
 }

@@ -18,7 +18,7 @@ function wordsFor(lastBackupAt: number | null, unsaved: number): [title: string,
   }
   return unsaved > 0
     ? ['No backup yet', `Keep a copy of your ${counted(unsaved, 'piece')} in a folder that you choose.`]
-    : ['Nothing to back up yet', 'Coming from another phone? Bring your library across from its backup.'];
+    : ['Nothing to back up', 'Coming from another phone? Bring your library across from its backup.'];
 }
 
 export function BackupSummary(): ReactNode {

@@ -1,5 +1,3 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import noop from 'lodash/noop';
 import { create } from 'zustand';
 
 import type { WorkOptions } from '@/core/services';
@@ -28,11 +26,6 @@ export function runJob<Result>(
       useJob.setState({ kind, percent, cancel: () => controller.abort() }, true);
   };
   show(0);
-  // A phone that locks itself suspends the app, and the job with it.
-  const awake = activateKeepAwakeAsync(kind);
   const onProgress = (done: number, total: number): void => show(Math.floor((100 * done) / total));
-  return work({ signal: controller.signal, onProgress }).finally(() => {
-    useJob.setState(null, true);
-    awake.then(() => deactivateKeepAwake(kind)).catch(noop);
-  });
+  return work({ signal: controller.signal, onProgress }).finally(() => useJob.setState(null, true));
 }
