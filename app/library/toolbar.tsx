@@ -21,7 +21,7 @@ export interface Tool {
 export function Toolbar({ tools }: { tools: Tool[] }): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const minWidth = fontScale > 1.1 ? 60 * Math.min(2, fontScale) : TOUCH;
+  const minWidth = Math.max(TOUCH, 52 * Math.min(2, fontScale));
   return (
     <View style={styles.bar}>
       {tools.map(({ label, icon, onPress, color, checked, disabled }) => (

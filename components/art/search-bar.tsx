@@ -44,7 +44,7 @@ export function SearchBar({ query: { text, sort }, onChange }: QueryProps): Reac
         <TextInput
           role="searchbox"
           aria-label="Search"
-          placeholder="Search artwork"
+          placeholder="Search"
           placeholderTextColor={colors.secondary}
           selectionColor={colors.rose}
           cursorColor={colors.accent}
