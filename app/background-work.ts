@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { keepExportsTidy } from '@/core/books/tidy';
 import { resumeWork } from '@/core/pegline';
 import { refreshEntitlement } from '@/core/pro/purchases';
 import { usePegline } from '@/hooks/pegline';
@@ -23,6 +24,7 @@ export function BackgroundWork(): null {
     return () => listener.remove();
   }, [pegline]);
   useEffect(() => pegline.sync.watch(), [pegline]);
+  useEffect(() => keepExportsTidy(pegline), [pegline]);
   // A phone that locks itself suspends the app, and a backup or restore with it.
   useStayAwake(useJob((job) => job !== null));
   return null;

@@ -10,7 +10,7 @@ import { refreshEntitlement } from '@/core/pro/purchases';
 import type { CoreServices } from '@/core/services';
 
 import { createLocalBilling, type LocalBilling } from '../local-billing';
-import { createSkiaDecoder } from '../skia-decoder';
+import { createNodeDecoder } from './decoder';
 import { createNodeFiles } from './files';
 import { pixels } from './pixels';
 import { createChromiumPrinter } from './printer';
@@ -34,7 +34,7 @@ export function createNodeServices(folder: string): NodeServices {
     printer,
     pixels,
     keyValues,
-    decoder: createSkiaDecoder(files),
+    decoder: createNodeDecoder(files),
     billing: createLocalBilling(keyValues),
     pickFolder: async () => null,
     newId: randomUUID,

@@ -5,12 +5,11 @@ import { portableServices } from '@/device/portable';
 import type { Services } from '@/hooks/services';
 
 import { createLocalBilling } from '../local-billing';
-import { createSkiaDecoder } from '../skia-decoder';
 import { captureServices } from './capture';
 import { DayPicker } from './day-picker';
 import { fileAt, files } from './files';
 import { pickFolder } from './picked-folder';
-import { pixels } from './pixels';
+import { decoder, pixels } from './pixels';
 
 declare global {
   interface Window {
@@ -34,7 +33,7 @@ export const webServices: Services = {
   pickFolder,
   syncStore: window.cloudKit && createCloudKitStore(window.cloudKit),
   DayPicker,
-  decoder: createSkiaDecoder(files),
+  decoder,
   printer: {
     async print(html, { width, height }) {
       const response = await fetch(`/dev/print?width=${width}&height=${height}`, {
