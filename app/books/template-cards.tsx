@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useContentWidth } from '@/components/art/grid-geometry';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Icon, IconTile, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { COLUMN_WIDTH, GUTTER, RADIUS, SHADOW } from '@/constants/theme';
 import { inPrintOrder, type BookContents } from '@/core/books/contents';
@@ -14,10 +14,10 @@ import { themedStyles } from '@/hooks/theme';
 
 import { PageView } from './page-view';
 
-const TEMPLATES: Record<Template, { name: string; detail: string }> = {
-  minimal: { name: 'Minimal', detail: 'One a page' },
-  grid: { name: 'Grid', detail: 'Four a page' },
-  timeline: { name: 'Timeline', detail: 'By date' },
+const TEMPLATES: Record<Template, { name: string; detail: string; icon: IconName }> = {
+  minimal: { name: 'Minimal', detail: 'One a page', icon: 'image-outline' },
+  grid: { name: 'Grid', detail: 'Four a page', icon: 'grid-outline' },
+  timeline: { name: 'Timeline', detail: 'By date', icon: 'calendar-outline' },
 };
 const SPACING = 8;
 
@@ -40,7 +40,7 @@ export function TemplateCards({ contents, onChange }: Props): ReactNode {
   return (
     <View role="radiogroup" aria-label="Template" style={styles.cards}>
       {templateSchema.options.map((template) => {
-        const { name, detail } = TEMPLATES[template];
+        const { name, detail, icon } = TEMPLATES[template];
         const selected = template === contents.book.template;
         return (
           <Card
@@ -51,10 +51,16 @@ export function TemplateCards({ contents, onChange }: Props): ReactNode {
             onPress={() => onChange(template)}
             style={[styles.card, { minWidth: Math.floor(room / 3) }, selected && styles.chosen]}
           >
-            <View style={styles.miniature}>
-              <PageView page={firstPageIn(template, contents)} width={(room / 3) * 0.74} />
-            </View>
-            <Text variant="smallLabel">{name}</Text>
+            {contents.pieces.length === 0 ? (
+              <IconTile name={icon} />
+            ) : (
+              <View style={styles.miniature}>
+                <PageView page={firstPageIn(template, contents)} width={(room / 3) * 0.74} />
+              </View>
+            )}
+            <Text variant="smallLabel" style={styles.name}>
+              {name}
+            </Text>
             <Text variant="meta" color="secondary">
               {detail}
             </Text>
@@ -82,7 +88,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.row,
   },
   chosen: { borderColor: colors.accent },
-  miniature: { marginBottom: 8, boxShadow: SHADOW.paper },
+  miniature: { boxShadow: SHADOW.paper },
+  name: { marginTop: 8 },
   tick: {
     position: 'absolute',
     top: 4,
