@@ -32,6 +32,7 @@ export function ArtworkFields({ artwork, onUnsaved }: Props): ReactNode {
 
   return (
     <View style={styles.fields}>
+      <VoiceNoteCard artworkId={id} />
       <SavingField
         label="Title"
         placeholder="What is it called?"
@@ -62,7 +63,6 @@ export function ArtworkFields({ artwork, onUnsaved }: Props): ReactNode {
         onUnsaved={onUnsaved}
       />
       <TagEditor artwork={artwork} onUnsaved={onUnsaved} />
-      <VoiceNoteCard artworkId={id} />
     </View>
   );
 }
