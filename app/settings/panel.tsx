@@ -1,31 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { IconTile, type IconName } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { RowLine, type Line } from '@/components/ui/row';
 import { RADIUS, SHADOW } from '@/constants/theme';
 
-interface Props {
-  icon: IconName;
-  title: string;
-  detail: string;
-  children: ReactNode;
-}
-
 /** A setting that begins like a row and has more beneath. */
-export function Panel({ icon, title, detail, children }: Props): ReactNode {
+export function Panel({ children, ...line }: Line & { children: ReactNode }): ReactNode {
   return (
     <Card style={styles.panel}>
-      <View style={styles.head}>
-        <IconTile name={icon} />
-        <View style={styles.words}>
-          <Text variant="label">{title}</Text>
-          <Text variant="small" color="secondary">
-            {detail}
-          </Text>
-        </View>
-      </View>
+      <RowLine {...line} />
       {children}
     </Card>
   );
@@ -33,6 +17,4 @@ export function Panel({ icon, title, detail, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { paddingTop: 14, paddingHorizontal: 18, borderRadius: RADIUS.row, boxShadow: SHADOW.row },
-  head: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  words: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactNode {
         detail={children.map(({ name }) => name).join(', ') || 'Add your first artist'}
         onPress={() => navigation.navigate('Children')}
       />
-      <Panel icon="document-outline" title="Default paper" detail="For new art books">
+      <Panel icon="document-outline" label="Default paper" detail="For new art books">
         <Segments
           label="Default paper"
           options={PAPER_NAMES}
@@ -58,7 +58,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
 
       <Section title="About">
-        <Panel icon="shield-checkmark-outline" title="Privacy" detail="No account, no tracking">
+        <Panel icon="shield-checkmark-outline" label="Privacy" detail="No account, no tracking">
           {PRIVACY_NOTE.map((paragraph) => (
             <Text key={paragraph} variant="small">
               {paragraph}

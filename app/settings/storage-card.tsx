@@ -34,7 +34,7 @@ export function StorageCard(): ReactNode {
   return (
     <Panel
       icon="server-outline"
-      title="Storage used"
+      label="Storage used"
       detail={typeof used === 'string' ? used : `${formatBytes(total)} on this device`}
     >
       <View aria-hidden style={styles.bar}>

@@ -9,17 +9,52 @@ import { Icon, IconTile, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface RowProps {
+export interface Line {
   label: string;
   detail?: string;
   icon?: IconName;
   dot?: string;
+  danger?: boolean;
+}
+
+/** An icon beside a label and its detail: the inside of a row, which cards use too. */
+export function RowLine({
+  label,
+  detail,
+  icon,
+  dot,
+  danger,
+  children,
+}: Line & { children?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      {dot ? (
+        <Dot colour={dot} size={16} />
+      ) : (
+        icon && <IconTile name={icon} color={danger ? 'danger' : 'accent'} />
+      )}
+      <View style={styles.words}>
+        <Text variant="label" color={danger ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface RowProps extends Line {
   /** Without it, the row only informs. */
   onPress?: () => void;
   /** A button ends in a chevron, a switch in a toggle, and the others in a tick. */
   role?: 'button' | 'switch' | 'radio' | 'checkbox';
   checked?: boolean;
-  danger?: boolean;
 }
 
 function RowEnd({ role, checked }: Pick<RowProps, 'role' | 'checked'>): ReactNode {
@@ -36,47 +71,23 @@ function RowEnd({ role, checked }: Pick<RowProps, 'role' | 'checked'>): ReactNod
   );
 }
 
-export function Row({
-  label,
-  detail,
-  icon,
-  dot,
-  onPress,
-  role = 'button',
-  checked = false,
-  danger,
-}: RowProps): ReactNode {
+export function Row({ onPress, role = 'button', checked = false, ...line }: RowProps): ReactNode {
   const styles = useStyles();
-  const content = (
-    <>
-      {dot ? (
-        <Dot colour={dot} size={16} />
-      ) : (
-        icon && <IconTile name={icon} color={danger ? 'danger' : 'accent'} />
-      )}
-      <View style={styles.words}>
-        <Text variant="label" color={danger ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {!!detail && (
-          <Text variant="small" color="secondary">
-            {detail}
-          </Text>
-        )}
-      </View>
-    </>
-  );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
+  return onPress ? (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : checked}
       onPress={onPress}
       style={styles.row}
     >
-      {content}
-      <RowEnd role={role} checked={checked} />
+      <RowLine {...line}>
+        <RowEnd role={role} checked={checked} />
+      </RowLine>
     </Touchable>
+  ) : (
+    <View style={styles.row}>
+      <RowLine {...line} />
+    </View>
   );
 }
 
@@ -85,15 +96,14 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 56,
     paddingVertical: 14,
     paddingHorizontal: 18,
-    gap: 14,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.row,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
     boxShadow: SHADOW.row,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   words: { flex: 1 },
   track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.success, alignItems: 'flex-end' },
