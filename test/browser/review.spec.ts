@@ -12,7 +12,6 @@ import {
   scanPieces,
   tablePhotos,
 } from '../support/scanning';
-import { withExif } from '../support/photo-files';
 
 const idsIn = async (page) => (await draftsIn(page)).map(({ id }) => id);
 const artworksIn = (page) => page.evaluate(() => [...window.dev.pegline.store.getState().artworks.values()]);
