@@ -8,13 +8,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SERIF } from '@/constants/theme';
-import { openPegline, type Pegline } from '@/core/pegline';
+import type { Pegline } from '@/core/pegline';
 import { PeglineContext } from '@/hooks/pegline';
 import { ServicesContext, type Services } from '@/hooks/services';
 import { themedStyles } from '@/hooks/theme';
 
 import { BackgroundWork } from './background-work';
+import { forgetLaunchLink } from './navigation/deep-links';
 import { Navigation } from './navigation/navigation';
+import { openLibraryOnce } from './open-library';
 import { CrashBoundary, Trouble } from './trouble';
 import { RecorderHost } from './voice/recorder-host';
 import { WidgetFeed } from './widget-feed';
@@ -37,7 +39,7 @@ export function App({ services, children }: Props): ReactNode {
 
   useEffect(() => {
     if (opening) return;
-    openPegline(services).then(
+    openLibraryOnce(services).then(
       (pegline) => setOpening({ pegline }),
       (error: unknown) => setOpening({ error }),
     );
@@ -46,6 +48,8 @@ export function App({ services, children }: Props): ReactNode {
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+
+  useEffect(() => forgetLaunchLink, []);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,27 +1,36 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
-import once from 'lodash/once';
 import { useEffect } from 'react';
 
+import { hasUnsavedForm } from '@/components/ui/dialogs';
 import { dismissOverlays } from '@/components/ui/overlays';
 import { toast } from '@/components/ui/toast';
 import { artworkIdIn } from '@/core/links';
 import { usePegline } from '@/hooks/pegline';
 
-type Follow = (link: string | null) => void;
+/** The navigator also starts afresh after a screen has thrown, and must not then reopen that screen. */
+let launchLinkTaken = false;
 
-/** Only once: the navigator also starts afresh after a screen has thrown, and must not reopen that screen. */
-const followLaunchLink = once((follow: Follow) => void Linking.getInitialURL().then(follow));
+async function takeLaunchLink(): Promise<string | null> {
+  if (launchLinkTaken) return null;
+  launchLinkTaken = true;
+  return Linking.getInitialURL();
+}
+
+/** Android can close the app and launch it again, by another link, while its JavaScript lives on. */
+export function forgetLaunchLink(): void {
+  launchLinkTaken = false;
+}
 
 /** Opens the piece that a tapped widget names. */
 export function DeepLinks(): null {
   const navigation = useNavigation();
   const { store } = usePegline();
   useEffect(() => {
-    const follow: Follow = (link) => {
+    const follow = (link: string | null): void => {
       const id = link && artworkIdIn(link);
       if (!id) return;
-      dismissOverlays();
+      if (!hasUnsavedForm()) dismissOverlays();
       if (store.getState().artworks.has(id)) {
         const action = navigation.getState()?.routes.at(-1)?.name === 'Artwork' ? 'replace' : 'push';
         navigation.dispatch(StackActions[action]('Artwork', { id }));
@@ -30,7 +39,7 @@ export function DeepLinks(): null {
         toast('That piece is no longer in your library.', { tone: 'info' });
       }
     };
-    followLaunchLink(follow);
+    void takeLaunchLink().then(follow);
     const listener = Linking.addEventListener('url', ({ url }) => follow(url));
     return () => listener.remove();
   }, [navigation, store]);

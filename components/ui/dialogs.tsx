@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 
 import { ButtonRow } from './button';
 import type { IconName } from './icon';
@@ -70,6 +70,10 @@ export function choose<const Value>(title: string, options: Option<Value>[]): Pr
   ));
 }
 
+const unsavedForms = new Set<string>();
+
+export const hasUnsavedForm = (): boolean => unsavedForms.size > 0;
+
 interface FormSheetProps {
   title: string;
   submitLabel: string;
@@ -90,6 +94,11 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactNode {
+  const id = useId();
+  useEffect(() => {
+    if (dirty) unsavedForms.add(id);
+    return () => void unsavedForms.delete(id);
+  }, [id, dirty]);
   const leave = async (): Promise<void> => {
     const question = {
       title: 'Discard changes?',

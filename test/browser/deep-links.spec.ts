@@ -41,3 +41,13 @@ test('a deep link to a deleted piece shows the Library with a notice', async ({ 
     await expect(artCells(page)).toHaveCount(1);
   }
 });
+
+test('a deep link leaves a half-typed form as it is', async ({ page }) => {
+  const ids = await openApp(page, { samples: { pieces: 1 } });
+  await openTab(page, 'Albums');
+  await button(page, 'New album').click();
+  await page.getByLabel('Album name').fill('Spr');
+  await tapWidget(page, ids[0]);
+  await expect(title(page)).toHaveValue('Our house');
+  await expect(page.getByLabel('Album name')).toHaveValue('Spr');
+});
