@@ -69,7 +69,7 @@ export function createVault({ files, newId }: Pick<CoreServices, 'files' | 'newI
         return path;
       },
       async adopt(folder, extension, uri) {
-        await requireSpace(0);
+        // On a phone this is a move, which needs no room, and refusing it would lose a finished recording.
         const path = reserve(folder, extension);
         await files.adopt(uri, path);
         return path;
