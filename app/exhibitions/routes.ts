@@ -6,6 +6,11 @@ export const exhibitionRoutes = {
   Slideshow: {
     screen: SlideshowScreen,
     // A swipe turns to another piece, so it can't also mean Back.
-    options: { animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true },
+    options: {
+      animation: 'fade',
+      gestureEnabled: false,
+      autoHideHomeIndicator: true,
+      orientation: 'default',
+    },
   },
 } as const;

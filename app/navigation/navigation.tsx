@@ -18,7 +18,7 @@ import { settingsRoutes } from '../settings/routes';
 import { DeepLinks } from './deep-links';
 
 const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: { headerShown: false, orientation: 'portrait_up' },
   layout: ({ children }) => (
     <>
       <OverlayHost>{children}</OverlayHost>

@@ -39,7 +39,8 @@ export function Scrubber({ positionMs, durationMs, onSeek }: Props): ReactNode {
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no trait.
+        accessibilityRole="adjustable"
         aria-label="Position in the voice note"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationMs / 1000)}

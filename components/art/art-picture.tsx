@@ -53,6 +53,7 @@ export function ArtPicture({ id, box, full, flat, zoomable }: Props): ReactNode 
                 placeholder={full ? { uri: files.uri(layer.thumbPath) } : undefined}
                 placeholderContentFit="cover"
                 allowDownscaling={!zoomable}
+                enforceEarlyResizing={!zoomable}
                 cachePolicy="memory"
                 accessibilityLabel=""
                 onLoad={() => setLoaded(layer)}

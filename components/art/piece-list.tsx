@@ -39,7 +39,7 @@ export function PieceList({
   const arranged = useRecords((records) => kind.items(records, ownerId).map((item) => item.artworkId));
   const ids = fixedOrder ?? arranged;
   // Only vertical movement is the list's, which leaves the swipe back to the system.
-  const [pan] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
+  const [pan] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
   const move = (id: string, to: number): void =>
     void movePiece(pegline, kind, ownerId, id, to).catch(reportError);
   const remove = (id: string): void => void removePieces(pegline, kind, ownerId, [id]).catch(reportError);

@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, TYPE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/announcement';
 import { themedStyles, useColors } from '@/hooks/theme';
 
 import { Text } from './text';
@@ -15,6 +16,7 @@ interface FieldProps extends TextInputProps {
 export function Field({ label, error, ...input }: FieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="smallLabel" color="secondary" aria-hidden>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GAP, RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/announcement';
 import { themedStyles } from '@/hooks/theme';
 
 import { Icon, type IconName } from './icon';
@@ -19,6 +20,7 @@ interface Props {
 export function Notice({ message, tone = 'info', icon, children }: Props): ReactNode {
   const styles = useStyles();
   const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View role={isError ? 'alert' : undefined} style={styles.notice}>
       <View style={styles.line}>

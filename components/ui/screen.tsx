@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ADD_BUTTON_CLEARANCE, COLUMN_WIDTH, GAP, GUTTER } from '@/constants/theme';
@@ -34,8 +34,10 @@ export function Screen({ title, subtitle, tab, actions, footer, fill, children }
     paddingRight: insets.right,
     paddingBottom: tab ? 0 : insets.bottom,
   };
+  // On iOS, only a list that makes room for the keyboard itself also scrolls to the field being typed in.
+  const listMakesRoom = Platform.OS === 'ios' && !fill && !footer;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView enabled={!listMakesRoom} behavior="padding" style={styles.page}>
       <Appear duration={400} style={[styles.grow, safeArea]}>
         <View style={[styles.header, !tab && styles.pushed, !fill && styles.column]}>
           {!tab && <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
@@ -56,6 +58,7 @@ export function Screen({ title, subtitle, tab, actions, footer, fill, children }
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets={listMakesRoom}
             contentContainerStyle={[styles.content, styles.column, tab && styles.clearOfAdd]}
           >
             {children}
