@@ -25,6 +25,7 @@ import { Text } from '../ui/text';
 import { PickerChip, type PickerProps } from './picker-chip';
 
 const PRECISIONS: Record<Precision, string> = { day: 'Day', month: 'Month', year: 'Year' };
+const RECENT_YEARS = 8;
 
 function DateSheet({ current, close }: { current: MadeOn; close: Close<MadeOn> }): ReactNode {
   const { DayPicker, now } = useServices();
@@ -62,6 +63,19 @@ function DateSheet({ current, close }: { current: MadeOn; close: Close<MadeOn> }
           moreLabel="Later year"
           onChange={(year) => change(setYear(date, year))}
         />
+      )}
+      {precision === 'year' && (
+        <Chips>
+          {range(today.getFullYear(), today.getFullYear() - RECENT_YEARS).map((year) => (
+            <Chip
+              key={year}
+              role="radio"
+              label={String(year)}
+              selected={year === date.getFullYear()}
+              onPress={() => change(setYear(date, year))}
+            />
+          ))}
+        </Chips>
       )}
       {precision === 'month' && (
         <Chips>
