@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/theme';
-import { piecesSince } from '@/core/backup/reminder';
+import { changedSince, piecesSince } from '@/core/backup/reminder';
 import { counted } from '@/core/words';
 import { useRecords, useSetting } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
@@ -11,9 +11,14 @@ import { themedStyles } from '@/hooks/theme';
 import { Portfolio } from './portfolio';
 import { when } from './when';
 
-function wordsFor(lastBackupAt: number | null, unsaved: number): [title: string, detail: string] {
+function wordsFor(
+  lastBackupAt: number | null,
+  unsaved: number,
+  safe: boolean,
+): [title: string, detail: string] {
   if (lastBackupAt !== null) {
-    const title = unsaved > 0 ? `${counted(unsaved, 'new piece')} to back up` : 'Backed up';
+    const waiting = unsaved > 0 ? counted(unsaved, 'new piece') : 'Changes';
+    const title = safe ? 'Backed up' : `${waiting} to back up`;
     return [title, `Your last backup was made ${when(lastBackupAt)}.`];
   }
   return unsaved > 0
@@ -25,11 +30,12 @@ export function BackupSummary(): ReactNode {
   const styles = useStyles();
   const lastBackupAt = useSetting('lastBackupAt');
   const unsaved = useRecords((records) => piecesSince(records, lastBackupAt));
-  const [title, detail] = wordsFor(lastBackupAt, unsaved);
+  const safe = useRecords((records) => lastBackupAt !== null && !changedSince(records, lastBackupAt));
+  const [title, detail] = wordsFor(lastBackupAt, unsaved, safe);
   return (
     <>
       <View style={styles.mount}>
-        <Portfolio safe={lastBackupAt !== null && unsaved === 0} />
+        <Portfolio safe={safe} />
       </View>
       <View style={styles.words}>
         <Text role="heading" variant="sheetTitle" centred>

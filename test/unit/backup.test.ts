@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 
 import { backUp } from '@/core/backup/back-up';
+import { changedSince } from '@/core/backup/reminder';
 import { restore } from '@/core/backup/restore';
 import { findBackups } from '@/core/backup/shelf';
 import { CancelledError } from '@/core/errors';
@@ -12,7 +13,7 @@ import { SYNCED_TABLES } from '@/core/storage/records';
 import { nodeFolder } from '@/dev/node/picked-folder';
 
 import { backedUpLibrary, filesUnder, restoreFrom, watchedFolder } from '../support/backups';
-import { addPiece, contentsOf } from '../support/devices';
+import { addPiece, addVoiceNote, contentsOf } from '../support/devices';
 import { FAULTS } from '../support/faults';
 import { expectWhole, openLibrary, testFolder } from '../support/library';
 
@@ -127,6 +128,17 @@ test('a new phone backs up beside the backup that it came from, without copying 
   const { pegline } = await openLibrary();
   await restoreFrom(pegline, drive);
   expect(await filesCopied(pegline, drive)).toBe(0);
+});
+
+test('a voice note recorded after a backup counts as a change to back up', async () => {
+  let clock = Date.UTC(2026, 0, 1);
+  const { pegline, records } = await openLibrary({ wrap: () => ({ now: () => ++clock }) });
+  const id = await addPiece(pegline);
+  await backUp(pegline, nodeFolder(testFolder()));
+  const { lastBackupAt } = pegline.settings.getState();
+  expect(changedSince(records(), lastBackupAt)).toBe(false);
+  await addVoiceNote(pegline, id, 'the story');
+  expect(changedSince(records(), lastBackupAt)).toBe(true);
 });
 
 test('a cancelled backup records no date, and the next carries on from it', async () => {
