@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { Toolbar, type ToolProps } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
 import { GAP } from '@/constants/theme';
 import { albumPieceIds, setAlbumCover } from '@/core/library/albums';
@@ -23,7 +24,6 @@ import { usePegline, useRecords } from '@/hooks/pegline';
 import { useMakeBook } from '../books/use-make-book';
 import { Leave } from '../library/leave';
 import { SelectionButtons, SelectionTools, tickedAmong } from '../library/selection-tools';
-import { Toolbar, type Tool } from '../library/toolbar';
 import { SortableGrid } from './sortable-grid';
 
 interface AlbumProps {
@@ -82,7 +82,7 @@ function ArrangeTools({
   const pegline = usePegline();
   const reportError = useReportError();
   const from = ticked.length === 1 ? ids.indexOf(ticked[0]) : -1;
-  const move = (label: string, icon: Tool['icon'], to: number): Tool => ({
+  const move = (label: string, icon: ToolProps['icon'], to: number): ToolProps => ({
     label,
     icon,
     disabled: from < 0 || to === from || !(to in ids),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { Toolbar } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
 import { deleteArtworks, rotatePieces } from '@/core/library/artworks';
 import { copyForSharing } from '@/core/library/share';
@@ -8,7 +9,6 @@ import { usePegline } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 
 import { confirmDeletion, useFavouriteTool } from '../library/piece-actions';
-import { Toolbar } from '../library/toolbar';
 
 export function ArtworkTools({ id }: { id: string }): ReactNode {
   const pegline = usePegline();

@@ -6,6 +6,7 @@ import { confirm } from '@/components/ui/dialogs';
 import { present } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import type { ToolProps } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
 import { listAlbums } from '@/core/library/albums';
 import { editArtworks } from '@/core/library/artworks';
@@ -15,8 +16,6 @@ import type { Pegline } from '@/core/pegline';
 import type { Album } from '@/core/storage/records';
 import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
-
-import type { Tool } from './toolbar';
 
 function AlbumRow({ album, ids }: { album: Album; ids: string[] }): ReactNode {
   const pegline = usePegline();
@@ -67,7 +66,7 @@ export const confirmDeletion = ({ store }: Pegline, ids: string[]): Promise<bool
   });
 
 /** Makes them all favourites, or none if they all are. */
-export function useFavouriteTool(ids: string[]): Tool {
+export function useFavouriteTool(ids: string[]): ToolProps {
   const pegline = usePegline();
   const reportError = useReportError();
   const checked = useRecords(

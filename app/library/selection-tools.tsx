@@ -8,13 +8,13 @@ import { pickDate } from '@/components/pickers/date-picker';
 import { IconButton } from '@/components/ui/button';
 import { useSystemBack } from '@/components/ui/overlays';
 import { toast } from '@/components/ui/toast';
+import { Toolbar, type ToolProps } from '@/components/ui/tools';
 import { useAction } from '@/components/use-action';
 import { deleteArtworks, editArtworks, type ArtworkEdit } from '@/core/library/artworks';
 import { counted } from '@/core/words';
 import { usePegline } from '@/hooks/pegline';
 
 import { confirmDeletion, editAlbumsOf, useFavouriteTool } from './piece-actions';
-import { Toolbar, type Tool } from './toolbar';
 
 /** The ticked pieces among those shown. Nothing is ever done to a piece that a search has hidden. */
 export const tickedAmong = (shown: string[], { ids }: SelectionMode): string[] =>
@@ -74,7 +74,7 @@ export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted():
     onDeleted();
   };
 
-  const tools: Tool[] = [
+  const tools: ToolProps[] = [
     favourite,
     { label: 'Child', icon: 'person-outline', onPress: () => settingChild.run(setChild) },
     { label: 'Date', icon: 'calendar-outline', onPress: () => settingDate.run(setDate) },

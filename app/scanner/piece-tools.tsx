@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { Tool } from '@/components/ui/tools';
 import { useReportError } from '@/components/use-action';
 import { rotatePieces } from '@/core/library/artworks';
 import { adjustPiece } from '@/core/scanning/adjustments';
 import type { Artwork, Draft } from '@/core/storage/records';
 import { usePegline } from '@/hooks/pegline';
-
-import { Tool } from './tool';
 
 export function RotateTool({ piece }: { piece: Draft | Artwork }): ReactNode {
   const pegline = usePegline();

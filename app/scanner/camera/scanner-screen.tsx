@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton } from '@/components/ui/button';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
+import { Tool, Tools } from '@/components/ui/tools';
 import { useReportError } from '@/components/use-action';
 import { COLUMN_WIDTH, GAP, PALETTES } from '@/constants/theme';
 import { fitInside } from '@/core/pictures/geometry';
@@ -14,7 +15,6 @@ import { usePegline, useSetting } from '@/hooks/pegline';
 
 import { DarkScreen } from '../dark-screen';
 import { Measured } from '../measured';
-import { Tool, Tools } from '../tool';
 import { NoCamera } from './no-camera';
 import { ShotStrip } from './shot-strip';
 import { ShutterButton } from './shutter-button';

@@ -6,6 +6,7 @@ import { ButtonRow } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { toast } from '@/components/ui/toast';
+import { Tool, Tools } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
 import { GUTTER } from '@/constants/theme';
 import { isWholePhoto, WHOLE_PHOTO, type Quad } from '@/core/pictures/geometry';
@@ -17,7 +18,6 @@ import { usePegline } from '@/hooks/pegline';
 import { Measured } from '../measured';
 import { BrightenTool, RotateTool } from '../piece-tools';
 import { ResultPicture } from '../result-picture';
-import { Tool, Tools } from '../tool';
 import { CornerEditor } from './corner-editor';
 
 interface Props {

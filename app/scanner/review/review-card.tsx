@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { Tool, Tools } from '@/components/ui/tools';
 import { Touchable } from '@/components/ui/touchable';
 import { useReportError } from '@/components/use-action';
 import { GAP, RADIUS, TOUCH } from '@/constants/theme';
@@ -30,7 +31,6 @@ import { themedStyles } from '@/hooks/theme';
 import { BrightenTool, RotateTool } from '../piece-tools';
 import { QuadOverlay } from '../quad-overlay';
 import { ResultPicture } from '../result-picture';
-import { Tool, Tools } from '../tool';
 
 const PADDING = 8;
 

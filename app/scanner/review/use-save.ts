@@ -7,6 +7,7 @@ import { useAction } from '@/components/use-action';
 import { listCards, saveBatch, type BatchDetails } from '@/core/scanning/batch';
 import { counted } from '@/core/words';
 import { usePegline } from '@/hooks/pegline';
+import { useStayAwake } from '@/hooks/stay-awake';
 
 interface Saving {
   save(): void;
@@ -20,6 +21,7 @@ export function useSave(details: BatchDetails): Saving {
   const navigation = useNavigation();
   const pegline = usePegline();
   const { run, busy } = useAction();
+  useStayAwake(busy);
   const [done, setDone] = useState(0);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
