@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconTile, type IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
+import { RowLine, type Line } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
 import { CancelledError, messageOf } from '@/core/errors';
 import type { Storage } from '@/core/pegline';
@@ -18,20 +16,20 @@ import { BackupSummary } from './backup-summary';
 import { backUpToFolder, restoreFromFolder } from './flows';
 import { jobLabel, useJob } from './job';
 
-const TIPS: { icon: IconName; title: string; detail: string }[] = [
+const TIPS: Line[] = [
   {
     icon: 'shield-checkmark-outline',
-    title: 'Keep it off this phone',
+    label: 'Keep it off this phone',
     detail: 'Choose a drive, or copy the folder to a computer afterwards.',
   },
   {
     icon: 'images-outline',
-    title: 'Opens without Pegline',
+    label: 'Opens without Pegline',
     detail: 'Ordinary pictures and recordings, named by date, child and title.',
   },
   {
     icon: 'flash-outline',
-    title: 'Quicker next time',
+    label: 'Quicker next time',
     detail: 'Choose the same folder again, and only what’s new is copied.',
   },
 ];
@@ -79,23 +77,10 @@ export function BackupScreen(): ReactNode {
         )}
       </Card>
       <Section title="Good to know">
-        {TIPS.map(({ icon, title, detail }) => (
-          <View key={icon} style={styles.tip}>
-            <IconTile name={icon} />
-            <View style={styles.tipWords}>
-              <Text variant="smallLabel">{title}</Text>
-              <Text variant="small" color="secondary">
-                {detail}
-              </Text>
-            </View>
-          </View>
+        {TIPS.map((tip) => (
+          <RowLine key={tip.label} {...tip} />
         ))}
       </Section>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tip: { flexDirection: 'row', gap: 14 },
-  tipWords: { flex: 1 },
-});

@@ -11,10 +11,7 @@ import { PickerChip, type PickerProps } from './picker-chip';
 const NEW = 'new';
 
 /** Resolves with an album's id, null for "No album", or undefined if the user backs out. */
-export async function pickAlbum(
-  pegline: Pegline,
-  current?: string | null,
-): Promise<string | null | undefined> {
+async function pickAlbum(pegline: Pegline, current?: string | null): Promise<string | null | undefined> {
   const choice = await choose<string | null>('Which album?', [
     { value: NEW, label: 'New album', icon: 'add' },
     { value: null, label: 'No album', selected: current === null },

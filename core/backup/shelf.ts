@@ -5,7 +5,7 @@ import type { PickedFolder } from './folder';
 import { parseIndex, type BackupIndex } from './index-file';
 import { nameKey, openTree, type Tree } from './tree';
 
-export const SHELF_NAME = 'Pegline Backup';
+const SHELF_NAME = 'Pegline Backup';
 
 export interface Backup extends BackupIndex {
   tree: Tree;

@@ -127,7 +127,7 @@ export function warp(bench: Bench, image: SkImage, corners: Quad, size: Size): S
 }
 
 /** The whole image at any smaller size, with every pixel counted. */
-export function reduce(bench: Bench, image: SkImage, size: Size): SkImage {
+function reduce(bench: Bench, image: SkImage, size: Size): SkImage {
   'worklet';
   if (strideOf(cornersOf(image), size) < 2) return warp(bench, image, cornersOf(image), size);
   return stretch(bench, stretch(bench, image, doubled(size)), size);

@@ -2,8 +2,6 @@ import type { CoreServices } from '../services';
 import { isWholeJpeg, jpegFrame } from './jpeg';
 import { UNDECODABLE, type Jpeg } from './skia';
 
-export { isWholeJpeg };
-
 function measured(bytes: Uint8Array): Jpeg {
   const frame = isWholeJpeg(bytes) && jpegFrame(bytes);
   if (!frame) throw new Error(UNDECODABLE);

@@ -3,7 +3,7 @@ import type { Storage } from '../pegline';
 import type { Records } from '../storage/records';
 import type { Fields, Transaction } from '../storage/transaction';
 
-export const FREE_LIMITS = { children: 1, albums: 10, exhibitions: 1, books: 2 } as const;
+const FREE_LIMITS = { children: 1, albums: 10, exhibitions: 1, books: 2 } as const;
 
 export type LimitedTable = keyof typeof FREE_LIMITS;
 export type ProFeature = 'voiceNotes' | 'sync';

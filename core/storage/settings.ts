@@ -9,7 +9,7 @@ import { paperSchema, type Paper } from './records';
 const KEY = 'pegline.settings';
 const LETTER_REGIONS = /-(US|CA|MX|CL|CO|VE|PH|CR|GT|PA|DO|SV|NI|PR|BZ)\b/;
 
-export const paperForLocale = (locale: string): Paper => (LETTER_REGIONS.test(locale) ? 'letter' : 'a4');
+const paperForLocale = (locale: string): Paper => (LETTER_REGIONS.test(locale) ? 'letter' : 'a4');
 
 /** A value that is missing or unreadable falls back alone, so a new setting needs no migration. */
 const schema = z.object({

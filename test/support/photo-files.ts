@@ -10,7 +10,7 @@ const PATCHES = [
   { x: 0.2, y: 0.8, colour: [40, 80, 200], inP3: [50, 79, 193] },
 ];
 
-export const CARD = { width: 320, height: 240 };
+const CARD = { width: 320, height: 240 };
 
 /** A test card, which shows any turn, mirroring or shift in colour. */
 export const card = ({ size = CARD, ground = 'white', p3 = false } = {}) =>
