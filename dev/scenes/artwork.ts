@@ -14,6 +14,7 @@ import {
   fromSide,
   mottle,
   part,
+  raise,
   roughen,
   several,
   stroke,
@@ -203,7 +204,51 @@ const skyAndGrass: Style = (area) => {
   random.pick([lineDrawing, paintThings])(area);
 };
 
-const PAINTED = [landscape, landscape, landscape, stillLife, stillLife, stillLife, daubs, geometric];
+/** Short dabs over a painting: leaves, waves or petals, as busy as any garden behind it. */
+const dabbed: Style = (area) => {
+  const { random } = area;
+  random.pick([landscape, stillLife])(area);
+  for (const [x, y] of several(random, 2, 6).map(() => anywhere(area))) {
+    const [colour, spread, size] = [paint(random), random.between(15, 60), anyScale(random, 1, 5)];
+    const stray = (amount: number): number => random.between(-amount, amount);
+    for (const [u, v] of several(random, 15, 60).map(() => [x + stray(spread), y + stray(spread)]))
+      stroke(area, [u, v, u + stray(2 * size), v + stray(size)], near(random, colour, 0.6), size, 0.85);
+  }
+};
+
+/** Watercolour or pencil shading, with no hard edges. */
+const washes: Style = (area) => {
+  const { random } = area;
+  const tint = random.pick([dark, ink, ink]);
+  for (const size of several(random, 2, 4).map(() => anyScale(random, 80, 400)))
+    within(area, blob(random, ...anywhere(area, 0.3), anyScale(random, 25, 110)), () =>
+      mottle(area, tint(random), { cover: random.between(0.4, 0.9), size, hardness: 0.6 }),
+    );
+  lineDrawing(area);
+};
+
+/** Pieces of paper, stuck on. They have real edges and shadows, but aren't the sheet. */
+const collage: Style = (area) => {
+  const { random } = area;
+  for (const [x, y] of several(random, 2, 12).map(() => anywhere(area, 0.2)))
+    part(area, [x, y, 0, 0], random.between(-1, 1) * random.pick([0.1, 1]), (piece) =>
+      raise(piece, anyShape(piece, 0, 0, anyScale(random, 7, 26)), paint(random), 1),
+    );
+  lineDrawing(area);
+};
+
+const PAINTED = [
+  landscape,
+  landscape,
+  landscape,
+  stillLife,
+  stillLife,
+  dabbed,
+  dabbed,
+  dabbed,
+  daubs,
+  geometric,
+];
 const DRAWN = [
   subject,
   lineDrawing,
@@ -214,7 +259,11 @@ const DRAWN = [
   paintThings,
   doodles,
   skyAndGrass,
+  skyAndGrass,
   daubs,
+  washes,
+  washes,
+  collage,
 ];
 
 export const painting: Style = (area) => area.random.pick(PAINTED)(area);
@@ -239,9 +288,10 @@ function panel(area: Area, place: number[]): void {
 /** A picture inside a margin, which may be decorated. The margin belongs to the sheet. */
 export const bordered: Style = (area) => {
   const { random, width, height } = area;
-  const margin = anyScale(random, 2, 13);
-  if (random.chance(0.25)) {
-    if (random.chance(0.5)) coat(area, paint(random));
+  const margin = anyScale(random, 1.2, 15);
+  if (random.chance(0.3)) {
+    if (random.chance(0.6))
+      stroke(area, roughen(random, box(0, 0, width, height), 0.6, 0.3), paint(random), 2 * margin);
     const beads = [ink(random), paint(random)];
     for (const side of range(4))
       fromSide(area, side, (turned) => {

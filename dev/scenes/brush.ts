@@ -184,11 +184,11 @@ export function mottle({ context, random, width, height }: Area, colour: Colour,
   const [stepX, stepY] = [Math.max(1, across / columns), Math.max(1, down / rows)];
   const [level, startX, startY] = [random.between(0, 0.7), random.between(0, TILE), random.between(0, TILE)];
   const tint = colour[0] | (colour[1] << 8) | (colour[2] << 16);
-  const dots = new Uint32Array(columns * rows);
+  const dots = new Int32Array(columns * rows);
   for (let y = 0; y < rows; y++) {
     const row = (((startY + y * stepY) | 0) % TILE) * TILE;
     for (let x = 0; x < columns; x++) {
-      const amount = 0.5 + (noise[row + (((startX + x * stepX) | 0) % TILE)] - level) * hardness;
+      const amount = 0.5 + (noise[row + ((startX + x * stepX) & (TILE - 1))] - level) * hardness;
       dots[y * columns + x] = tint | ((255 * cover * (amount < 0 ? 0 : amount > 1 ? 1 : amount)) << 24);
     }
   }

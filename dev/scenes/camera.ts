@@ -26,7 +26,7 @@ export interface View {
 }
 
 const LONG_SIDE = 384;
-const FILLS = { close: [0.82, 1.07], roomy: [0.58, 0.85], far: [0.32, 0.6] };
+const FILLS = { close: [0.82, 1.07], roomy: [0.58, 0.85], far: [0.34, 0.62] };
 
 function inPerspective(random: Random, sheet: Size, care: number): Quad {
   const askew = (most: number): number => most * care * random.between(-1, 1) * random.between(0.1, 1);
@@ -64,7 +64,7 @@ function aim(random: Random, quad: Quad, framing: Framing): number[] {
     random.pick([4 / 3, 4 / 3, 4 / 3, 3 / 2, 16 / 9, 1]) ** (across > down === random.chance(0.82) ? 1 : -1);
   const width = Math.max(across, down * shape) / random.between(FILLS[framing][0], FILLS[framing][1]);
   const height = width / shape;
-  const offCentre = (): number => 0.5 + random.between(-0.27, 0.27) + random.between(-0.27, 0.27);
+  const offCentre = (): number => 0.5 + random.between(-0.23, 0.23) + random.between(-0.23, 0.23);
   return [xs[0] - (width - across) * offCentre(), ys[0] - (height - down) * offCentre(), width, height];
 }
 

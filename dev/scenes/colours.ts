@@ -44,6 +44,7 @@ export const wood = family([14, 40], [0.25, 0.8], [0.2, 0.85]);
 export const leaf = family([65, 140], [0.3, 0.85], [0.15, 0.7]);
 export const sky = family([195, 225], [0.05, 0.7], [0.7, 1]);
 export const warm = family([0, 58], [0.5, 0.95], [0.75, 0.98]);
+export const gold = family([34, 50], [0.35, 0.75], [0.5, 0.88]);
 export const skin = family([12, 28], [0.25, 0.55], [0.4, 0.92]);
 export const paint = oneOf(bright, bright, warm, pastel, muted, dark, wood, leaf, sky, paperWhite);
 export const ink = oneOf(bright, bright, warm, dark, muted);

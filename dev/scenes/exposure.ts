@@ -61,21 +61,22 @@ export function expose(random: Random, plane: ImageData, seen: Quad, frame: Size
   const [glareX, glareY, glareFocus] = [random.between(0, 1), random.between(0, 1), anyScale(random, 8, 80)];
   const light = new Float32Array(4 * width * height);
   for (let row = 0, out = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, out += 4) {
+    for (let column = 0, lit = 1; column < width; column++, out += 4) {
       const x = (column + 0.5) / width;
       const y = (row + 0.5) / height;
       const u = (a * x + b * y + c) / (g * x + h * y + 1) - 0.5;
       const v = (d * x + e * y + f) / (g * x + h * y + 1) - 0.5;
       const across = u - (u | 0);
       const down = v - (v | 0);
-      const lit = lightAt(x, y);
+      if (column % 2 === 0) lit = lightAt(x, y);
       const sheen = glare / (1 + glareFocus * ((x - glareX) * (x - glareX) + (y - glareY) * (y - glareY)));
       for (let channel = 0, at = 4 * ((v | 0) * columns + (u | 0)); channel < 3; channel++, at++) {
         const under = at + 4 * columns;
         const above = data[at] + (data[at + 4] - data[at]) * across;
         const below = data[under] + (data[under + 4] - data[under]) * across;
         const value = (above + (below - above) * down) * lit * gains[channel];
-        light[out + channel] = value + sheen * (1 - value / 320);
+        // Phones roll highlights off rather than clip them.
+        light[out + channel] = (value > 215 ? 215 + 0.55 * (value - 215) : value) + sheen * (1 - value / 320);
       }
     }
   }

@@ -1,3 +1,4 @@
+import { createCanvas } from '@napi-rs/canvas';
 import range from 'lodash/range';
 
 import { box } from '../art/hand';
@@ -118,6 +119,21 @@ const tiles: Ground = (area) => {
   fromSide(area, 1, (turned) => seams(turned, gap * random.pick([1, 1, 2.5]), grout, weight, 0.7));
 };
 
+/** Grass, gravel, pebbles or fallen leaves. */
+const outdoors: Ground = (area) => {
+  const { random } = area;
+  const [colour, size] = [random.pick([leaf, leaf, grey, wood])(random), anyScale(random, 0.8, 9)];
+  plain(area, colour);
+  mottle(area, BLACK, { cover: 0.6, size: 150, roughness: 1.2, hardness: 0.7 });
+  for (const [x, y] of several(random, 150, 400).map(() => anywhere(area, 0.1)))
+    stroke(
+      area,
+      [x, y, x + random.between(-9, 9), y + random.between(-9, 9)],
+      near(random, colour, 0.6),
+      size,
+    );
+};
+
 const desk: Ground = (area) => plain(area, area.random.pick([household, household, dark])(area.random));
 
 export const paleSurface: Ground = (area) => plain(area, pale(area.random));
@@ -128,9 +144,20 @@ export const wall: Ground = (area) =>
     : plain(area, area.random.pick([pale, pale, pale, pastel, grey, household])(area.random));
 
 export const surface: Ground = (area) =>
-  area.random.pick([timber, timber, timber, timber, desk, desk, carpet, cloth, cloth, tiles, paleSurface])(
-    area,
-  );
+  area.random.pick([
+    timber,
+    timber,
+    timber,
+    timber,
+    desk,
+    desk,
+    carpet,
+    cloth,
+    cloth,
+    tiles,
+    paleSurface,
+    outdoors,
+  ])(area);
 
 export const trees: Ground = (area) => {
   const { random, width, height } = area;
@@ -214,4 +241,23 @@ export function tableEdge(sheet: Area): void {
         ),
     ),
   );
+}
+
+/** Puts all that has been painted so far out of focus. */
+export function defocus({ context, random }: Area): void {
+  const { width, height } = context.canvas;
+  const shrink = anyScale(random, 2, 8);
+  const small = createCanvas(Math.ceil(width / shrink), Math.ceil(height / shrink));
+  Object.assign(small.getContext('2d'), { imageSmoothingQuality: 'medium' }).drawImage(
+    context.canvas,
+    0,
+    0,
+    small.width,
+    small.height,
+  );
+  context.save();
+  context.resetTransform();
+  context.fillStyle = css(BLACK);
+  context.drawImage(small, 0, 0, width, height);
+  context.restore();
 }

@@ -9,15 +9,17 @@ import {
   blob,
   fill,
   fromSide,
+  mottle,
+  part,
   raise,
   several,
   within,
   type Area,
 } from './brush';
 import type { Framing } from './camera';
-import { paint, paperWhite } from './colours';
+import { dark, paint, paperWhite } from './colours';
 import { printCard, printPage } from './documents';
-import { paleSurface, room, surface, tableEdge, timber, trees, wall, type Ground } from './grounds';
+import { defocus, paleSurface, room, surface, tableEdge, timber, trees, wall, type Ground } from './grounds';
 import { crease, laySheet, rounded } from './paper';
 import {
   board,
@@ -35,7 +37,7 @@ import {
 } from './props';
 
 export interface Kind {
-  /** How often it comes up, beside the other kinds. */
+  /** How often it comes up when no kind is asked for. */
   share: number;
   framings: Framing[];
   grounds: Ground[];
@@ -71,7 +73,10 @@ const onTable =
 
 function layCanvas(sheet: Area): void {
   sometimes(sheet, 0.6, canvasSides);
-  laySheet(sheet, painting, { outline: rounded(sheet, 0.8), lift: anyScale(sheet.random, 0.2, 6) });
+  laySheet(sheet, sheet.random.pick([painting, painting, anyArt]), {
+    outline: rounded(sheet, 0.8),
+    lift: anyScale(sheet.random, 0.2, 12),
+  });
 }
 
 function layBook(sheet: Area, decorate: Step, facing: number, wired: boolean): void {
@@ -83,24 +88,71 @@ function layBook(sheet: Area, decorate: Step, facing: number, wired: boolean): v
   });
   laySheet(sheet, decorate, { colour, lift: anyScale(random, 0.5, 2) });
   fromSide(sheet, spine, (page) => {
-    if (!wired) return within(page, box(0, 0, page.width, page.height), () => crease(page, 0));
+    if (!wired) return within(page, box(0, 0, page.width, page.height), () => crease(page, 0, 0.5));
     if (random.chance(0.5)) fill(page, box(0, 0, page.width, random.between(5, 10)), colour);
     spiral(page);
+  });
+}
+
+/** Two pages seen whole, which are one piece. They dip into the spine. */
+function laySpread(sheet: Area): void {
+  const { random } = sheet;
+  const [colour, decorate] = [paperWhite(random), random.pick([anyArt, printPage])];
+  fromSide(sheet, sheet.width > sheet.height ? 1 : 0, (spread) => {
+    const { width, height } = spread;
+    const [half, dip] = [height / 2, random.between(0, 2)];
+    const outline = [
+      0,
+      0,
+      width,
+      0,
+      width - dip,
+      half,
+      width,
+      height,
+      0,
+      height,
+      dip * random.between(-1, 1),
+      half,
+    ];
+    const fillPages = (): void => {
+      for (const top of [0, half])
+        part(spread, [0, top, width, half], 0, (page) =>
+          within(page, box(0, 0, width, half), () => fromSide(page, 1, decorate)),
+        );
+      crease(spread, 0.5, 0.4);
+    };
+    pageBlock(spread, colour);
+    laySheet(spread, fillPages, { colour, outline });
   });
 }
 
 /** A model of many parts, a paper plate or a cut-out figure. */
 function layCraft(sheet: Area): void {
   const { random, width, height } = sheet;
-  const body = random.chance(0.25)
-    ? oval(width / 2, height / 2, 48)
-    : blob(random, width / 2, height / 2, 38);
-  const parts = several(random, 2, 12).map(() =>
-    anyShape(sheet, ...anywhere(sheet, 0.17), anyScale(random, 8, 28)),
-  );
-  for (const outline of random.pick([[body], [body, ...parts], [...parts, body], parts])) {
-    raise(sheet, outline, paint(random), anyScale(random, 1, 8));
-    if (outline === body || random.chance(0.2)) within(sheet, outline, () => paintThings(sheet));
+  const [x, y] = [width / 2, height / 2];
+  const body = random.chance(0.2) ? oval(x, y, 48) : blob(random, x, y, random.between(22, 42));
+  raise(sheet, body, random.pick([paint, paperWhite])(random), anyScale(random, 1, 8));
+  within(sheet, body, () => paintThings(sheet));
+  if (random.chance(0.2)) return;
+  for (const size of several(random, 3, 12).map(() => anyScale(random, 9, 34))) {
+    const [u, v] = anywhere(sheet, 0.22);
+    part(
+      sheet,
+      [u - size, v - size, 2 * size, 2 * size],
+      random.between(-1, 1) * random.pick([0.1, 1]),
+      (piece) => {
+        const outline = anyShape(piece, size, size, size);
+        raise(piece, outline, paint(random), anyScale(random, 1, 8));
+        within(piece, outline, () =>
+          mottle(piece, random.pick([dark, paint])(random), {
+            cover: 0.5,
+            size: 150,
+            hardness: anyScale(random, 0.3, 4),
+          }),
+        );
+      },
+    );
   }
 }
 
@@ -110,7 +162,7 @@ const USUAL: Framing[] = ['tight', 'close', 'close', 'roomy'];
 export const KINDS = {
   'on a table': { share: 4, framings: USUAL, grounds: [surface], arrange: onTable(layArt) },
   'painted to the edge': {
-    share: 3,
+    share: 2,
     framings: ['tight', 'tight', 'tight', 'close'],
     grounds: [surface, timber],
     arrange: (sheet) => laySheet(sheet, painting),
@@ -122,16 +174,29 @@ export const KINDS = {
     grounds: [surface],
     arrange: onTable((sheet) => layBook(sheet, sheet.random.pick([anyArt, anyArt, bordered]), 0.15, true)),
   },
+  'wide margin': {
+    share: 0,
+    framings: ['tight', 'tight', 'close', 'close', 'roomy'],
+    grounds: [surface, surface, paleSurface],
+    arrange: onTable((sheet) => layBook(sheet, bordered, 0.3, sheet.random.chance(0.6))),
+  },
   'facing page': {
-    share: 2,
-    framings: USUAL,
+    share: 3,
+    framings: [...USUAL, 'close'],
     grounds: [surface],
     arrange: onTable((sheet) =>
       layBook(sheet, sheet.random.pick([anyArt, anyArt, drawing, printPage]), 1, sheet.random.chance(0.35)),
     ),
   },
+  'open booklet': {
+    share: 1,
+    framings: USUAL,
+    grounds: [surface],
+    shapes: [1.3, 1.41, 1.5],
+    arrange: onTable(laySpread),
+  },
   'on a stack': {
-    share: 2,
+    share: 3,
     framings: USUAL,
     grounds: [surface],
     arrange: onTable((sheet) => [stack, layArt].forEach((step) => step(sheet))),
@@ -166,6 +231,7 @@ export const KINDS = {
     framings: ['close', 'roomy', 'roomy', 'roomy', 'far'],
     grounds: [trees, room],
     arrange(sheet) {
+      sometimes(sheet, 0.35, defocus);
       sometimes(sheet, 0.2, easel);
       sheet.random.pick([layCanvas, layCanvas, layArt])(sheet);
       sometimes(sheet, 0.7, hold);
@@ -173,7 +239,7 @@ export const KINDS = {
     },
   },
   framed: {
-    share: 2,
+    share: 3,
     framings: ['tight', 'close', 'roomy', 'roomy', 'roomy', 'far'],
     grounds: [wall, wall, wall, wall, surface, room],
     arrange(sheet) {
@@ -202,7 +268,7 @@ export const KINDS = {
     ),
   },
   'fills the frame': {
-    share: 4,
+    share: 5,
     framings: ['inside'],
     grounds: [noop],
     arrange: (sheet) =>
@@ -212,7 +278,7 @@ export const KINDS = {
       ),
   },
   'big drawn box': {
-    share: 1,
+    share: 2,
     framings: ['inside'],
     grounds: [noop],
     arrange: (sheet) => laySheet(sheet, boxed),

@@ -12,6 +12,7 @@ import {
   raise,
   roughen,
   several,
+  stroke,
   within,
   type Area,
 } from './brush';
@@ -32,14 +33,14 @@ export const rounded = ({ width, height }: Area, radius: number): Outline => [
 ];
 
 /** A crease across the area, `share` of the way down, with shade on one side of it. */
-export function crease(area: Area, share: number): void {
+export function crease(area: Area, share: number, deepest: number = 0.2): void {
   const { random, width, height } = area;
   const y = height * share;
   within(area, box(-9, y, width + 18, height), () =>
     blend(
       area,
       [0, y, 0, y + anyScale(random, 2, 60)],
-      [css(BLACK, anyScale(random, 0.04, 0.3)), css(BLACK, 0)],
+      [css(BLACK, anyScale(random, deepest / 5, deepest)), css(BLACK, 0)],
     ),
   );
 }
@@ -71,12 +72,28 @@ export function laySheet(area: Area, decorate: (area: Area) => void, stock: Stoc
     ),
     lift = anyScale(random, 0.5, 5),
   } = stock;
+  // Where paper curls up, its shadow widens.
+  if (!stock.outline && random.chance(0.35)) {
+    const shade = roughen(
+      random,
+      box(0, 0, width, height).map((value) => value + random.between(-1.5, 1.5)),
+      1,
+    );
+    for (const spread of [0.5, 1.5, 2.5]) stroke(area, shade, BLACK, spread, 0.03);
+    fill(area, shade, BLACK, random.between(0.08, 0.4));
+  }
   raise(area, outline, colour, lift);
   within(area, outline, () => {
     decorate(area);
     // Paint is never quite opaque, and no black is quite black.
     mottle(area, colour, { cover: anyScale(random, 0.02, 0.22), size: 60, roughness: 1.2 });
     if (random.chance(0.2)) wrinkle(area);
+    if (random.chance(0.4))
+      blend(
+        area,
+        [...anywhere(area), ...anywhere(area, -0.6)],
+        [css(BLACK, 0), css(BLACK, random.between(0.02, 0.14))],
+      );
     if (random.chance(0.12))
       for (const share of random.pick([[0.5], [0.5, 0.5], [0.33, 0.67]]))
         fromSide(area, anySide(random), (turned) => crease(turned, share));

@@ -6,6 +6,7 @@ import { anyArt, anyShape, drawing } from './artwork';
 import {
   anyScale,
   anySide,
+  anywhere,
   blob,
   fill,
   fromSide,
@@ -21,6 +22,7 @@ import {
   BLACK,
   bright,
   dark,
+  gold,
   grey,
   household,
   mix,
@@ -28,19 +30,18 @@ import {
   pale,
   paperWhite,
   skin,
-  warm,
   WHITE,
   wood,
   type Colour,
 } from './colours';
 import { printPage } from './documents';
-import { laySheet } from './paper';
+import { crease, laySheet } from './paper';
 
 // Each prop is placed around the sheet's area. Those that belong to one side take the top.
 
 export function spiral(sheet: Area): void {
   const { random, width } = sheet;
-  const [gap, inset, reach] = [random.between(2.8, 7), random.between(2, 5), random.between(0.5, 4)];
+  const [gap, inset, reach] = [random.between(2.8, 7), random.between(1.8, 4), random.between(0.3, 2.8)];
   const [wire, hole] = [random.pick([dark, dark, dark, grey, pale])(random), dark(random)];
   const [weight, lean, size] = [
     random.between(0.4, 1.5),
@@ -53,16 +54,34 @@ export function spiral(sheet: Area): void {
   }
 }
 
+/** The other page rises from the spine, so it flares and takes the light differently. */
 export function facingPage(sheet: Area, colour: Colour, decorate: (area: Area) => void): void {
-  const { random, width } = sheet;
-  const [height, flare] = [
-    sheet.height * random.between(0.4, 1),
-    random.between(-3, 9) * random.pick([0.1, 1]),
-  ];
-  part(sheet, [0, -height - random.pick([0, 0.3, 1.5]), width, height], 0, (page) =>
-    laySheet(page, decorate, {
-      colour: mix(colour, BLACK, anyScale(random, 0.01, 0.25)),
-      outline: [-flare, 0, width + flare, 0, width, height, 0, height],
+  const { random, width, height } = sheet;
+  const [flare, lean] = [random.between(-3, 12), random.between(-9, 9)].map(
+    (most) => most * random.pick([0.1, 1]),
+  );
+  const bend = height * random.between(0.2, 0.85);
+  const shaded = (page: Area): void => {
+    decorate(page);
+    fromSide(page, 2, (turned) => crease(turned, 0, 0.45));
+  };
+  part(sheet, [0, -height - random.pick([0, 0.3, 0.3, 1.2]), width, height], 0, (page) =>
+    laySheet(page, shaded, {
+      colour: random.chance(0.12) ? household(random) : mix(colour, BLACK, anyScale(random, 0.005, 0.2)),
+      outline: [
+        lean - flare,
+        0,
+        width + lean + flare,
+        0,
+        width + lean + flare,
+        bend,
+        width,
+        height,
+        0,
+        height,
+        lean - flare,
+        bend,
+      ],
     }),
   );
 }
@@ -70,8 +89,8 @@ export function facingPage(sheet: Area, colour: Colour, decorate: (area: Area) =
 /** The edges of the pages below the top one, and the cover below those. */
 export function pageBlock(sheet: Area, colour: Colour): void {
   const { random, width, height } = sheet;
-  const [x, y, rim] = [random.between(-0.7, 0.7), random.between(0, 0.7), random.between(0.5, 4)];
-  if (random.chance(0.4))
+  const [x, y, rim] = [random.between(-0.7, 0.7), random.between(0, 0.7), anyScale(random, 0.5, 3.5)];
+  if (random.chance(0.3))
     raise(sheet, box(x - rim, 0, width + 2 * rim, height + rim + y), household(random), 4);
   for (const page of several(random, 1, 3).reverse())
     raise(
@@ -84,7 +103,7 @@ export function pageBlock(sheet: Area, colour: Colour): void {
 
 export function stack(sheet: Area): void {
   const { random, width, height } = sheet;
-  const shift = anyScale(random, 3, 28);
+  const shift = anyScale(random, 4, 30);
   for (const turn of several(random, 1, 4).map(() => (random.between(-1, 1) * shift) / 90))
     part(
       sheet,
@@ -198,7 +217,7 @@ export function pictureFrame(sheet: Area, drawPicture: () => void): void {
   const { random, width, height } = sheet;
   const [rim, colour] = [
     anyScale(random, 3, 17),
-    random.pick([dark, dark, dark, wood, wood, wood, warm, pale, household])(random),
+    random.pick([dark, dark, dark, dark, wood, wood, wood, wood, gold, gold, grey, pale, household])(random),
   ];
   const outer = box(-rim, -rim, width + 2 * rim, height + 2 * rim);
   const grooves = several(random, 1, 4).map(() => ({
@@ -207,9 +226,18 @@ export function pictureFrame(sheet: Area, drawPicture: () => void): void {
   }));
   raise(sheet, outer, colour, anyScale(random, 2, 9));
   within(sheet, outer, () =>
-    mottle(sheet, near(random, colour, 0.7), { cover: anyScale(random, 0.05, 0.8), size: 60 }),
+    mottle(sheet, near(random, colour, 0.7), {
+      cover: anyScale(random, 0.05, 1),
+      size: anyScale(random, 40, 160),
+      hardness: anyScale(random, 0.2, 1.5),
+    }),
   );
   drawPicture();
+  // A window, reflected in the glass.
+  if (random.chance(0.3))
+    within(sheet, box(0, 0, width, height), () =>
+      fill(sheet, anyShape(sheet, ...anywhere(sheet), 40), WHITE, random.between(0.04, 0.25)),
+    );
   for (const side of range(4))
     fromSide(sheet, side, (turned) => {
       for (const { at, colour: shade } of grooves)

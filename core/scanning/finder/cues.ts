@@ -6,8 +6,8 @@ import { COARSENESS, type Plate } from './plate';
 // Cues are read at stations along a line and kept as running sums, so the mean over any stretch is one subtraction.
 
 export const STATION_GAP = 6;
-export const EDGE_CUES = 15;
-export const FLANK_CUES = 16;
+export const EDGE_CUES = 16;
+export const FLANK_CUES = 22;
 /** The first edge cue counts the stations that are in view. The first three flank cues are the colour. */
 export const IN_VIEW = 0;
 
@@ -26,6 +26,12 @@ function contrast({ light, red, yellow }: Plate, a: number, b: number): number {
   const y = yellow[a] - yellow[b];
   const gap = (l < 0 ? -l : l) + (r < 0 ? -r : r) + (y < 0 ? -y : y);
   return gap / (gap + 80);
+}
+
+/** A slight change of lightness, with its sign: the sheet on top casts the shadow. Ink is too strong to count. */
+function shading(change: number): number {
+  'worklet';
+  return (60 * change) / (900 + change * change);
 }
 
 function accumulate(sums: Float32Array, cues: number): Float32Array {
@@ -97,6 +103,8 @@ export function readEdge(
     sums[out + 12] = dip / (dip + 200); // a pen stroke
     sums[out + 13] = ridge / (ridge + 100);
     sums[out + 14] = (lighter - darker) / (lighter + 40);
+    const leap = Math.abs(light[on + acrossStep] - light[on - acrossStep]);
+    sums[out + 15] = Math.min(1.2, leap / (lighter - darker + 8)); // in focus
   }
   return accumulate(sums, EDGE_CUES);
 }
@@ -128,6 +136,7 @@ export function readFlank(
     const on = along * alongStep + across * acrossStep;
     const reach = way * (room < 7 ? room : 7);
     const near = on + way * (room < 2 ? room : 2) * acrossStep;
+    const between = on + way * (room < 4 ? room : 4) * acrossStep;
     const far = on + reach * acrossStep;
     const cell =
       towards % 2
@@ -156,6 +165,15 @@ export function readFlank(
     sums[out++] = contrast(plate, near, on + way * room * acrossStep);
     sums[out++] = previous < 0 ? 0 : contrast(plate, near, previous);
     sums[out++] = contrast(plate, far, far + 2 * alongStep); // grain
+    sums[out++] = contrast(plate, between - alongStep, between + 2 * alongStep); // the holes of a spiral
+    sums[out++] = shading(light[near] - light[between]);
+    sums[out++] = shading(light[between] - light[far]);
+    sums[out++] = light[far] / 1020;
+    sums[out++] = (Math.abs(red[near]) + Math.abs(yellow[near])) / (light[near] + 400);
+    sums[out++] =
+      red[near] > 0.1 * light[near] && yellow[near] > 0.7 * red[near] && yellow[near] < 2.5 * red[near]
+        ? 1
+        : 0; // like wood
     sums[out++] = busy[cell];
     sums[out] = depth[cell] / (depth[cell] + 1);
     previous = near;

@@ -30,6 +30,12 @@ function sameColour({ mean: a }: Band, { mean: b }: Band): number {
   return 1 / (1 + 25 * light * light + 200 * (red * red + yellow * yellow));
 }
 
+/** A frame or a margin is as wide on one side as on the next. */
+function sameWidth(a: number, b: number): number {
+  'worklet';
+  return a > 0 && b > 0 ? 0.5 / (1 + 300 * (a - b) * (a - b)) : 0;
+}
+
 /** Whether a camera could see a rectangle like this: how far from square its angles would be, its tilt, and its shape. */
 function plausibility(corners: Quad, { width, height }: Size): number[] {
   'worklet';
@@ -51,7 +57,12 @@ function plausibility(corners: Quad, { width, height }: Size): number[] {
 
 function relate(sides: Side[], index: number, inside: number[], outside: number[]): number[] {
   'worklet';
-  const { inner, outer, line, inView } = sides[index];
+  const { inner, outer, line, inView, borders } = sides[index];
+  const before = sides[(index + 3) & 3];
+  const after = sides[(index + 1) & 3];
+  const end = index === 0 || index === 3 ? 0 : 1;
+  const first = before.ends[end];
+  const second = after.ends[end];
   let innerToInner = 0,
     innerToOuter = 0,
     outerToInner = 0,
@@ -87,6 +98,13 @@ function relate(sides: Side[], index: number, inside: number[], outside: number[
     allOuter,
     skew / (skew + 0.15),
     taper / (taper + 0.08),
+    // How the two neighbours end where they meet this side.
+    (first[0] + second[0]) / 2,
+    Math.min(first[1], second[1]),
+    Math.min(first[2], second[2]),
+    (first[3] + second[3]) / 2,
+    sameWidth(borders[0], before.borders[0]) + sameWidth(borders[0], after.borders[0]),
+    sameWidth(borders[1], before.borders[1]) + sameWidth(borders[1], after.borders[1]),
   ];
 }
 

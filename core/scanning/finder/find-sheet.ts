@@ -24,7 +24,7 @@ export interface Finding {
 export const FINDER_LONG_SIDE: Record<Effort, number> = { live: 320, still: 768 };
 
 const SMALLEST_PLATE = 24;
-const SURE = 0.7;
+const SURE = 0.78;
 const NOTHING_TO_CROP = 0.99;
 
 /** Finds the sheet in a photo. docs/edge-finder.md describes the stages. */

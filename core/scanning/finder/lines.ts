@@ -133,7 +133,7 @@ function bestCourses(edges: Edges, wanted: number): Course[] {
       if (stretch > longest) longest = stretch;
       last = along[point];
     }
-    if (fresh < 0.25 * total) continue;
+    if (fresh < 0.35 * total) continue;
     const { offset, slope } = course;
     for (let index = 0; index < count; index++) {
       const miss = across[points[index]] - offset - slope * along[points[index]];

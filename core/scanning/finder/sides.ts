@@ -17,6 +17,10 @@ export interface Side {
   inView: boolean;
   inner: Band;
   outer: Band;
+  /** At its first and last end: its support, whether it runs on nearby and further, and how each flank changes. */
+  ends: number[][];
+  /** How far off the best parallel line is, without and within. */
+  borders: number[];
 }
 
 /** The mean support between two stations, which may lie beyond the photo. */
@@ -28,10 +32,14 @@ function supportOn({ support }: Line, from: number, to: number): number {
   return last > first ? (support[last] - support[first]) / (last - first) : 0;
 }
 
-/** Lines that run beside this one: a margin or a frame within, the real edge or a stack without. */
+/**
+ * Lines that run beside this one, as margins, frames and stacks make them. Lists the best support close by, further
+ * off and anywhere, first without and then within; how crowded the outside is; and the two `borders`.
+ */
 function rivalsOf({ lines, edges }: Axis, line: Line, outwards: number, from: number, to: number): number[] {
   'worklet';
-  const rivals = [0, 0, 0, 0, 0, 0, 0];
+  const rivals = [0, 0, 0, 0, 0, 0, 0, 0, 0];
+  const strongest = [0.3, 0.3];
   const along = ((from + to) * STATION_GAP) / 2;
   const size = Math.max(edges.length, edges.breadth);
   for (let index = 1; index < lines.length - 1; index++) {
@@ -44,6 +52,10 @@ function rivalsOf({ lines, edges }: Axis, line: Line, outwards: number, from: nu
     const slot = (gap > 0 ? 0 : 3) + (apart > 0.11 || turn * turn > 0.002 ? 2 : apart > 0.025 ? 1 : 0);
     if (support > rivals[slot]) rivals[slot] = support;
     if (gap > 0) rivals[6] += (1 - rivals[6]) * 0.3 * support;
+    const within = gap > 0 ? 0 : 1;
+    if (slot % 3 === 2 || support < strongest[within]) continue;
+    strongest[within] = support;
+    rivals[7 + within] = apart / (apart + 0.03);
   }
   return rivals;
 }
@@ -98,22 +110,35 @@ function describeSide(
     firstSeen++;
   const inner = bandOf(innerFlank, from, to);
   const outer = bandOf(outerFlank, firstSeen, (firstSeen + seen) | 0);
+  const rivals = rivalsOf(axis, line, leading ? -1 : 1, from, to);
   const features = meanOf(edge, EDGE_CUES, from, to, Math.max(1, seen)).concat(
     inner.mean,
     outer.mean,
-    rivalsOf(axis, line, leading ? -1 : 1, from, to),
+    rivals,
   );
   features[IN_VIEW] = seen / (to - from);
 
-  const atEnds = (a: number, b: number): number => (a < b ? features.push(a, b) : features.push(b, a));
-  const third = Math.ceil((to - from) / 3);
-  atEnds(supportOn(line, from, from + third), supportOn(line, to - third, to));
-  atEnds(supportOn(line, from, from + 2), supportOn(line, to - 2, to));
   // A sheet's edge stops at its corners. A table's edge, or the side of a larger sheet, runs on.
-  atEnds(supportOn(line, from - 2, from - 1), supportOn(line, to + 1, to + 2));
-  atEnds(supportOn(line, from - 6, from - 1), supportOn(line, to + 1, to + 6));
-  atEnds(changeAt(innerFlank, from), changeAt(innerFlank, to));
-  atEnds(changeAt(outerFlank, from), changeAt(outerFlank, to));
+  const ends = [
+    [
+      supportOn(line, from, from + 2),
+      supportOn(line, from - 2, from - 1),
+      supportOn(line, from - 6, from - 1),
+      changeAt(innerFlank, from),
+      changeAt(outerFlank, from),
+    ],
+    [
+      supportOn(line, to - 2, to),
+      supportOn(line, to + 1, to + 2),
+      supportOn(line, to + 1, to + 6),
+      changeAt(innerFlank, to),
+      changeAt(outerFlank, to),
+    ],
+  ];
+  const inOrder = (a: number, b: number): number => (a < b ? features.push(a, b) : features.push(b, a));
+  const third = Math.ceil((to - from) / 3);
+  inOrder(supportOn(line, from, from + third), supportOn(line, to - third, to));
+  ends[0].forEach((value, index) => inOrder(value, ends[1][index]));
 
   const place = (line.offset + (line.slope * (from + to) * STATION_GAP) / 2 + 0.5) / breadth;
   const margin = Math.max(0, leading ? place : 1 - place);
@@ -127,7 +152,7 @@ function describeSide(
     margin / (margin + 0.03),
     Math.sqrt(Math.abs(line.slope)),
   );
-  return { features, line, inView: seen > 0, inner, outer };
+  return { features, line, inView: seen > 0, inner, outer, ends, borders: rivals.slice(-2) };
 }
 
 /** Describes a side given its line and its two ends, reading each line and each stretch only once. */
