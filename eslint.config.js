@@ -17,7 +17,7 @@ const forbid = (files, sources, more = []) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['.cache/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
+  { ignores: ['**/.cache/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
   expo,
   {
     rules: {

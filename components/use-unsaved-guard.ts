@@ -3,19 +3,30 @@ import { useState } from 'react';
 
 import { confirm } from './ui/dialogs';
 
-/** Asks before leaving a screen whose fields hold unsaved text. Pass the result to each field's `onUnsaved`. */
-export function useUnsavedGuard(): (unsaved: boolean) => void {
+interface UnsavedGuard {
+  /** For each field's prop of that name. */
+  onUnsaved(unsaved: boolean): void;
+  hasUnsaved: boolean;
+  /** Asks, if need be, before some other way of leaving the fields. */
+  mayLeave(): Promise<boolean>;
+}
+
+/** Asks before leaving a screen whose fields hold unsaved text. */
+export function useUnsavedGuard(): UnsavedGuard {
   const navigation = useNavigation();
   const [fields, setFields] = useState(0);
-  usePreventRemove(fields > 0, async ({ data }) => {
-    const leave = await confirm({
+  const hasUnsaved = fields > 0;
+  const mayLeave = async (): Promise<boolean> =>
+    !hasUnsaved ||
+    confirm({
       title: 'Leave without saving?',
       message: 'Some of what you typed isn’t saved. The note under it says why.',
       confirmLabel: 'Leave',
       cancelLabel: 'Keep editing',
       danger: true,
     });
-    if (leave) navigation.dispatch(data.action);
+  usePreventRemove(hasUnsaved, async ({ data }) => {
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
-  return (unsaved) => setFields((count) => count + (unsaved ? 1 : -1));
+  return { hasUnsaved, mayLeave, onUnsaved: (unsaved) => setFields((count) => count + (unsaved ? 1 : -1)) };
 }

@@ -1,11 +1,11 @@
-import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useContentWidth } from '@/components/art/grid-geometry';
 import { IconButton } from '@/components/ui/button';
-import { confirm } from '@/components/ui/dialogs';
 import { Screen } from '@/components/ui/screen';
+import { useUnsavedGuard } from '@/components/use-unsaved-guard';
 import { COLUMN_WIDTH, GUTTER, RADIUS } from '@/constants/theme';
 import { albumPieceIds } from '@/core/library/albums';
 import { browse, EVERYTHING, idsIn, type Query } from '@/core/library/browse';
@@ -29,15 +29,6 @@ function neighbours(records: Snapshot, { id, albumId, query = EVERYTHING }: Para
   return ids.includes(id) ? ids : [id];
 }
 
-const confirmDiscard = (): Promise<boolean> =>
-  confirm({
-    title: 'Leave this piece?',
-    message: 'Some of what you typed isn’t saved. The message under the field says why.',
-    confirmLabel: 'Leave',
-    cancelLabel: 'Keep editing',
-    danger: true,
-  });
-
 interface DetailProps {
   artwork: Artwork;
   ids: string[];
@@ -46,22 +37,18 @@ interface DetailProps {
 
 function Detail({ artwork, ids, onShow }: DetailProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const child = useRecords((records) => childOf(records, artwork));
   const width = Math.min(useContentWidth(), COLUMN_WIDTH - 2 * GUTTER);
   const height = Math.min(width * 1.1, useWindowDimensions().height * 0.45);
 
-  const [unsavedFields, setUnsavedFields] = useState(0);
-  usePreventRemove(unsavedFields > 0, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  const { hasUnsaved, mayLeave, onUnsaved } = useUnsavedGuard();
   const turnTo = async (id: string): Promise<boolean> => {
-    const free = unsavedFields === 0 || (await confirmDiscard());
+    const free = await mayLeave();
     if (free) onShow(id);
     return free;
   };
   const enlarge = (): void =>
-    void showFullScreen({ firstId: artwork.id, ids: unsavedFields > 0 ? [artwork.id] : ids, onShow });
+    void showFullScreen({ firstId: artwork.id, ids: hasUnsaved ? [artwork.id] : ids, onShow });
 
   return (
     <Screen title={artwork.title || 'Untitled'} subtitle={bylineOf(artwork, child)}>
@@ -77,11 +64,7 @@ function Detail({ artwork, ids, onShow }: DetailProps): ReactNode {
         />
       </View>
       <ArtworkTools id={artwork.id} />
-      <ArtworkFields
-        key={artwork.id}
-        artwork={artwork}
-        onUnsaved={(unsaved) => setUnsavedFields((count) => count + (unsaved ? 1 : -1))}
-      />
+      <ArtworkFields key={artwork.id} artwork={artwork} onUnsaved={onUnsaved} />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function BookDesign({ contents }: { contents: BookContents }): ReactNode 
   const pegline = usePegline();
   const reportError = useReportError();
   const { run } = useAction();
-  const onUnsaved = useUnsavedGuard();
+  const { onUnsaved } = useUnsavedGuard();
   const { book, pieces } = contents;
 
   const save = (edit: Partial<BookInput>): Promise<void> => updateBook(pegline, book.id, edit);

@@ -9,7 +9,7 @@ import type { Artwork, Book, Child, Template } from '../storage/records';
 import type { Snapshot } from '../storage/transaction';
 import { counted } from '../words';
 
-export const MAX_PAGES = 200;
+const MAX_PAGES = 200;
 export const PIECES_PER_PAGE: Record<Template, number> = { minimal: 1, grid: 4, timeline: 1 };
 
 export interface BookPiece {
@@ -27,7 +27,7 @@ export interface BookContents {
   coverPiece: BookPiece | undefined;
 }
 
-export const pageCount = (template: Template, pieces: number): number =>
+const pageCount = (template: Template, pieces: number): number =>
   Math.ceil(pieces / PIECES_PER_PAGE[template]);
 
 export const pagesIn = ({ book, pieces }: BookContents): number => pageCount(book.template, pieces.length);
