@@ -61,7 +61,8 @@ function trueRatio(corners: Quad, { width, height }: Size): number {
   // From an ultra-wide lens to a threefold zoom.
   for (let step = -80; step <= 120; step++) {
     const { ratio, skew } = sheetSeen(centred, typical * Math.exp(step / 100));
-    const cost = skew ** 2 / variance + (step / 100 / FOCAL_SPREAD) ** 2;
+    // A curled or torn sheet is no rectangle, so a large skew counts for little more than a small one.
+    const cost = 2 * Math.log1p(skew ** 2 / variance) + (step / 100 / FOCAL_SPREAD) ** 2;
     if (cost < best.cost) best = { cost, ratio };
   }
   return best.ratio;

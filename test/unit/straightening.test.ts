@@ -75,6 +75,16 @@ describe('proportions', () => {
     expect(usualError((random) => sheetSize(a4Seen(random, view(random)), FRAME))).toBeLessThan(0.02);
   });
 
+  test('hold for a curled or torn sheet, whose corners fit no camera', () => {
+    const view = (random) => ({
+      focal: 3000,
+      pitch: random.between(0, 0.3),
+      yaw: random.between(-0.1, 0.1),
+      noise: 50,
+    });
+    expect(usualError((random) => sheetSize(a4Seen(random, view(random)), FRAME))).toBeLessThan(0.06);
+  });
+
   test('hold for a wide or zoom lens where the corners tell its focal length', () => {
     const view = (random) => ({ focal: random.pick([1700, 6000]), pitch: 0.55, yaw: 0.3, noise: 4 });
     expect(usualError((random) => sheetSize(a4Seen(random, view(random)), FRAME))).toBeLessThan(0.02);
