@@ -4,9 +4,10 @@ import {
   type CameraCapturedPicture,
   type CameraPictureOptions,
 } from 'expo-camera';
-import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 
+import { UserError } from '@/core/errors';
 import { createQueue } from '@/core/queue';
 import type { Frame } from '@/core/scanning/live-view';
 import type { Camera, CameraProps } from '@/hooks/capture-services';
@@ -16,9 +17,12 @@ type TakeStill = (options: CameraPictureOptions) => Promise<CameraCapturedPictur
 /** expo-camera hands out no preview frames, so each platform has its own way to a look at the live view. */
 export type Sampler = (camera: { takeStill: TakeStill; preview: View | null }) => Promise<Frame>;
 
-function LiveView({ ref, torch, onReady, onError, sampler }: CameraProps & { sampler: Sampler }): ReactNode {
+type LiveViewProps = CameraProps & { sampler: Sampler };
+
+function LiveView({ ref, torch, onReady, onError, sampler }: LiveViewProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const preview = useRef<View>(null);
+  const started = useRef(false);
   // iOS rejects a still while another is in flight.
   const [enqueue] = useState(createQueue);
 
@@ -26,6 +30,7 @@ function LiveView({ ref, torch, onReady, onError, sampler }: CameraProps & { sam
     const takeStill: TakeStill = (options) =>
       enqueue(async () => {
         if (!camera.current) throw new Error('The camera has closed.');
+        if (!started.current) throw new UserError('The camera is still starting. Try again in a moment.');
         return camera.current.takePictureAsync({ imageType: 'jpg', ...options });
       });
     return {
@@ -42,7 +47,10 @@ function LiveView({ ref, torch, onReady, onError, sampler }: CameraProps & { sam
         ratio="4:3"
         animateShutter={false}
         enableTorch={torch}
-        onCameraReady={onReady}
+        onCameraReady={() => {
+          started.current = true;
+          onReady();
+        }}
         onMountError={onError}
         style={StyleSheet.absoluteFill}
       />
@@ -50,8 +58,22 @@ function LiveView({ ref, torch, onReady, onError, sampler }: CameraProps & { sam
   );
 }
 
+function watchAppState(onChange: () => void): () => void {
+  const listener = AppState.addEventListener('change', onChange);
+  return () => listener.remove();
+}
+
+/**
+ * On iOS expo-camera stops whenever the app is inactive, as under Control Centre, and restarts without saying when.
+ * Asking a stopped camera for a still can crash the app. A view mounted afresh does say when it is ready.
+ */
+function LiveViewWhileActive(props: LiveViewProps): ReactNode {
+  const active = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  return active && <LiveView {...props} />;
+}
+
 export const createCamera = (sampler: Sampler): Camera => ({
   requestAccess: async () => (await Permissions.requestCameraPermissionsAsync()).granted,
   hasAccess: async () => (await Permissions.getCameraPermissionsAsync()).granted,
-  View: (props) => <LiveView {...props} sampler={sampler} />,
+  View: (props) => <LiveViewWhileActive {...props} sampler={sampler} />,
 });
