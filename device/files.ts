@@ -1,8 +1,14 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
+import { EXPORT_FOLDERS } from '@/core/books/folders';
 import type { FileStore } from '@/core/services';
 
-const fileAt = (path: string): File => new File(Paths.document, path);
+/** iOS puts the whole document folder in the device's backup, so what can be made again is kept out of it. */
+const homeOf = (path: string): Directory =>
+  Platform.OS === 'ios' && EXPORT_FOLDERS.includes(path.split('/')[0]) ? Paths.cache : Paths.document;
+
+const fileAt = (path: string): File => new File(homeOf(path), path);
 
 function withFolder(path: string): File {
   const file = fileAt(path);
@@ -29,7 +35,9 @@ export const files: FileStore = {
     const handle = file.open(FileMode.WriteOnly);
     return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
   },
-  adopt: async (uri, path) => new File(uri).move(withFolder(path)),
+  // For a file of unknown type, Android's picker makes no copy: the address is that of the user's own document.
+  adopt: async (uri, path) =>
+    uri.startsWith('content:') ? new File(uri).copy(withFolder(path)) : new File(uri).move(withFolder(path)),
   move: async (from, to) => fileAt(from).move(withFolder(to), { overwrite: true }),
   async remove(path) {
     const file = fileAt(path);
@@ -40,11 +48,11 @@ export const files: FileStore = {
     return file.exists ? file.size : null;
   },
   async list(folder) {
-    const directory = new Directory(Paths.document, folder);
+    const directory = new Directory(homeOf(folder), folder);
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
   async folderSize(folder) {
-    const directory = new Directory(Paths.document, folder);
+    const directory = new Directory(homeOf(folder), folder);
     return directory.exists ? (directory.size ?? 0) : 0;
   },
   freeSpace: async () => Paths.availableDiskSpace,

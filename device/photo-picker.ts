@@ -15,7 +15,6 @@ export function pickPhotos(): Promise<PickedPhoto[]> {
     mediaTypes: 'images',
     allowsMultipleSelection: true,
     orderedSelection: true,
-    exif: true,
     // At full quality the file is copied as it is, with its date and colour profile.
     quality: 1,
   }).then(photosIn, (cause: unknown) => {
