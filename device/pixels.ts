@@ -1,36 +1,32 @@
 import { Skia } from '@shopify/react-native-skia';
 import once from 'lodash/once';
-import {
-  createWorkletRuntime,
-  runOnRuntimeAsync,
-  runOnRuntimeSync,
-  type WorkletRuntime,
-} from 'react-native-worklets';
+import { createWorkletRuntime, runOnRuntimeAsync, type WorkletRuntime } from 'react-native-worklets';
 
 import { laneOf, runJob, type Lane, type PixelRunner } from '@/core/pictures/jobs';
 import type { SkiaApi } from '@/core/pictures/skia';
 
 /**
- * Each of Skia's shared objects notes a runtime, without a lock, when that runtime first looks up a method on it.
- * Doing so before any job runs keeps two threads from meeting there.
+ * Each worklet, and each of Skia's shared objects, notes a runtime without a lock when that runtime first uses it.
+ * Doing so on one runtime at a time, before any job runs, keeps two threads from meeting there.
  */
 function introduce(skia: SkiaApi): boolean {
   'worklet';
-  return [skia.Data.fromBytes, skia.Image.MakeImage, skia.Surface.Make].every(Boolean);
+  return [runJob, skia.Data.fromBytes, skia.Image.MakeImage, skia.Surface.Make].every(Boolean);
 }
 
-function startRuntime(name: Lane): WorkletRuntime {
+async function startRuntime(name: Lane): Promise<WorkletRuntime> {
   const runtime = createWorkletRuntime({ name });
-  runOnRuntimeSync(runtime, introduce, Skia);
+  await runOnRuntimeAsync(runtime, introduce, Skia);
   return runtime;
 }
 
-const runtimes = once((): Record<Lane, WorkletRuntime> => ({
-  viewfinder: startRuntime('viewfinder'),
-  darkroom: startRuntime('darkroom'),
+// Only the first runtime keeps its unpacked worklets between jobs, so the lane with the most jobs goes first.
+const runtimes = once(async (): Promise<Record<Lane, WorkletRuntime>> => ({
+  viewfinder: await startRuntime('viewfinder'),
+  darkroom: await startRuntime('darkroom'),
 }));
 
 /** Skia's calls are synchronous, so they get threads of their own. */
 export const pixels: PixelRunner = {
-  run: async (name, input) => runOnRuntimeAsync(runtimes()[laneOf(name)], runJob, Skia, name, input),
+  run: async (name, input) => runOnRuntimeAsync((await runtimes())[laneOf(name)], runJob, Skia, name, input),
 };
