@@ -31,7 +31,8 @@ const config: ExpoConfig = {
   scheme: 'pegline',
   version,
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
+  // The navigator holds every screen upright but the slideshow.
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: '#92634E',

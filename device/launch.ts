@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
+import { Image } from 'expo-image';
 import { createElement, type ComponentType } from 'react';
+import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
 import type { Billing } from '@/core/pro/billing';
@@ -9,8 +11,12 @@ import { deviceServices } from './services';
 import { androidWidgetTask } from './widget/android';
 import { widgetHost } from './widget/host';
 
+/** On iOS, the cache of decoded pictures has no limit of its own. */
+const PICTURE_CACHE_BYTES = 150e6;
+
 /** Starts the app on a phone. Call it at the top level of the entry file, where Android looks for the widget task. */
 export function launchOnPhone(app: ComponentType<{ services: Services }>, billing?: Billing): void {
+  if (Platform.OS === 'ios') Image.configureCache({ maxMemoryCost: PICTURE_CACHE_BYTES });
   const services = { ...deviceServices, widgetHost, billing };
   registerRootComponent(() => createElement(app, { services }));
   registerWidgetTaskHandler(androidWidgetTask);
