@@ -1,40 +1,16 @@
 import noop from 'lodash/noop';
 
-import { box, oval } from '../art/hand';
-import { anyArt, anyShape, bordered, boxed, drawing, painting, paintThings } from './artwork';
-import {
-  anyScale,
-  anySide,
-  anywhere,
-  blob,
-  fill,
-  fromSide,
-  mottle,
-  part,
-  raise,
-  several,
-  within,
-  type Area,
-} from './brush';
+import { box } from '../art/hand';
+import { sometimes, hold, onTable, layCanvas, layBook, laySpread, layCraft, layArt } from './arrangements';
+import { anyArt, bordered, boxed } from './artwork';
+import { type Area } from './brush';
 import type { Framing } from './camera';
-import { dark, paint, paperWhite } from './colours';
+import { paperWhite } from './colours';
 import { printCard, printPage } from './documents';
 import { defocus, paleSurface, room, surface, tableEdge, timber, trees, wall, type Ground } from './grounds';
-import { crease, laySheet, rounded } from './paper';
-import {
-  board,
-  canvasSides,
-  clutter,
-  easel,
-  facingPage,
-  fasteners,
-  holdingHand,
-  neighbours,
-  pageBlock,
-  pictureFrame,
-  spiral,
-  stack,
-} from './props';
+import { laySheet, rounded } from './paper';
+import { easel, fasteners, neighbours, pictureFrame, stack } from './props';
+import { drawing, painting } from './styles';
 
 export interface Kind {
   /** How often it comes up when no kind is asked for. */
@@ -48,115 +24,6 @@ export interface Kind {
   arrange(sheet: Area): void;
 }
 
-type Step = (sheet: Area) => void;
-
-function sometimes(sheet: Area, probability: number, step: Step): void {
-  if (sheet.random.chance(probability)) step(sheet);
-}
-
-const hold: Step = (sheet) => fromSide(sheet, anySide(sheet.random), holdingHand);
-
-function layTable(sheet: Area): void {
-  sometimes(sheet, 0.25, tableEdge);
-  sometimes(sheet, 0.06, board);
-  sometimes(sheet, 0.06, neighbours);
-}
-
-const onTable =
-  (lay: Step): Step =>
-  (sheet) => {
-    layTable(sheet);
-    lay(sheet);
-    sometimes(sheet, 0.3, clutter);
-    sometimes(sheet, 0.07, hold);
-  };
-
-function layCanvas(sheet: Area): void {
-  sometimes(sheet, 0.6, canvasSides);
-  laySheet(sheet, sheet.random.pick([painting, painting, anyArt]), {
-    outline: rounded(sheet, 0.8),
-    lift: anyScale(sheet.random, 0.2, 12),
-  });
-}
-
-function layBook(sheet: Area, decorate: Step, facing: number, wired: boolean): void {
-  const { random } = sheet;
-  const [spine, colour] = [anySide(random), paperWhite(random)];
-  fromSide(sheet, spine, (page) => {
-    pageBlock(page, colour);
-    if (random.chance(facing)) facingPage(page, colour, random.pick([noop, decorate]));
-  });
-  laySheet(sheet, decorate, { colour, lift: anyScale(random, 0.5, 2) });
-  fromSide(sheet, spine, (page) => {
-    if (!wired) return within(page, box(0, 0, page.width, page.height), () => crease(page, 0, 0.5));
-    if (random.chance(0.5)) fill(page, box(0, 0, page.width, random.between(5, 10)), colour);
-    spiral(page);
-  });
-}
-
-/** Two pages seen whole, which are one piece. They dip into the spine. */
-function laySpread(sheet: Area): void {
-  const { random } = sheet;
-  const [colour, decorate] = [paperWhite(random), random.pick([anyArt, printPage])];
-  fromSide(sheet, sheet.width > sheet.height ? 1 : 0, (spread) => {
-    const { width, height } = spread;
-    const [half, dip] = [height / 2, random.between(0, 2)];
-    const outline = [
-      0,
-      0,
-      width,
-      0,
-      width - dip,
-      half,
-      width,
-      height,
-      0,
-      height,
-      dip * random.between(-1, 1),
-      half,
-    ];
-    const fillPages = (): void => {
-      for (const top of [0, half])
-        part(spread, [0, top, width, half], 0, (page) =>
-          within(page, box(0, 0, width, half), () => fromSide(page, 1, decorate)),
-        );
-      crease(spread, 0.5, 0.4);
-    };
-    pageBlock(spread, colour);
-    laySheet(spread, fillPages, { colour, outline });
-  });
-}
-
-/** A model of many parts, a paper plate or a cut-out figure. */
-function layCraft(sheet: Area): void {
-  const { random, width, height } = sheet;
-  const [x, y] = [width / 2, height / 2];
-  const body = random.chance(0.2) ? oval(x, y, 48) : blob(random, x, y, random.between(22, 42));
-  raise(sheet, body, random.pick([paint, paperWhite])(random), anyScale(random, 1, 8));
-  within(sheet, body, () => paintThings(sheet));
-  if (random.chance(0.2)) return;
-  for (const size of several(random, 3, 12).map(() => anyScale(random, 9, 34))) {
-    const [u, v] = anywhere(sheet, 0.22);
-    part(
-      sheet,
-      [u - size, v - size, 2 * size, 2 * size],
-      random.between(-1, 1) * random.pick([0.1, 1]),
-      (piece) => {
-        const outline = anyShape(piece, size, size, size);
-        raise(piece, outline, paint(random), anyScale(random, 1, 8));
-        within(piece, outline, () =>
-          mottle(piece, random.pick([dark, paint])(random), {
-            cover: 0.5,
-            size: 150,
-            hardness: anyScale(random, 0.3, 4),
-          }),
-        );
-      },
-    );
-  }
-}
-
-const layArt: Step = (sheet) => laySheet(sheet, anyArt);
 const USUAL: Framing[] = ['tight', 'close', 'close', 'roomy'];
 
 export const KINDS = {

@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import range from 'lodash/range';
 
 import { box, oval } from '../art/hand';
-import { anyArt, anyShape, drawing } from './artwork';
+import { anyArt } from './artwork';
 import {
   anyScale,
   anySide,
@@ -35,7 +35,9 @@ import {
   type Colour,
 } from './colours';
 import { printPage } from './documents';
+import { anyShape } from './marks';
 import { crease, laySheet } from './paper';
+import { drawing } from './styles';
 
 // Each prop is placed around the sheet's area. Those that belong to one side take the top.
 

@@ -27,6 +27,8 @@ export interface Lesson {
 export const OUTLINES = 20;
 export const BYTE_SCALE = 90;
 const FAVOURITES = 7;
+/** Scenes are small, and a plate too near their own size would have jagged edges. */
+const LARGEST_PLATE = 256;
 
 function toBytes(rows: number[][]): Int8Array {
   const bytes = new Int8Array(rows.length * rows[0].length);
@@ -39,7 +41,7 @@ function toBytes(rows: number[][]): Int8Array {
 /** The best outlines, those that the judge so far likes most, and a few others. */
 export async function makeLesson(scene: Scene, weights: Weights | null, random: Random): Promise<Lesson> {
   const effort = EFFORTS[random.chance(0.15) ? 'live' : 'still'];
-  const plate = makePlate(await pixelsOf(scene.jpeg, Infinity), effort.plateSide);
+  const plate = makePlate(await pixelsOf(scene.jpeg, Infinity), Math.min(effort.plateSide, LARGEST_PLATE));
   const evidence = gatherEvidence(plate, effort.lines);
   const describe = createDescriber(evidence);
   const judge = weights && createJudge(weights);

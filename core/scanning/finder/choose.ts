@@ -11,12 +11,16 @@ interface Choice {
 }
 
 const FINALISTS = 14;
-/** Cutting into the art costs this much on top of being wrong. */
-const CUT_COST = 0.7;
 
 function ramp(value: number, from: number, to: number): number {
   'worklet';
   return Math.max(0, Math.min(1, (value - from) / (to - from)));
+}
+
+/** What cutting into the art costs on top of being wrong: a little for any cut, and more the more is lost. */
+function costOfKeeping(share: number): number {
+  'worklet';
+  return ramp(share, 0.97, 0.93) * (0.15 + 1.2 * (1 - share));
 }
 
 /** Takes each of the best outlines for the truth in turn, and picks the one that fares best over all. */
@@ -41,14 +45,12 @@ export function chooseOutline(ranked: Outline[], plate: Size): Choice {
     one.right += one.odds / total;
     for (const other of finalists.slice(0, index)) {
       const shared = sharedArea(one.quad, other.quad);
-      const alike = ramp(shared / (one.area + other.area - shared), 0.91, 0.98) / total;
+      const alike = ramp(shared / (one.area + other.area - shared), 0.92, 0.985) / total;
       one.right += other.odds * alike;
       other.right += one.odds * alike;
-      one.cuts += (other.odds / total) * ramp(shared / other.area, 0.97, 0.93);
-      other.cuts += (one.odds / total) * ramp(shared / one.area, 0.97, 0.93);
+      one.cuts += (other.odds / total) * costOfKeeping(shared / other.area);
+      other.cuts += (one.odds / total) * costOfKeeping(shared / one.area);
     }
   });
-  return finalists.reduce((best, next) =>
-    next.right - CUT_COST * next.cuts > best.right - CUT_COST * best.cuts ? next : best,
-  );
+  return finalists.reduce((best, next) => (next.right - next.cuts > best.right - best.cuts ? next : best));
 }

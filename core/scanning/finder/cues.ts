@@ -1,6 +1,5 @@
 import type { Evidence } from './evidence';
 import type { Line } from './lines';
-import { binOf, mainColourOf } from './palette';
 import { COARSENESS, type Plate } from './plate';
 
 // Cues are read at stations along a line and kept as running sums, so the mean over any stretch is one subtraction.
@@ -24,7 +23,7 @@ function contrast({ light, red, yellow }: Plate, a: number, b: number): number {
   const l = light[a] - light[b];
   const r = red[a] - red[b];
   const y = yellow[a] - yellow[b];
-  const gap = (l < 0 ? -l : l) + (r < 0 ? -r : r) + (y < 0 ? -y : y);
+  const gap = l * ((l >> 31) | 1) + r * ((r >> 31) | 1) + y * ((y >> 31) | 1);
   return gap / (gap + 80);
 }
 
@@ -49,6 +48,7 @@ export function readEdge(
   'worklet';
   const { light, red, yellow } = plate;
   const { edges, coarse } = axes[axis];
+  const shrunk = COARSENESS;
   const { breadth, alongStep, acrossStep, nearest } = edges;
   const stations = Math.floor(edges.length / STATION_GAP);
   const sums = new Float32Array((stations + 1) * EDGE_CUES);
@@ -71,10 +71,10 @@ export function readEdge(
       sums[out + 5] = edges.run[point] / (edges.run[point] + 20);
       lastMiss = miss;
     }
-    const coarseCut = Math.min(coarse.cuts - 1, (along / (2 * COARSENESS)) | 0);
+    const coarseCut = Math.min(coarse.cuts - 1, (along / (2 * shrunk)) | 0);
     const blur =
-      coarse.nearest[coarseCut * coarse.breadth + Math.min(coarse.breadth - 1, (across / COARSENESS) | 0)];
-    const blurMiss = coarse.across[blur] - (exact - 1) / COARSENESS;
+      coarse.nearest[coarseCut * coarse.breadth + Math.min(coarse.breadth - 1, (across / shrunk) | 0)];
+    const blurMiss = coarse.across[blur] - (exact - 1) / shrunk;
     const blurTurn = coarse.slope[blur] - slope;
     sums[out + 6] = coarse.weight[blur] / (1 + 2 * blurMiss * blurMiss + 30 * blurTurn * blurTurn);
 
@@ -118,7 +118,7 @@ export function readFlank(
   'worklet';
   const { light, red, yellow } = plate;
   const { length, breadth, alongStep, acrossStep } = axes[towards % 2].edges;
-  const { middle, rim, paper } = palette;
+  const { middle, rim, paper, binAt, mainOf } = palette;
   const { busy, depth, columns } = regions;
   const ownRim = palette.rims[towards];
   const way = towards === 0 || towards === 3 ? -1 : 1;
@@ -149,7 +149,7 @@ export function readFlank(
     for (let further = 0; further < 2; further++) {
       const at = further ? far : near;
       const level = light[at] + 60;
-      const bin = binOf(level - 60, red[at], yellow[at]);
+      const bin = binAt(at);
       const redder = red[at] / level - paperRed;
       const yellower = yellow[at] / level - paperYellow;
       const dimmer = level < paperLight ? 1 - level / paperLight : 0;
@@ -158,7 +158,7 @@ export function readFlank(
       sums[out++] = 1 / (1 + 120 * (redder * redder + yellower * yellower) + 14 * dimmer * dimmer); // like paper
       sums[out++] = onRim / (onRim + 0.06);
       sums[out++] = middle[bin] / (middle[bin] + 0.03);
-      colours[2 * station + further] = mainColourOf(palette, bin);
+      colours[2 * station + further] = mainOf(bin);
     }
     sums[out++] = contrast(plate, near, far);
     sums[out++] = contrast(plate, near, on + way * (room < 16 ? room : 16) * acrossStep);

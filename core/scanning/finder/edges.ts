@@ -68,11 +68,12 @@ function readCut({ light, red, yellow }: Plate, edges: Edges, along: number, cha
     const light0 = light[at - alongStep] + 2 * light[at] + light[at + alongStep];
     const red0 = red[at];
     const yellow0 = yellow[at];
+    const l = light0 - light2;
+    const r = red0 - red2;
+    const y = yellow0 - yellow2;
+    // `n * (n >> 31 | 1)` is `Math.abs(n)` with neither a call nor a branch.
     if (across > 1)
-      change[across - 1] =
-        (light0 > light2 ? light0 - light2 : light2 - light0) +
-        3 * (red0 > red2 ? red0 - red2 : red2 - red0) +
-        2 * (yellow0 > yellow2 ? yellow0 - yellow2 : yellow2 - yellow0);
+      change[across - 1] = l * ((l >> 31) | 1) + 3 * r * ((r >> 31) | 1) + 2 * y * ((y >> 31) | 1);
     light2 = light1;
     light1 = light0;
     red2 = red1;
@@ -114,7 +115,7 @@ export function findEdges(plate: Plate, upright: boolean): Edges {
       if (peak < FAINTEST) continue;
       const before = change[place - 1];
       const after = change[place + 1];
-      if (peak <= before || peak < after) continue;
+      if (((peak - before - 1) | (peak - after)) < 0) continue; // not a peak
       const lean = slopeAt(plate, (2 * cut + 1) * alongStep + place * acrossStep, alongStep, acrossStep);
       if (lean > STEEPEST || lean < -STEEPEST) continue;
 

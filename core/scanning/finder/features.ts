@@ -10,6 +10,8 @@ export interface Description {
   /** For each side, how it sits with the rest of the outline. */
   relations: number[][];
   whole: number[];
+  /** Comes off the judge's score. It seldom meets a clear shape that no rectangle could make, so it would trust one. */
+  handicap: number;
 }
 
 /** A phone's main camera, as a share of the photo's long side. */
@@ -18,7 +20,7 @@ const FOCAL_LENGTH = 0.9;
 function likeness(a: number[], b: number[]): number {
   'worklet';
   let sum = 0;
-  for (let main = 0; main < MAIN_COLOURS; main++) sum += a[main] * b[main];
+  for (let main = 0; main < a.length; main++) sum += a[main] * b[main];
   return sum;
 }
 
@@ -122,11 +124,12 @@ export function createDescriber(evidence: Evidence): (picks: number[], corners: 
       readSide(3, picks[3], d.y, a.y),
     ];
     const tally = tallyInside(regions, corners);
+    const cellsInside = tally[CELLS] + 1;
     const cellsOutside = whole[CELLS] - tally[CELLS] + 1;
     const inside: number[] = [];
     const outside: number[] = [];
-    for (let main = 0; main < MAIN_COLOURS; main++) {
-      inside.push(Math.sqrt(tally[main] / (tally[CELLS] + 1)));
+    for (let main = 0, count = MAIN_COLOURS; main < count; main++) {
+      inside.push(Math.sqrt(tally[main] / cellsInside));
       outside.push(Math.sqrt((whole[main] - tally[main] + 1e-5) / cellsOutside));
     }
     const frames = sides.filter(({ line }) => line.isFrame).length;
@@ -135,10 +138,12 @@ export function createDescriber(evidence: Evidence): (picks: number[], corners: 
       x: (a.x + b.x + c.x + d.x) / 4 / plate.width,
       y: (a.y + b.y + c.y + d.y) / 4 / plate.height,
     };
+    const shape = plausibility(corners, plate);
     return {
+      handicap: frames === 0 ? 30 * Math.max(0, shape[0] - 0.72) : 0,
       sides,
       relations: sides.map((_, index) => relate(sides, index, inside, outside)),
-      whole: plausibility(corners, plate).concat([
+      whole: shape.concat([
         area,
         0.1 / (area + 0.1),
         3 * distance(centre, { x: 0.5, y: 0.5 }),
@@ -147,7 +152,7 @@ export function createDescriber(evidence: Evidence): (picks: number[], corners: 
         frames === 0 ? 1 : 0,
         likeness(inside, outside),
         tally[DETAIL] / (whole[DETAIL] + 1),
-        tally[DETAIL] / (tally[CELLS] + 1),
+        tally[DETAIL] / cellsInside,
         (whole[DETAIL] - tally[DETAIL]) / cellsOutside,
       ]),
     };

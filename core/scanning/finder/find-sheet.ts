@@ -21,10 +21,10 @@ export interface Finding {
 }
 
 /** Callers shrink a photo to this size first. Any size works, but more pixels add nothing. */
-export const FINDER_LONG_SIDE: Record<Effort, number> = { live: 320, still: 768 };
+export const FINDER_LONG_SIDE: Record<Effort, number> = { live: 320, still: 640 };
 
 const SMALLEST_PLATE = 24;
-const SURE = 0.78;
+const SURE = 0.8;
 const NOTHING_TO_CROP = 0.99;
 
 /** Finds the sheet in a photo. docs/edge-finder.md describes the stages. */
@@ -37,7 +37,10 @@ export function findSheet(pixels: Pixels, effort: Effort): Finding {
   const evidence = gatherEvidence(plate, settings.lines);
   const describe = createDescriber(evidence);
   const judge = createJudge(WEIGHTS);
-  const ranked = searchOutlines(evidence, settings, (picks, corners) => judge(describe(picks, corners)));
+  const ranked = searchOutlines(evidence, settings, (picks, corners) => {
+    const description = describe(picks, corners);
+    return judge(description) - description.handicap;
+  });
   const choice = chooseOutline(ranked, plate);
 
   const isFrame = choice.picks.map((pick, side) => evidence.axes[side % 2].lines[pick].isFrame);

@@ -14,10 +14,10 @@ export interface Weights {
   score: number[];
 }
 
-/** `start + matrix × inputs`, four outputs at a time, which halves the time without a JIT. */
+/** `start + matrix × inputs`, four outputs at a time, which saves loop steps where there is no JIT. */
 function layer(matrix: number[], inputs: number[], start: number[]): number[] {
   'worklet';
-  const outputs: number[] = [];
+  const outputs = start.slice();
   const count = inputs.length;
   for (let unit = 0; unit < start.length; unit += 4) {
     let a = start[unit],
@@ -33,7 +33,10 @@ function layer(matrix: number[], inputs: number[], start: number[]): number[] {
       c += input * matrix[(at += count)];
       d += input * matrix[at + count];
     }
-    outputs.push(a, b, c, d);
+    outputs[unit] = a;
+    outputs[unit + 1] = b;
+    outputs[unit + 2] = c;
+    outputs[unit + 3] = d;
   }
   return outputs;
 }
@@ -43,10 +46,10 @@ export function createJudge(weights: Weights): (description: Description) => num
   'worklet';
   const units = weights.sideBias.length;
   const readings = new Map<Side, number[]>();
+  const pooled: number[] = [];
   return ({ sides, relations, whole }) => {
-    const pooled: number[] = Array(2 * units)
-      .fill(0)
-      .concat(whole);
+    for (let unit = 0; unit < 2 * units; unit++) pooled[unit] = 0;
+    for (let index = 0; index < whole.length; index++) pooled[2 * units + index] = whole[index];
     sides.forEach((side, index) => {
       const alone = readings.get(side) ?? layer(weights.side, side.features, weights.sideBias);
       readings.set(side, alone);

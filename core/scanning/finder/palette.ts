@@ -8,10 +8,10 @@ export interface Palette {
   rims: Float32Array[];
   /** The lightness, redness and yellowness of what is most like bare paper. */
   paper: number[];
-  /** The bins of the main colours. */
-  mains: number[];
-  /** By bin, one more than its nearest main colour, or 0 until someone asks. */
-  known: Uint8Array;
+  /** The colour bin of one of the plate's pixels. */
+  binAt(at: number): number;
+  /** The main colour nearest to a bin. */
+  mainOf(bin: number): number;
 }
 
 export const MAIN_COLOURS = 12;
@@ -20,7 +20,7 @@ const RIM_SAMPLES = 60;
 const GRID = 26;
 
 /** Lightness, redness and yellowness in 5, 4 and 4 bits. Hue holds in shade, and is finest near grey. */
-export function binOf(light: number, red: number, yellow: number): number {
+function binOf(light: number, red: number, yellow: number): number {
   'worklet';
   const soft = 0.25 * light + 40;
   return (
@@ -38,17 +38,16 @@ function binGap(a: number, b: number): number {
   return light * light + 3 * (red * red + yellow * yellow);
 }
 
-export function mainColourOf({ mains, known }: Palette, bin: number): number {
+function nearestTo(bin: number, mains: number[]): number {
   'worklet';
-  if (known[bin] === 0) {
-    for (let main = 0, least = 1e6; main < mains.length; main++) {
-      const gap = binGap(bin, mains[main]);
-      if (gap >= least) continue;
-      least = gap;
-      known[bin] = main + 1;
-    }
+  let nearest = 0;
+  for (let main = 0, least = 1e6; main < mains.length; main++) {
+    const gap = binGap(bin, mains[main]);
+    if (gap >= least) continue;
+    least = gap;
+    nearest = main;
   }
-  return known[bin] - 1;
+  return nearest;
 }
 
 /** Adds samples to a histogram, each spilling into the bins beside it. */
@@ -111,6 +110,8 @@ export function makePalette({ width, height, light, red, yellow }: Plate): Palet
     .map((at) => (Math.max(0, light[at] - ((Math.abs(red[at]) + Math.abs(yellow[at])) >> 1)) << 20) | at)
     .sort()
     .subarray(-110, -10);
+  const mains = pickMains(everywhere.map(binAt).concat(...sides), middle, rim);
+  const known = new Int8Array(BINS).fill(-1);
   return {
     middle,
     rim,
@@ -118,7 +119,7 @@ export function makePalette({ width, height, light, red, yellow }: Plate): Palet
     paper: [light, red, yellow].map(
       (plane) => whitest.reduce((sum, key) => sum + plane[key & 0xfffff], 0) / whitest.length,
     ),
-    mains: pickMains(everywhere.map(binAt).concat(...sides), middle, rim),
-    known: new Uint8Array(BINS),
+    binAt,
+    mainOf: (bin) => (known[bin] < 0 ? (known[bin] = nearestTo(bin, mains)) : known[bin]),
   };
 }

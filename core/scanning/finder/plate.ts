@@ -62,12 +62,13 @@ export function coarsen(fine: Plate): Plate {
   for (const plane of ['light', 'red', 'yellow'] as const) {
     const from = fine[plane];
     const to = coarse[plane];
-    for (let at = 0; at < to.length; at++) {
-      let sum = 4;
-      const first = COARSENESS * (((at / columns) | 0) * width + (at % columns));
-      for (let row = first, last = first + 2 * width; row <= last; row += width)
-        sum += from[row] + from[row + 1] + from[row + 2];
-      to[at] = sum / 9;
+    for (let y = 0, out = 0; y < coarse.height; y++) {
+      for (let top = COARSENESS * y * width, end = out + columns; out < end; out++, top += COARSENESS) {
+        const middle = top + width;
+        const bottom = middle + width;
+        const upper = from[top] + from[top + 1] + from[top + 2] + from[middle] + from[middle + 1];
+        to[out] = (upper + from[middle + 2] + from[bottom] + from[bottom + 1] + from[bottom + 2] + 4) / 9;
+      }
     }
   }
   return coarse;

@@ -1,6 +1,6 @@
 import type { Quad } from '../../pictures/geometry';
 import type { Edges } from './edges';
-import { binOf, MAIN_COLOURS, mainColourOf, type Palette } from './palette';
+import { MAIN_COLOURS, type Palette } from './palette';
 import type { Plate } from './plate';
 
 /** The photo in cells of 4×4 pixels. */
@@ -32,9 +32,8 @@ function depthOf(busy: Float32Array, columns: number, rows: number): Float32Arra
   return depth;
 }
 
-export function mapRegions(plate: Plate, axes: Edges[], palette: Palette): Regions {
+export function mapRegions({ width, height }: Plate, axes: Edges[], { binAt, mainOf }: Palette): Regions {
   'worklet';
-  const { width, height, light, red, yellow } = plate;
   const columns = (width + 3) >> 2;
   const rows = (height + 3) >> 2;
   const busy = new Float32Array(columns * rows);
@@ -51,8 +50,8 @@ export function mapRegions(plate: Plate, axes: Edges[], palette: Palette): Regio
   for (let y = 1, out = TALLY; y < rows; y += 2, out += TALLY) {
     for (let x = 0; x < columns; x++, out += TALLY) {
       const at = 4 * y * width + Math.min(width - 1, 4 * x + 2);
-      tallies.copyWithin(out, out - TALLY, out);
-      tallies[out + mainColourOf(palette, binOf(light[at], red[at], yellow[at]))]++;
+      for (let item = out, end = out + TALLY; item < end; item++) tallies[item] = tallies[item - TALLY];
+      tallies[out + mainOf(binAt(at))]++;
       tallies[out + DETAIL] += busy[y * columns + x];
       tallies[out + CELLS]++;
     }

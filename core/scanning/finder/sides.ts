@@ -23,12 +23,14 @@ export interface Side {
   borders: number[];
 }
 
+const CUTS_A_STATION = STATION_GAP / 2;
+
 /** The mean support between two stations, which may lie beyond the photo. */
 function supportOn({ support }: Line, from: number, to: number): number {
   'worklet';
   const cuts = support.length - 1;
-  const first = from < 0 ? 0 : (from * STATION_GAP) >> 1;
-  const last = (to * STATION_GAP) >> 1 < cuts ? (to * STATION_GAP) >> 1 : cuts;
+  const first = from < 0 ? 0 : from * CUTS_A_STATION;
+  const last = to * CUTS_A_STATION < cuts ? to * CUTS_A_STATION : cuts;
   return last > first ? (support[last] - support[first]) / (last - first) : 0;
 }
 
@@ -73,7 +75,7 @@ function bandOf({ sums, colours }: Flank, from: number, to: number): Band {
   const mix: number[] = Array(MAIN_COLOURS).fill(1e-9);
   const count = Math.max(1, to - from);
   for (let at = 2 * from, share = 0.5 / count; at < 2 * to; at++) mix[colours[at]] += share;
-  for (let main = 0; main < MAIN_COLOURS; main++) mix[main] = Math.sqrt(mix[main]);
+  for (let main = 0; main < mix.length; main++) mix[main] = Math.sqrt(mix[main]);
   return { mean: meanOf(sums, FLANK_CUES, from, to, count), mix };
 }
 
@@ -87,6 +89,12 @@ function changeAt({ sums }: Flank, station: number): number {
       sums[at + 2 * FLANK_CUES] - sums[at + FLANK_CUES] - sums[at - FLANK_CUES] + sums[at - 2 * FLANK_CUES],
     );
   return change / (change + 0.12) - 0.5;
+}
+
+/** The judge isn't told which end is which, so a mirrored photo reads the same. */
+function pushInOrder(list: number[], a: number, b: number): void {
+  'worklet';
+  list.push(a < b ? a : b, a < b ? b : a);
 }
 
 function describeSide(
@@ -135,10 +143,10 @@ function describeSide(
       changeAt(outerFlank, to),
     ],
   ];
-  const inOrder = (a: number, b: number): number => (a < b ? features.push(a, b) : features.push(b, a));
+
   const third = Math.ceil((to - from) / 3);
-  inOrder(supportOn(line, from, from + third), supportOn(line, to - third, to));
-  ends[0].forEach((value, index) => inOrder(value, ends[1][index]));
+  pushInOrder(features, supportOn(line, from, from + third), supportOn(line, to - third, to));
+  ends[0].forEach((value, index) => pushInOrder(features, value, ends[1][index]));
 
   const place = (line.offset + (line.slope * (from + to) * STATION_GAP) / 2 + 0.5) / breadth;
   const margin = Math.max(0, leading ? place : 1 - place);

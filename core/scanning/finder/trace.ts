@@ -9,7 +9,7 @@ const INWARD_COST = 0.5;
 const OUTWARD_COST = 0.25;
 const BEND_COST = 0.7;
 /** The share of a side that places the corner at its end. */
-const END_SHARE = 0.35;
+const END_SHARE = 0.3;
 /** Beyond the photo there is no evidence either way. */
 const UNSEEN = 0.3;
 
