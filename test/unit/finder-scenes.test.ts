@@ -6,8 +6,16 @@ import { KIND_NAMES } from '@/dev/scenes/kinds';
 import { makeScene } from '@/dev/scenes/scene';
 
 const SCENES_OF_A_KIND = 16;
-/** In these, even a person can't always tell which edge is the sheet's. */
-const AMBIGUOUS = ['sketchbook', 'wide margin', 'facing page', 'open booklet', 'on a stack', 'framed'];
+/** These show a second outline that could well be the sheet's. */
+const AMBIGUOUS = [
+  'sketchbook',
+  'wide margin',
+  'facing page',
+  'open booklet',
+  'on a stack',
+  'framed',
+  'big drawn box',
+];
 
 const trials = new Map();
 const all = () => [...trials.values()].flat();

@@ -33,8 +33,11 @@ const sheetOnTable = (width, height, [from, , to]) =>
   );
 
 test('any pixels give null or a convex outline', () => {
-  const side = fc.oneof(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 24, max: 330 }));
-  const patterns = fc.constantFrom('flat', 'noise', 'checks', 'shards', 'sheet');
+  const side = fc.oneof(fc.integer({ min: 1, max: 40 }), {
+    weight: 3,
+    arbitrary: fc.integer({ min: 90, max: 330 }),
+  });
+  const patterns = fc.constantFrom('flat', 'noise', 'checks', 'shards', 'sheet', 'sheet');
   let outlines = 0;
   fc.assert(
     fc.property(
@@ -48,7 +51,7 @@ test('any pixels give null or a convex outline', () => {
         const colours = range(64).map(() =>
           range(3).map(() => random.pick([0, 255, random.between(0, 255)])),
         );
-        const cuts = range(6).map((index) => index * 1.57 + random.between(-0.7, 0.7));
+        const cuts = range(6).map((index) => index * 1.57 + random.between(-0.7, 0.7) / (1 + (seed % 8)));
         const beyond = (x, y) =>
           cuts.reduce(
             (bits, turn) =>

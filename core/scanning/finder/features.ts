@@ -10,7 +10,7 @@ export interface Description {
   /** For each side, how it sits with the rest of the outline. */
   relations: number[][];
   whole: number[];
-  /** Comes off the judge's score. It seldom meets a clear shape that no rectangle could make, so it would trust one. */
+  /** Comes off the judge's score. */
   handicap: number;
 }
 
@@ -55,6 +55,14 @@ function plausibility(corners: Quad, { width, height }: Size): number[] {
     Math.max(0, Math.abs(Math.log(across / down)) - 0.4),
     distance(corners[0], corners[2]) / focal / 2,
   ];
+}
+
+function handicapOf(frames: number, skew: number): number {
+  'worklet';
+  // Keeping the whole photo never loses any art, so it wins close calls.
+  if (frames === 4) return -1;
+  // The judge seldom meets a clear shape that no rectangle could make, and would trust one.
+  return frames === 0 ? 30 * Math.max(0, skew - 0.72) : 0;
 }
 
 function relate(sides: Side[], index: number, inside: number[], outside: number[]): number[] {
@@ -140,7 +148,7 @@ export function createDescriber(evidence: Evidence): (picks: number[], corners: 
     };
     const shape = plausibility(corners, plate);
     return {
-      handicap: frames === 0 ? 30 * Math.max(0, shape[0] - 0.72) : 0,
+      handicap: handicapOf(frames, shape[0]),
       sides,
       relations: sides.map((_, index) => relate(sides, index, inside, outside)),
       whole: shape.concat([

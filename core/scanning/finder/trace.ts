@@ -3,10 +3,10 @@ import type { Pixels } from '../../pictures/skia';
 
 const STATIONS = 36;
 /** How far from a side its real edge may be, as a share of the sheet's diagonal. */
-const REACH = 0.022;
+const REACH = 0.028;
 /** What a path pays for leaving the straight side by the whole reach. Inwards risks the art, and costs more. */
-const INWARD_COST = 0.5;
-const OUTWARD_COST = 0.25;
+const INWARD_COST = 0.4;
+const OUTWARD_COST = 0.35;
 const BEND_COST = 0.7;
 /** The share of a side that places the corner at its end. */
 const END_SHARE = 0.3;
@@ -41,7 +41,7 @@ function readContrasts({ data, width, height }: Pixels, from: Point, to: Point, 
       const green = colours[slot + 1] - colours[slot - 5];
       const blue = colours[slot + 2] - colours[slot - 4];
       const change = Math.abs(red + green + blue) / 3 + Math.abs(red - green) + Math.abs(green - blue);
-      contrasts[station * span + step - 2] = change / (change + 50);
+      contrasts[station * span + step - 2] = change / (change + 90);
     }
   }
   return contrasts;
