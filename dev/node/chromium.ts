@@ -15,4 +15,6 @@ export function chromiumOptions(...args: string[]): LaunchOptions {
   };
 }
 
-export const launchChromium = async (): Promise<Browser> => chromium.launch(chromiumOptions());
+/** Left to handle these signals, Playwright would close the browser and keep the process alive. */
+export const launchChromium = async (): Promise<Browser> =>
+  chromium.launch({ ...chromiumOptions(), handleSIGTERM: false, handleSIGHUP: false });
