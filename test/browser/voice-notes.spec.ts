@@ -90,11 +90,17 @@ test('a note is replaced only after a question and once the new one is saved, an
   await button(sheet(page), 'Record').click();
   await pastTwoSeconds(page);
 
-  await page.evaluate(() => void (window.dev.pegline.services.files.freeSpace = async () => 0));
+  await page.evaluate(() => {
+    const { files } = window.dev.pegline.services;
+    const { adopt } = files;
+    files.adopt = async () => {
+      files.adopt = adopt;
+      throw new Error('ENOSPC');
+    };
+  });
   await button(page, 'Stop recording').click();
   await expect(page.getByText('Not enough space')).toBeVisible();
   expect(await notes(page)).toEqual([old]);
-  await page.evaluate(() => void (window.dev.pegline.services.files.freeSpace = async () => null));
   await button(page, 'Try again').click();
   await expect(duration(page)).toBeVisible();
   const [{ filePath }] = await notes(page);
