@@ -32,7 +32,7 @@ const oneOf =
 
 export const bright = family([0, 360], [0.5, 0.95], [0.55, 0.97]);
 export const pastel = family([0, 360], [0.1, 0.45], [0.78, 0.97]);
-export const muted = family([0, 360], [0.1, 0.6], [0.2, 0.7]);
+const muted = family([0, 360], [0.1, 0.6], [0.2, 0.7]);
 export const dark = family([0, 360], [0, 0.45], [0.04, 0.22]);
 export const grey = family([0, 360], [0, 0.08], [0.25, 0.8]);
 export const paperWhite = family([25, 60], [0, 0.08], [0.9, 0.98]);
