@@ -23,16 +23,17 @@ import { useSlideshow } from './use-slideshow';
 
 const FADE_MS = { byItself: 1000, byHand: 280 };
 const SWIPE_DISTANCE = 40;
-/** Left free above and below the art, so that the controls never cover it. */
+/** Left free above and below the art. A phone on its side can't spare it, and there the controls overlap. */
 const CONTROLS_HEIGHT = 96;
 
 /** The middle of the wall, clear of notches and controls. */
 function useHangingRoom(): Size {
   const { width, height } = useSafeAreaFrame();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const clear = height - 2 * Math.max(top, bottom);
   return {
     width: 0.92 * (width - 2 * Math.max(left, right)),
-    height: Math.max(height / 2, height - 2 * (Math.max(top, bottom) + CONTROLS_HEIGHT)),
+    height: clear < 5 * CONTROLS_HEIGHT ? 0.92 * clear : clear - 2 * CONTROLS_HEIGHT,
   };
 }
 
