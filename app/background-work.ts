@@ -3,12 +3,15 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { keepExportsTidy } from '@/core/books/tidy';
-import { resumeWork } from '@/core/pegline';
+import { resumeWork, sweepLeftovers } from '@/core/pegline';
 import { refreshEntitlement } from '@/core/pro/purchases';
 import { usePegline } from '@/hooks/pegline';
 import { useStayAwake } from '@/hooks/stay-awake';
 
 import { useJob } from './backup/job';
+
+/** The sweep lists every file, which would hold up the first screen of a large library. */
+const SWEEP_DELAY_MS = 10_000;
 
 /** What runs unasked, at launch and on each return to the app. Whatever fails is tried again next time. */
 export function BackgroundWork(): null {
@@ -22,6 +25,10 @@ export function BackgroundWork(): null {
     onForeground();
     const listener = AppState.addEventListener('change', (state) => state === 'active' && onForeground());
     return () => listener.remove();
+  }, [pegline]);
+  useEffect(() => {
+    const timer = setTimeout(() => sweepLeftovers(pegline).catch(noop), SWEEP_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [pegline]);
   useEffect(() => pegline.sync.watch(), [pegline]);
   useEffect(() => keepExportsTidy(pegline), [pegline]);

@@ -5,7 +5,7 @@ import type { CoreServices } from './services';
 import { migrate } from './storage/migrations';
 import { openSettings, type Settings } from './storage/settings';
 import { openStore, type Store } from './storage/store';
-import { createVault, type Vault } from './storage/vault';
+import { createVault, RECORD_FOLDERS, type Vault } from './storage/vault';
 import { createSync, type Sync } from './sync/sync';
 
 /** The user's records, files and settings. */
@@ -45,9 +45,13 @@ export async function openPegline(services: CoreServices): Promise<Pegline> {
   };
 }
 
-/** Picks up after the last run: clears what a kill left behind, and finishes the work that it cut short. */
-export async function resumeWork({ store, vault, intake, darkroom, betweenMerges }: Pegline): Promise<void> {
-  await betweenMerges(() => vault.sweep(store.getState));
+/** Clears the last run's temporary files, and finishes the work that it left undone. */
+export async function resumeWork({ store, vault, intake, darkroom }: Pegline): Promise<void> {
+  await vault.sweep(['temp'], store.getState);
   await intake.settled();
   await darkroom.settled();
 }
+
+/** Deletes the files that a kill left behind. */
+export const sweepLeftovers = ({ store, vault, betweenMerges }: Storage): Promise<void> =>
+  betweenMerges(() => vault.sweep(RECORD_FOLDERS, store.getState));

@@ -49,7 +49,8 @@ export const files: FileStore = {
   },
   async list(folder) {
     const directory = new Directory(homeOf(folder), folder);
-    return directory.exists ? directory.list().map(({ name }) => name) : [];
+    // `list()` would build a native object for each of thousands of files.
+    return directory.exists ? (directory.info().files ?? []) : [];
   },
   async folderSize(folder) {
     const directory = new Directory(homeOf(folder), folder);

@@ -48,7 +48,8 @@ export async function migrate(database: Database): Promise<void> {
   if (version > MIGRATIONS.length) {
     throw new UserError('This library was saved by a newer version of Pegline. Update the app to open it.');
   }
-  await database.exec('PRAGMA journal_mode = WAL');
+  // The whole file is read at launch, and larger pages take fewer reads.
+  await database.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL');
   for (let next = version; next < MIGRATIONS.length; next++) {
     await inTransaction(database, () =>
       database.exec(`${MIGRATIONS[next]} PRAGMA user_version = ${next + 1}`),

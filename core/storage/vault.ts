@@ -6,8 +6,8 @@ import { filesOf } from './records';
 import type { Snapshot } from './transaction';
 
 /** A file in one of these belongs to a record or is a leftover. No record points into `temp`. */
-const FOLDERS = ['inbox', 'originals', 'pictures', 'thumbs', 'voice', 'temp'] as const;
-export type Folder = (typeof FOLDERS)[number];
+export const RECORD_FOLDERS = ['inbox', 'originals', 'pictures', 'thumbs', 'voice'] as const;
+export type Folder = (typeof RECORD_FOLDERS)[number] | 'temp';
 
 /** Left free so that the database can still commit, and the user can still delete. */
 const HEADROOM_BYTES = 8 * 1024 * 1024;
@@ -32,8 +32,8 @@ export interface Vault {
   requireSpace(bytes: number): Promise<void>;
   /** Never fails: what can't be deleted now is swept at the next start. */
   discard(paths: string[]): Promise<void>;
-  /** Deletes the files that a kill left without a record. */
-  sweep(records: () => Snapshot): Promise<void>;
+  /** Deletes the files there that have no record and aren't being written. */
+  sweep(folders: readonly Folder[], records: () => Snapshot): Promise<void>;
 }
 
 export function createVault({ files, newId }: Pick<CoreServices, 'files' | 'newId'>): Vault {
@@ -94,9 +94,9 @@ export function createVault({ files, newId }: Pick<CoreServices, 'files' | 'newI
         for (const path of made) unfinished.delete(path);
       }
     },
-    async sweep(records) {
+    async sweep(folders, records) {
       const listed = await Promise.all(
-        FOLDERS.map(async (folder) => (await files.list(folder)).map((name) => `${folder}/${name}`)),
+        folders.map(async (folder) => (await files.list(folder)).map((name) => `${folder}/${name}`)),
       );
       const owned = new Set(
         Object.values(records()).flatMap((table) => [...table.values()].flatMap(filesOf)),

@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import { expect, onTestFinished } from 'vitest';
 
 import { COLLECTIONS } from '@/core/library/collections';
-import { openPegline, resumeWork, type Pegline } from '@/core/pegline';
+import { openPegline, resumeWork, sweepLeftovers, type Pegline } from '@/core/pegline';
 import { refreshEntitlement } from '@/core/pro/purchases';
 import type { CoreServices } from '@/core/services';
 import { filesOf } from '@/core/storage/records';
@@ -38,6 +38,7 @@ export async function openLibrary({ pro, samples, folder = testFolder(), wrap }:
   onTestFinished(close);
   if (pro !== undefined) await real.billing.set({ owned: pro });
   await refreshEntitlement(pegline);
+  await sweepLeftovers(pegline);
   await resumeWork(pegline);
   const ids = samples ? await loadSampleLibrary(pegline, sampleJpeg, samples) : [];
 
