@@ -3,14 +3,11 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContentWidth } from '@/components/art/grid-geometry';
+import { CollectionTab } from '@/components/collection-tab';
 import { openAlbumForm } from '@/components/pickers/album-form';
-import { Button, IconButton } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
 import { useAction } from '@/components/use-action';
 import { ADD_BUTTON_CLEARANCE, GAP, GUTTER } from '@/constants/theme';
 import { listAlbums } from '@/core/library/albums';
-import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { AlbumCard } from './album-card';
@@ -24,22 +21,12 @@ export function AlbumsScreen(): ReactNode {
   const columns = Math.max(fontScale > 1.4 ? 1 : 2, Math.floor(room / (220 * fontScale)));
   const create = (): void => run(() => openAlbumForm(pegline));
 
-  return albums.length === 0 ? (
-    <Screen tab fill title="Albums">
-      <EmptyState
-        title="No albums yet"
-        message="Gather pieces by child, year or theme. Any album can become a book."
-      >
-        <Button label="New album" icon="add" onPress={create} />
-      </EmptyState>
-    </Screen>
-  ) : (
-    <Screen
-      tab
-      fill
-      title="Albums"
-      subtitle={counted(albums.length, 'album')}
-      actions={<IconButton icon="add" ground="inset" label="New album" onPress={create} />}
+  return (
+    <CollectionTab
+      noun="album"
+      count={albums.length}
+      invitation="Gather pieces by child, year or theme. Any album can become a book."
+      onCreate={create}
     >
       <FlatList
         data={chunk(albums, columns)}
@@ -55,7 +42,7 @@ export function AlbumsScreen(): ReactNode {
           </View>
         )}
       />
-    </Screen>
+    </CollectionTab>
   );
 }
 

@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useContentWidth } from '@/components/art/grid-geometry';
-import { Button, IconButton } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
+import { CollectionTab } from '@/components/collection-tab';
 import { useAction } from '@/components/use-action';
 import { ADD_BUTTON_CLEARANCE, GUTTER } from '@/constants/theme';
 import { listBooks } from '@/core/books/books';
@@ -43,23 +41,15 @@ export function BooksScreen(): ReactNode {
       const source = await pickSource(pegline, 'What goes in the book?');
       if (source) await makeBook(source.title, source.artworkIds);
     });
-  const isEmpty = ids.length === 0;
-
   return (
-    <Screen
-      tab
-      fill
-      title="Books"
-      actions={!isEmpty && <IconButton icon="add" ground="inset" label="New book" onPress={create} />}
+    <CollectionTab
+      noun="book"
+      count={ids.length}
+      invitation="Turn a box of drawings into a book to print, keep or give."
+      onCreate={create}
     >
-      {isEmpty ? (
-        <EmptyState title="No books yet" message="Turn a box of drawings into a book to print, keep or give.">
-          <Button label="New book" icon="book-outline" onPress={create} />
-        </EmptyState>
-      ) : (
-        <Shelves ids={ids} />
-      )}
-    </Screen>
+      <Shelves ids={ids} />
+    </CollectionTab>
   );
 }
 

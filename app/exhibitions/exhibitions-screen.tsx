@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CollectionTab } from '@/components/collection-tab';
 import { askForName } from '@/components/rename-sheet';
 import { RoundButton } from '@/components/round-button';
-import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
 import { ADD_BUTTON_CLEARANCE, COLUMN_WIDTH, GAP, GUTTER } from '@/constants/theme';
@@ -75,24 +73,12 @@ export function ExhibitionsScreen(): ReactNode {
       });
     });
 
-  if (exhibitions.length === 0) {
-    return (
-      <Screen tab fill title="Exhibitions">
-        <EmptyState
-          title="No exhibitions yet"
-          message="Hang the best pieces on a gallery wall, and play them when the family comes round."
-        >
-          <Button icon="add" label="New exhibition" onPress={create} />
-        </EmptyState>
-      </Screen>
-    );
-  }
   return (
-    <Screen
-      tab
-      fill
-      title="Exhibitions"
-      actions={<IconButton icon="add" ground="inset" label="New exhibition" onPress={create} />}
+    <CollectionTab
+      noun="exhibition"
+      count={exhibitions.length}
+      invitation="Hang the best pieces on a gallery wall, and play them when the family comes round."
+      onCreate={create}
     >
       <FlatList
         key={columns}
@@ -108,7 +94,7 @@ export function ExhibitionsScreen(): ReactNode {
           </View>
         )}
       />
-    </Screen>
+    </CollectionTab>
   );
 }
 
