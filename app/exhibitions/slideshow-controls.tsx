@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '@/components/round-button';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { GAP, TOUCH } from '@/constants/theme';
+import { GAP, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 
 import { Fade } from './fade';
@@ -38,10 +38,10 @@ export function SlideshowControls({ name, place, show, onExit }: Props): ReactNo
       <View style={styles.header}>
         <IconButton icon="close" ground="inset" label="Exit slideshow" onPress={onExit} />
         <View style={styles.words}>
-          <Text role="heading" variant="cardTitle" centred numberOfLines={1}>
+          <Text role="heading" variant="cardTitle" numberOfLines={1}>
             {name}
           </Text>
-          <Text variant="meta" color="secondary" centred>
+          <Text variant="meta" color="secondary">
             {show.paused ? `Paused · ${place}` : place}
           </Text>
         </View>
@@ -62,7 +62,14 @@ export function SlideshowControls({ name, place, show, onExit }: Props): ReactNo
 const useStyles = themedStyles((colors) => ({
   layer: { justifyContent: 'space-between' },
   header: { flexDirection: 'row', alignItems: 'center', gap: GAP, padding: 16 },
-  words: { flex: 1, marginRight: TOUCH + GAP },
+  // On a ground of their own, since on a phone held sideways they can lie over the art.
+  words: {
+    flexShrink: 1,
+    paddingVertical: 4,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
   transport: {
     flexDirection: 'row',
     alignItems: 'center',
