@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
@@ -15,6 +17,44 @@ const forbid = (files, sources, more = []) => ({
     ],
   },
 });
+
+/** From the top down. A part of `core/` imports only from the floors below its own, types included. */
+const CORE_FLOORS = [
+  ['pegline'],
+  ['sync', 'backup', 'recovery', 'widget'],
+  ['scanning', 'books', 'exhibitions', 'voice', 'merge'],
+  ['pictures'],
+  ['library'],
+  ['pro'],
+  ['storage'],
+  ['services'],
+  ['pixels'],
+  ['base'],
+];
+
+const unplaced = readdirSync(`${__dirname}/core`).filter(
+  (name) => !CORE_FLOORS.flat().includes(name.split('.')[0]),
+);
+if (unplaced.length > 0) throw new Error(`Give core/${unplaced[0]} a floor in eslint.config.js.`);
+
+function inCore(part, level) {
+  const barred = CORE_FLOORS.slice(0, level + 1)
+    .flat()
+    .filter((other) => other !== part);
+  const { files, rules } = forbid(
+    [`core/${part}.ts`, `core/${part}/**/*.ts`],
+    [...UNSHIPPED, ...layer('device', 'app', 'components', 'hooks'), '^@/core/', ...FRAMEWORKS],
+    [{ regex: '^@shopify', allowTypeImports: true, message: 'Skia is handed in; import only its types.' }],
+  );
+  const zones = barred.map((other) => ({
+    target: './core',
+    from: [`./core/${other}`, `./core/${other}.ts`],
+  }));
+  const floors = zones.length > 0 && {
+    'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+  };
+  return { files, rules: { ...rules, ...floors } };
+}
 
 module.exports = defineConfig([
   { ignores: ['**/.cache/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
@@ -37,9 +77,5 @@ module.exports = defineConfig([
   forbid(['app/**/*.{ts,tsx}'], [...UNSHIPPED, ...layer('device')]),
   forbid(['{components,hooks,constants}/**/*.{ts,tsx}'], [...UNSHIPPED, ...layer('device', 'app')]),
   forbid(['device/**/*.{ts,tsx}'], [...UNSHIPPED, ...layer('app')]),
-  forbid(
-    ['core/**/*.ts'],
-    [...UNSHIPPED, ...layer('device', 'app', 'components', 'hooks'), ...FRAMEWORKS],
-    [{ regex: '^@shopify', allowTypeImports: true, message: 'Skia is handed in; import only its types.' }],
-  ),
+  ...CORE_FLOORS.flatMap((floor, level) => floor.map((part) => inCore(part, level))),
 ]);

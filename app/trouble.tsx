@@ -3,7 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { dismissOverlays } from '@/components/ui/overlays';
-import { messageOf } from '@/core/errors';
+import { messageOf } from '@/core/base/errors';
 
 interface TroubleProps {
   title: string;

@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 
-import { counted } from '@/core/words';
+import { counted } from '@/core/base/words';
 
 import { Button, IconButton } from './ui/button';
 import { EmptyState } from './ui/empty-state';

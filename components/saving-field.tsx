@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
-import { messageOf } from '@/core/errors';
+import { messageOf } from '@/core/base/errors';
 
 import { Field } from './ui/field';
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { CancelledError, messageOf } from '@/core/errors';
+import { messageOf } from '@/core/base/errors';
+import { CancelledError } from '@/core/base/work';
 import { LimitError } from '@/core/pro/limits';
 
 import { dismissOverlays } from './ui/overlays';

@@ -1,5 +1,5 @@
-import type { Billing, Entitlement, Product } from '@/core/pro/billing';
 import type { KeyValueStore } from '@/core/services';
+import type { Billing, Entitlement, Product } from '@/core/services/billing';
 
 const KEY = 'dev.billing';
 const PRODUCT: Product = { id: 'pegline.pro', price: '$19.99 a year' };

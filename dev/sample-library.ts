@@ -2,16 +2,15 @@ import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 
+import { toMadeOn } from '@/core/base/made-on';
+import { cropKeyOf } from '@/core/base/recipe';
 import { CRAYONS } from '@/core/library/children';
 import { ALBUM, appendItems } from '@/core/library/collections';
-import { toMadeOn } from '@/core/library/made-on';
-import type { Storage } from '@/core/pegline';
-import { cropKeyOf } from '@/core/pictures/darkroom';
-import { WHOLE_PHOTO } from '@/core/pictures/geometry';
 import { isPro } from '@/core/pro/limits';
+import type { Storage } from '@/core/storage/storage';
 import type { Transaction } from '@/core/storage/transaction';
 
-import { drawingSize, SUBJECTS, subjectOf, type SampleKind } from './art/catalogue';
+import { drawingSize, subjectOf, SUBJECTS, type SampleKind } from './art/catalogue';
 
 export type SampleSource = (kind: SampleKind, seed: number) => Promise<Uint8Array>;
 
@@ -85,7 +84,7 @@ export function loadSampleLibrary(
     Promise.all([source(small ? 'thumb' : 'drawing', seed), source('thumb', seed)]),
   );
 
-  return storage.vault.withNewFiles(async (newFiles) => {
+  return storage.fileKeeper.withNewFiles(async (newFiles) => {
     const writeFiles = async (index: number): Promise<string[]> => {
       const [picture, thumb] = await drawing(index % DISTINCT_DRAWINGS);
       return Promise.all([
@@ -106,9 +105,6 @@ export function loadSampleLibrary(
           originalPath,
           originalWidth: width,
           originalHeight: height,
-          cropQuad: WHOLE_PHOTO,
-          rotation: 0,
-          brighten: false,
           childId: childIds[index % childIds.length] ?? null,
           title: index < SUBJECTS.length ? title : `${title} ${Math.floor(index / SUBJECTS.length) + 1}`,
           note: index < SUBJECTS.length ? note : '',

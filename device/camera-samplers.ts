@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { Rotation } from '@/core/storage/records';
+import type { Rotation } from '@/core/base/geometry';
 
 import type { Sampler } from './camera';
 import { takeBytes } from './files';

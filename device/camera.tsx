@@ -7,8 +7,8 @@ import {
 import { useImperativeHandle, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
-import { UserError } from '@/core/errors';
-import { createQueue } from '@/core/queue';
+import { UserError } from '@/core/base/errors';
+import { createQueue } from '@/core/base/queue';
 import type { Frame } from '@/core/scanning/live-view';
 import type { Camera, CameraProps } from '@/hooks/capture-services';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { Row } from '@/components/ui/row';
-import { formatMadeOn, toMadeOn } from '@/core/library/made-on';
+import { formatMadeOn, toMadeOn } from '@/core/base/made-on';
 import type { DayPickerProps } from '@/hooks/services';
 import { useColors, useScheme } from '@/hooks/theme';
 

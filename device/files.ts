@@ -1,8 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { EXPORT_FOLDERS } from '@/core/books/folders';
 import type { FileStore } from '@/core/services';
+import { EXPORT_FOLDERS } from '@/core/storage/folders';
 
 /** iOS puts the whole document folder in the device's backup, so what can be made again is kept out of it. */
 const homeOf = (path: string): Directory =>

@@ -4,7 +4,7 @@ import { createElement, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
-import type { Billing } from '@/core/pro/billing';
+import type { Billing } from '@/core/services/billing';
 import type { Services } from '@/hooks/services';
 
 import { deviceServices } from './services';

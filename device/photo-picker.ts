@@ -1,6 +1,6 @@
 import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
 
-import { UserError } from '@/core/errors';
+import { UserError } from '@/core/base/errors';
 import type { PickedPhoto } from '@/hooks/capture-services';
 
 // One photo that can't be fetched fails the whole pick, and the system doesn't say which.

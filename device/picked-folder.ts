@@ -1,7 +1,7 @@
 import { Directory, type File } from 'expo-file-system';
 
-import type { Listing, PickedFile, PickedFolder } from '@/core/backup/folder';
-import { UserError } from '@/core/errors';
+import { UserError } from '@/core/base/errors';
+import type { Listing, PickedFile, PickedFolder } from '@/core/services/picked-folder';
 
 /** How iOS and Android each report a picker that was closed. */
 const CANCELLED = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];

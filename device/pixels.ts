@@ -2,8 +2,8 @@ import { Skia } from '@shopify/react-native-skia';
 import once from 'lodash/once';
 import { createWorkletRuntime, runOnRuntimeAsync, type WorkletRuntime } from 'react-native-worklets';
 
-import { laneOf, runJob, type Lane, type PixelRunner } from '@/core/pictures/jobs';
-import type { SkiaApi } from '@/core/pictures/skia';
+import { laneOf, runPixelJob, type Lane, type PixelRunner } from '@/core/pixels/jobs';
+import type { SkiaApi } from '@/core/pixels/skia';
 
 /**
  * Each worklet, and each of Skia's shared objects, notes a runtime without a lock when that runtime first uses it.
@@ -11,7 +11,7 @@ import type { SkiaApi } from '@/core/pictures/skia';
  */
 function introduce(skia: SkiaApi): boolean {
   'worklet';
-  return [runJob, skia.Data.fromBytes, skia.Image.MakeImage, skia.Surface.Make].every(Boolean);
+  return [runPixelJob, skia.Data.fromBytes, skia.Image.MakeImage, skia.Surface.Make].every(Boolean);
 }
 
 async function startRuntime(name: Lane): Promise<WorkletRuntime> {
@@ -23,10 +23,11 @@ async function startRuntime(name: Lane): Promise<WorkletRuntime> {
 // Only the first runtime keeps its unpacked worklets between jobs, so the lane with the most jobs goes first.
 const runtimes = once(async (): Promise<Record<Lane, WorkletRuntime>> => ({
   viewfinder: await startRuntime('viewfinder'),
-  darkroom: await startRuntime('darkroom'),
+  pictures: await startRuntime('pictures'),
 }));
 
 /** Skia's calls are synchronous, so they get threads of their own. */
 export const pixels: PixelRunner = {
-  run: async (name, input) => runOnRuntimeAsync((await runtimes())[laneOf(name)], runJob, Skia, name, input),
+  run: async (name, input) =>
+    runOnRuntimeAsync((await runtimes())[laneOf(name)], runPixelJob, Skia, name, input),
 };

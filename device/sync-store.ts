@@ -1,8 +1,8 @@
 import { requireOptionalNativeModule } from 'expo';
 
+import type { SyncStore } from '@/core/services/sync-store';
 import type { CloudKit } from '@/core/sync/cloudkit/native';
 import { createCloudKitStore } from '@/core/sync/cloudkit/store';
-import type { SyncStore } from '@/core/sync/sync-store';
 
 const cloudKit = requireOptionalNativeModule<CloudKit>('PrivateCloud');
 

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Pegline } from '@/core/pegline';
 import type { SettingValues } from '@/core/storage/settings';
-import type { Snapshot } from '@/core/storage/transaction';
+import type { Snapshot } from '@/core/storage/snapshot';
 
 export const PeglineContext = createContext<Pegline | null>(null);
 

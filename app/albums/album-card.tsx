@@ -8,10 +8,10 @@ import { Dot } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/theme';
+import { counted } from '@/core/base/words';
 import { albumPieceIds } from '@/core/library/albums';
 import { childOf } from '@/core/library/captions';
 import type { Album } from '@/core/storage/records';
-import { counted } from '@/core/words';
 import { useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 

@@ -13,12 +13,13 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { Toolbar, type ToolProps } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
+import { useUndo } from '@/components/use-undo';
 import { GAP } from '@/constants/theme';
+import { counted } from '@/core/base/words';
 import { albumPieceIds, setAlbumCover } from '@/core/library/albums';
 import { childOf } from '@/core/library/captions';
 import { addPieces, ALBUM, deleteCollection, movePiece, removePieces } from '@/core/library/collections';
 import type { Album } from '@/core/storage/records';
-import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { useMakeBook } from '../books/use-make-book';
@@ -41,6 +42,7 @@ function AlbumMenu({ album, ids, onSelect }: AlbumProps & { onSelect(): void }):
     await setAlbumCover(pegline, album.id, picked[0]);
     toast('Cover changed');
   };
+  const offerUndo = useUndo();
   const remove = async (): Promise<void> => {
     const question = {
       title: `Delete “${album.name}”?`,
@@ -48,7 +50,7 @@ function AlbumMenu({ album, ids, onSelect }: AlbumProps & { onSelect(): void }):
       confirmLabel: 'Delete',
       danger: true,
     };
-    if (await confirm(question)) await deleteCollection(pegline, ALBUM, album.id);
+    if (await confirm(question)) offerUndo('Album deleted', await deleteCollection(pegline, ALBUM, album.id));
   };
   const withPieces: Option<() => unknown>[] = [
     {
@@ -88,9 +90,10 @@ function ArrangeTools({
     disabled: from < 0 || to === from || !(to in ids),
     onPress: () => movePiece(pegline, ALBUM, album.id, ticked[0], to).catch(reportError),
   });
+  const offerUndo = useUndo();
   const remove = async (): Promise<void> => {
-    await removePieces(pegline, ALBUM, album.id, ticked);
-    toast(`${counted(ticked.length, 'piece')} removed, and still in your Library`);
+    const removal = await removePieces(pegline, ALBUM, album.id, ticked);
+    offerUndo(`${counted(ticked.length, 'piece')} removed, and still in your Library`, removal);
     onRemoved();
   };
   return (

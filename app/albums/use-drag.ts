@@ -8,7 +8,7 @@ import { HOLD_MS } from '@/components/art/art-cell';
 import type { GridHandle } from '@/components/art/art-grid';
 import { CELL_GAP, type GridGeometry } from '@/components/art/grid-geometry';
 import { GUTTER } from '@/constants/theme';
-import type { Point } from '@/core/pictures/geometry';
+import type { Point } from '@/core/base/geometry';
 
 /** A finger this near the grid's top or bottom scrolls it, and the nearer the faster. */
 const EDGE = 64;

@@ -9,9 +9,9 @@ import { Turning } from '@/components/art/turning';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { TOUCH } from '@/constants/theme';
+import { fitInside, turnedSize, type Size } from '@/core/base/geometry';
 import { childOf, describeArtwork } from '@/core/library/captions';
-import { pendingTurn } from '@/core/pictures/darkroom';
-import { fitInside, turnedSize, type Size } from '@/core/pictures/geometry';
+import { pendingTurn } from '@/core/pictures/picture-maker';
 import type { Artwork } from '@/core/storage/records';
 import { useRecords } from '@/hooks/pegline';
 

@@ -7,8 +7,8 @@ import { SavingField } from '@/components/saving-field';
 import { Chip, Chips } from '@/components/ui/chip';
 import { listAlbums } from '@/core/library/albums';
 import { artworkRule, editArtworks, type ArtworkEdit } from '@/core/library/artworks';
-import { itemId } from '@/core/library/collections';
 import type { Artwork } from '@/core/storage/records';
+import { itemId } from '@/core/storage/relations';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { editAlbumsOf } from '../library/piece-actions';

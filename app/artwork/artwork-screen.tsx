@@ -11,7 +11,7 @@ import { albumPieceIds } from '@/core/library/albums';
 import { browse, EVERYTHING, idsIn, type Query } from '@/core/library/browse';
 import { bylineOf, childOf } from '@/core/library/captions';
 import type { Artwork } from '@/core/storage/records';
-import type { Snapshot } from '@/core/storage/transaction';
+import type { Snapshot } from '@/core/storage/snapshot';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 
 import { Toolbar } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
+import { useUndo } from '@/components/use-undo';
 import { deleteArtworks, rotatePieces } from '@/core/library/artworks';
-import { copyForSharing } from '@/core/library/share';
+import { copyForSharing } from '@/core/pictures/share';
 import { usePegline } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 
@@ -15,13 +16,14 @@ export function ArtworkTools({ id }: { id: string }): ReactNode {
   const navigation = useNavigation();
   const { share } = useServices();
   const reportError = useReportError();
+  const offerUndo = useUndo();
   const sharing = useAction();
   const deleting = useAction();
   const favourite = useFavouriteTool([id]);
 
   const send = async (): Promise<void> => share(await copyForSharing(pegline, id), 'image/jpeg');
   const remove = async (): Promise<void> => {
-    if (await confirmDeletion(pegline, [id])) await deleteArtworks(pegline, [id]);
+    if (await confirmDeletion(pegline, [id])) offerUndo('Piece deleted', await deleteArtworks(pegline, [id]));
   };
 
   return (

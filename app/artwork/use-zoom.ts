@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point, Size } from '@/core/pictures/geometry';
+import type { Point, Size } from '@/core/base/geometry';
 
 const MAX_SCALE = 8;
 const TAP_SCALE = 3;

@@ -8,13 +8,14 @@ import { RowLine, type Line } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useAction } from '@/components/use-action';
-import { CancelledError, messageOf } from '@/core/errors';
-import type { Storage } from '@/core/pegline';
+import { messageOf } from '@/core/base/errors';
+import { CancelledError } from '@/core/base/work';
+import type { Pegline } from '@/core/pegline';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { BackupSummary } from './backup-summary';
 import { backUpToFolder, restoreFromFolder } from './flows';
-import { jobLabel, useJob } from './job';
+import { useBackupWork } from './tasks';
 
 const TIPS: Line[] = [
   {
@@ -38,11 +39,11 @@ export function BackupScreen(): ReactNode {
   const pegline = usePegline();
   const navigation = useNavigation();
   const hasArt = useRecords(({ artworks }) => artworks.size > 0);
-  const job = useJob();
+  const work = useBackupWork();
   const { run } = useAction();
   const [problem, setProblem] = useState<string>();
 
-  const start = (flow: (storage: Storage) => Promise<void>): void => {
+  const start = (flow: (library: Pegline) => Promise<unknown>): void => {
     setProblem(undefined);
     run(() =>
       flow(pegline).catch((error: unknown) => {
@@ -58,10 +59,10 @@ export function BackupScreen(): ReactNode {
       <Card>
         <BackupSummary />
         {!!problem && <Notice tone="error" message={problem} />}
-        {job ? (
+        {work ? (
           <>
-            <Button busy label={jobLabel(job)} progress={job.percent / 100} onPress={job.cancel} />
-            <Button kind="quiet" label="Cancel" onPress={job.cancel} />
+            <Button busy label={work.label} progress={work.progress} onPress={work.cancel} />
+            <Button kind="quiet" label="Cancel" onPress={work.cancel} />
           </>
         ) : (
           <>

@@ -4,27 +4,34 @@ import type { ReactNode } from 'react';
 import { ButtonRow } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useReportError } from '@/components/use-action';
-import { piecesSince, SUGGEST_AFTER_PIECES } from '@/core/backup/reminder';
-import { counted } from '@/core/words';
+import { isWorthSuggesting, piecesInNoBackup } from '@/core/backup/status';
+import { counted } from '@/core/base/words';
 import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
 
-/** Suggests a backup once. Either answer puts it away until the next backup has been made. */
+import { useBackedUp } from './use-backed-up';
+
+/** Either answer puts it away until the next large batch or backup. */
 export function BackupSuggestion(): ReactNode {
   const { settings } = usePegline();
   const navigation = useNavigation();
   const reportError = useReportError();
-  const lastBackupAt = useSetting('lastBackupAt');
-  const answered = useSetting('backupSuggested');
-  const pieces = useRecords((records) => (answered ? 0 : piecesSince(records, lastBackupAt)));
-  if (pieces < SUGGEST_AFTER_PIECES) return null;
+  const suggestion = useSetting('backupSuggestion');
+  const backedUp = useBackedUp();
+  const pieces = useRecords((records) =>
+    backedUp && suggestion !== 'answered' ? piecesInNoBackup(records, backedUp) : 0,
+  );
+  if (!isWorthSuggesting(suggestion, pieces)) return null;
 
-  const putAway = (): void => void settings.update({ backupSuggested: true }).catch(reportError);
+  const putAway = (): void => void settings.update({ backupSuggestion: 'answered' }).catch(reportError);
   const accept = (): void => {
     putAway();
     navigation.navigate('Backup');
   };
   return (
-    <Notice icon="archive-outline" message={`${counted(pieces, 'piece')} aren’t in a backup yet.`}>
+    <Notice
+      icon="archive-outline"
+      message={`${counted(pieces, 'piece isn’t', 'pieces aren’t')} in a backup yet. Make one before the paper goes.`}
+    >
       <ButtonRow
         buttons={[
           { label: 'Not now', kind: 'plain', onPress: putAway },

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/theme';
-import { changedSince, piecesSince } from '@/core/backup/reminder';
-import { counted } from '@/core/words';
+import { isAllBackedUp, piecesInNoBackup } from '@/core/backup/status';
+import { counted } from '@/core/base/words';
 import { useRecords, useSetting } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
 import { Portfolio } from './portfolio';
+import { useBackedUp } from './use-backed-up';
 import { when } from './when';
 
 function wordsFor(
@@ -29,9 +30,12 @@ function wordsFor(
 export function BackupSummary(): ReactNode {
   const styles = useStyles();
   const lastBackupAt = useSetting('lastBackupAt');
-  const unsaved = useRecords((records) => piecesSince(records, lastBackupAt));
-  const safe = useRecords((records) => lastBackupAt !== null && !changedSince(records, lastBackupAt));
-  const [title, detail] = wordsFor(lastBackupAt, unsaved, safe);
+  const backedUp = useBackedUp();
+  const unsaved = useRecords((records) => (backedUp ? piecesInNoBackup(records, backedUp) : 0));
+  const safe = useRecords(
+    (records) => lastBackupAt !== null && !!backedUp && isAllBackedUp(records, backedUp),
+  );
+  const [title, detail] = backedUp ? wordsFor(lastBackupAt, unsaved, safe) : ['Checking…', ' '];
   return (
     <>
       <View style={styles.mount}>

@@ -1,24 +1,29 @@
 import upperFirst from 'lodash/upperFirst';
 
-import { choose, confirm } from '@/components/ui/dialogs';
+import { choose, confirm, inform } from '@/components/ui/dialogs';
 import { toast } from '@/components/ui/toast';
 import { backUp } from '@/core/backup/back-up';
-import { IncompleteBackupError, restore } from '@/core/backup/restore';
-import { findBackups, type Backup } from '@/core/backup/shelf';
-import type { Storage } from '@/core/pegline';
-import type { Entry } from '@/core/sync/entries';
-import { counted } from '@/core/words';
+import { findBackups, type Backup } from '@/core/backup/backup-folder';
+import { describeBackupProblems, describeRestore, describeRestoreProblems } from '@/core/backup/reports';
+import { restore } from '@/core/backup/restore';
+import { counted } from '@/core/base/words';
+import type { Pegline } from '@/core/pegline';
 
-import { runJob } from './job';
+import { backingUp, restoring } from './tasks';
 import { when } from './when';
 
-const piecesAmong = (entries: Entry[]): number => entries.filter(({ table }) => table === 'artworks').length;
+/** Good news passes. A problem waits to be read. */
+async function tell(outcome: string, problems: string): Promise<void> {
+  if (problems) await inform(outcome, problems);
+  else toast(outcome);
+}
 
-export async function backUpToFolder(storage: Storage): Promise<void> {
-  const folder = await storage.services.pickFolder();
+export async function backUpToFolder(pegline: Pegline): Promise<void> {
+  const folder = await pegline.services.pickFolder();
   if (!folder) return;
-  const pieces = await runJob('backup', (options) => backUp(storage, folder, options));
-  toast(`${counted(pieces, 'piece')} backed up`);
+  const report = await backingUp.run((options) => backUp(pegline, folder, options));
+  const problems = describeBackupProblems(report);
+  await tell(problems ? 'Backed up, with a gap' : `${counted(report.pieces, 'piece')} backed up`, problems);
 }
 
 async function chooseBackup(backups: Backup[]): Promise<Backup | undefined> {
@@ -28,39 +33,30 @@ async function chooseBackup(backups: Backup[]): Promise<Backup | undefined> {
     backups.map((backup) => ({
       value: backup,
       icon: 'archive-outline',
-      label: counted(piecesAmong(backup.entries), 'piece'),
-      detail: upperFirst(when(backup.createdAt)),
+      label: upperFirst(when(backup.createdAt).replace(/^on /, '')),
+      detail: counted(backup.pieces, 'piece'),
     })),
   );
 }
 
-async function restoreBackup(storage: Storage, backup: Backup, skipMissing: boolean): Promise<void> {
-  const restored = await runJob('restore', (options) =>
-    restore(storage, backup, { ...options, skipMissing }),
-  );
-  const pieces = piecesAmong(restored);
-  if (pieces > 0) toast(`${counted(pieces, 'piece')} restored`);
-  else toast(restored.length > 0 ? 'Backup restored' : 'There was nothing new to restore');
-}
-
-export async function restoreFromFolder(storage: Storage): Promise<void> {
-  const folder = await storage.services.pickFolder();
-  const backup = folder && (await chooseBackup(await findBackups(folder)));
-  if (!backup) return;
-  const agreed = await confirm({
-    title: `Restore ${counted(piecesAmong(backup.entries), 'piece')}?`,
-    message: `This backup was made ${when(backup.createdAt)}. Anything deleted since then comes back, and nothing is removed.`,
-    confirmLabel: 'Restore',
-  });
-  if (!agreed) return;
-  await restoreBackup(storage, backup, false).catch(async (error: unknown) => {
-    if (!(error instanceof IncompleteBackupError)) throw error;
-    const wantsRest = await confirm({
-      title: 'Nothing was restored',
-      message: `${error.message} If the folder is still copying or downloading, let it finish and try again.`,
-      confirmLabel: 'Restore the rest',
-      cancelLabel: 'Close',
-    });
-    if (wantsRest) await restoreBackup(storage, backup, true);
-  });
+/** Resolves with whether a backup was restored. */
+export async function restoreFromFolder(pegline: Pegline): Promise<boolean> {
+  const folder = await pegline.services.pickFolder();
+  if (!folder) return false;
+  const { backups, problem } = await restoring.run(() => findBackups(folder));
+  if (problem)
+    await inform('The latest backup can’t be used', `${problem.message} An earlier one can be restored.`);
+  const backup = await chooseBackup(backups);
+  const agreed =
+    backup &&
+    (await confirm({
+      title: `Restore ${counted(backup.pieces, 'piece')}?`,
+      message: `This backup was made ${when(backup.createdAt)}. Anything deleted since then comes back, and nothing is removed.`,
+      confirmLabel: 'Restore',
+    }));
+  if (!agreed) return false;
+  const report = await restoring.run((options) => restore(pegline, backup, options));
+  void pegline.recovery.sweep().catch(() => null);
+  await tell(describeRestore(report), describeRestoreProblems(report));
+  return true;
 }

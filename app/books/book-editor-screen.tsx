@@ -9,9 +9,9 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
+import { counted } from '@/core/base/words';
 import { pageNumberOf, pagesIn, type BookContents } from '@/core/books/contents';
 import { addPieces, BOOK } from '@/core/library/collections';
-import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { BookDesign } from './book-design';

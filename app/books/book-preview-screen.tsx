@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
 import { SHADOW } from '@/constants/theme';
+import { fitInside, type Size } from '@/core/base/geometry';
 import { pagesIn, type BookContents } from '@/core/books/contents';
 import { layOutCover } from '@/core/books/cover';
 import { layOutPage, type Edition } from '@/core/books/layout';
 import { editionOf } from '@/core/books/volumes';
-import { fitInside, type Size } from '@/core/pictures/geometry';
 import { useIsPro } from '@/hooks/pegline';
 
 import { BookGone } from './book-gone';

@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
+import { counted } from '@/core/base/words';
 import type { ExportedFile } from '@/core/books/export';
 import { PAPER_NAMES } from '@/core/books/paper';
-import { formatBytes } from '@/core/storage-used';
-import { counted } from '@/core/words';
+import { formatBytes } from '@/core/storage/storage-used';
 import { useServices } from '@/hooks/services';
 
 import { BookCover } from './book-cover';

@@ -10,8 +10,8 @@ import { listBooks } from '@/core/books/books';
 import { requireRoom } from '@/core/pro/limits';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
+import { Bookshelf, SHELF_SPACING } from './bookshelf';
 import { pickSource } from './pick-source';
-import { Shelf, SHELF_SPACING } from './shelf';
 import { useMakeBook } from './use-make-book';
 
 function Shelves({ ids }: { ids: string[] }): ReactNode {
@@ -25,7 +25,7 @@ function Shelves({ ids }: { ids: string[] }): ReactNode {
       windowSize={5}
       keyExtractor={([first]) => first}
       contentContainerStyle={styles.shelves}
-      renderItem={({ item }) => <Shelf ids={item} width={Math.floor(room / columns)} />}
+      renderItem={({ item }) => <Bookshelf ids={item} width={Math.floor(room / columns)} />}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import type { Size } from '@/core/pictures/geometry';
+import type { Size } from '@/core/base/geometry';
 
 /** How many pages on each side of the one in view are mounted. */
 const NEAR = 2;

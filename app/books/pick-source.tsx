@@ -8,13 +8,13 @@ import { choose, type Option } from '@/components/ui/dialogs';
 import { present, type Close } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { counted } from '@/core/base/words';
 import { oldestFirst, piecesOfAlbums } from '@/core/books/sources';
 import { listAlbums } from '@/core/library/albums';
 import { listChildren } from '@/core/library/children';
 import type { Pegline } from '@/core/pegline';
 import type { Artwork } from '@/core/storage/records';
-import type { Snapshot } from '@/core/storage/transaction';
-import { counted } from '@/core/words';
+import type { Snapshot } from '@/core/storage/snapshot';
 
 /** Pieces for a book, and a title that suits them. */
 interface Source {

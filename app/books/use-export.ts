@@ -1,11 +1,11 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import { create } from 'zustand';
+import { useCallback, useState } from 'react';
+import { create, useStore } from 'zustand';
 
 import { useAction } from '@/components/use-action';
+import { createTask, throwIfCancelled } from '@/core/base/work';
 import { exportBook } from '@/core/books/export';
 import type { ExportChoice } from '@/core/books/volumes';
-import { throwIfCancelled } from '@/core/errors';
 import { usePegline } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 import { useStayAwake } from '@/hooks/stay-awake';
@@ -35,22 +35,17 @@ export function useExport(bookId: string): Exporting {
   const { share } = useServices();
   const { run } = useAction();
   const choice = useExportChoice(bookId);
-  const [progress, setProgress] = useState<number | null>(null);
-  const running = useRef<AbortController>(null);
-  const cancel = useCallback(() => running.current?.abort(), []);
+  const [{ cancel, ...exporting }] = useState(createTask);
+  const progress = useStore(exporting.progress, (now) => now && now.percent / 100);
   useFocusEffect(useCallback(() => cancel, [cancel]));
   useStayAwake(progress !== null);
 
   const exportAndShare = async (): Promise<void> => {
-    running.current = new AbortController();
-    const { signal } = running.current;
-    const onProgress = (done: number, total: number): void =>
-      setProgress(Math.floor((100 * done) / total) / 100);
-    setProgress(0);
-    const files = await exportBook(pegline, bookId, { ...choice, signal, onProgress }).finally(() =>
-      setProgress(null),
-    );
-    throwIfCancelled(signal);
+    const files = await exporting.run(async (options) => {
+      const made = await exportBook(pegline, bookId, { ...choice, ...options });
+      throwIfCancelled(options.signal);
+      return made;
+    });
     navigation.navigate('BookReady', { id: bookId, files });
     if (files.length === 1) await share(files[0].path, 'application/pdf');
   };

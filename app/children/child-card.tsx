@@ -9,10 +9,11 @@ import { Dot } from '@/components/ui/chip';
 import { choose, confirm } from '@/components/ui/dialogs';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
+import { useUndo } from '@/components/use-undo';
+import { counted } from '@/core/base/words';
 import { listArtworks } from '@/core/library/artworks';
 import { deleteChild } from '@/core/library/children';
 import type { Child } from '@/core/storage/records';
-import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { confirmDeletion } from '../library/piece-actions';
@@ -32,7 +33,7 @@ async function askAboutArt({ name }: Child, count: number): Promise<'keep' | 'de
     {
       value: 'delete',
       label: 'Delete the artwork too',
-      detail: `${pieces}, for good`,
+      detail: `${pieces}, to Recently Deleted`,
       icon: 'trash-outline',
       danger: true,
     },
@@ -41,6 +42,7 @@ async function askAboutArt({ name }: Child, count: number): Promise<'keep' | 'de
 
 export function ChildCard({ child }: { child: Child }): ReactNode {
   const pegline = usePegline();
+  const offerUndo = useUndo();
   const { run } = useAction();
   const ids = useRecords((records) =>
     listArtworks(records).flatMap(({ id, childId }) => (childId === child.id ? id : [])),
@@ -51,7 +53,7 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
   const remove = async (): Promise<void> => {
     const theirArt = await askAboutArt(child, ids.length);
     if (theirArt === 'delete' && !(await confirmDeletion(pegline, ids))) return;
-    if (theirArt) await deleteChild(pegline, child.id, theirArt);
+    if (theirArt) offerUndo(`${child.name} deleted`, await deleteChild(pegline, child.id, theirArt));
   };
 
   return (

@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { useAction, useReportError } from '@/components/use-action';
+import { useUndo } from '@/components/use-undo';
 import { GAP, RADIUS } from '@/constants/theme';
 import {
   describeExhibition,
@@ -91,6 +92,7 @@ function Editor({ exhibition, ids }: { exhibition: Exhibition; ids: string[] }):
       rule: exhibitionRule.shape.name,
       save: (newName) => updateExhibition(pegline, id, { name: newName }),
     });
+  const offerUndo = useUndo();
   const remove = async (): Promise<void> => {
     const sure = await confirm({
       title: 'Delete this exhibition?',
@@ -100,7 +102,7 @@ function Editor({ exhibition, ids }: { exhibition: Exhibition; ids: string[] }):
     });
     if (!sure) return;
     navigation.goBack();
-    await deleteCollection(pegline, EXHIBITION, id);
+    offerUndo('Exhibition deleted', await deleteCollection(pegline, EXHIBITION, id));
   };
   const openMenu = async (): Promise<void> => {
     const act = await choose(name, [

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArtPicture } from '@/components/art/art-picture';
 import { PALETTES, SHADOW } from '@/constants/theme';
-import { fitInside, turned, turnedSize, type Size } from '@/core/pictures/geometry';
+import { fitInside, turned, turnedSize, type Size } from '@/core/base/geometry';
 import { useRecords } from '@/hooks/pegline';
 
 interface Props {

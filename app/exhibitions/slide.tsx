@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import type { Size } from '@/core/base/geometry';
 import { bylineOf, childOf } from '@/core/library/captions';
-import type { Size } from '@/core/pictures/geometry';
 import { useRecords } from '@/hooks/pegline';
 
 import { Fade } from './fade';

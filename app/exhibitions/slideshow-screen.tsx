@@ -8,9 +8,9 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { PALETTES } from '@/constants/theme';
+import type { Size } from '@/core/base/geometry';
 import { slideAt, slidesAround } from '@/core/exhibitions/slides';
 import { childOf, describeArtwork } from '@/core/library/captions';
-import type { Size } from '@/core/pictures/geometry';
 import type { Exhibition } from '@/core/storage/records';
 import { useRecords } from '@/hooks/pegline';
 import { ForcedScheme } from '@/hooks/theme';

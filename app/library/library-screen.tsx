@@ -11,17 +11,20 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { GAP, GUTTER } from '@/constants/theme';
+import { counted } from '@/core/base/words';
 import { listArtworks } from '@/core/library/artworks';
-import { counted } from '@/core/words';
 import { useRecords } from '@/hooks/pegline';
 
 import { BackupSuggestion } from '../backup/backup-suggestion';
+import { LostFilesNotice, RecoveryNotice } from '../backup/recovery-notice';
 import { ResumeNotice } from '../scanner/resume-notice';
 import { SelectionButtons, SelectionTools, tickedAmong } from './selection-tools';
 
 function Notices(): ReactNode {
   return (
     <View style={styles.notices}>
+      <RecoveryNotice />
+      <LostFilesNotice />
       <ResumeNotice />
       <BackupSuggestion />
       {/* Brings a gap below the last notice, and none when there is no notice. */}

@@ -8,13 +8,14 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import type { ToolProps } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
+import { counted } from '@/core/base/words';
 import { listAlbums } from '@/core/library/albums';
 import { editArtworks } from '@/core/library/artworks';
-import { addPieces, ALBUM, itemId, removePieces } from '@/core/library/collections';
+import { addPieces, ALBUM, removePieces } from '@/core/library/collections';
 import { describeLoss } from '@/core/library/loss';
 import type { Pegline } from '@/core/pegline';
 import type { Album } from '@/core/storage/records';
-import { counted } from '@/core/words';
+import { itemId } from '@/core/storage/relations';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 function AlbumRow({ album, ids }: { album: Album; ids: string[] }): ReactNode {

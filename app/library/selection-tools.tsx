@@ -10,8 +10,9 @@ import { useSystemBack } from '@/components/ui/overlays';
 import { toast } from '@/components/ui/toast';
 import { Toolbar, type ToolProps } from '@/components/ui/tools';
 import { useAction } from '@/components/use-action';
+import { useUndo } from '@/components/use-undo';
+import { counted } from '@/core/base/words';
 import { deleteArtworks, editArtworks, type ArtworkEdit } from '@/core/library/artworks';
-import { counted } from '@/core/words';
 import { usePegline } from '@/hooks/pegline';
 
 import { confirmDeletion, editAlbumsOf, useFavouriteTool } from './piece-actions';
@@ -68,9 +69,10 @@ export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted():
     const madeOn = first && (await pickDate(first.madeOn));
     if (madeOn) await edit('Date', { madeOn });
   };
+  const offerUndo = useUndo();
   const remove = async (): Promise<void> => {
     if (!(await confirmDeletion(pegline, ids))) return;
-    await deleteArtworks(pegline, ids);
+    offerUndo(`${counted(ids.length, 'piece')} deleted`, await deleteArtworks(pegline, ids));
     onDeleted();
   };
 

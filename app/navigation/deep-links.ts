@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { hasUnsavedForm } from '@/components/ui/dialogs';
 import { dismissOverlays } from '@/components/ui/overlays';
 import { toast } from '@/components/ui/toast';
-import { artworkIdIn } from '@/core/links';
+import { artworkIdIn } from '@/core/base/links';
 import { usePegline } from '@/hooks/pegline';
 
 /** The navigator also starts afresh after a screen has thrown, and must not then reopen that screen. */

@@ -11,11 +11,8 @@ import { OverlayHost } from '@/components/ui/overlays';
 import { ToastHost } from '@/components/ui/toast';
 import { useColors, useScheme } from '@/hooks/theme';
 
-import { bookRoutes } from '../books/routes';
-import { libraryRoutes } from '../library/routes';
-import { scannerRoutes } from '../scanner/routes';
-import { settingsRoutes } from '../settings/routes';
 import { DeepLinks } from './deep-links';
+import { routes } from './routes';
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false, orientation: 'portrait_up' },
@@ -26,7 +23,7 @@ const RootStack = createNativeStackNavigator({
       <DeepLinks />
     </>
   ),
-  screens: { ...libraryRoutes, ...scannerRoutes, ...bookRoutes, ...settingsRoutes },
+  screens: routes,
 });
 
 type Routes = StaticParamList<typeof RootStack>;

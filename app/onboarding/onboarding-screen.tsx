@@ -16,6 +16,9 @@ import { createChild, listChildren, updateChild } from '@/core/library/children'
 import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
+import { restoreFromFolder } from '../backup/flows';
+import { useBackupWork } from '../backup/tasks';
+
 const PROMISES = [
   {
     icon: 'lock-closed-outline',
@@ -64,12 +67,36 @@ function Step({ title, message, footer, children }: StepProps): ReactNode {
   );
 }
 
+/** For a new phone. A backup brings its own children, so it ends the welcome. */
+function RestoreButton(): ReactNode {
+  const pegline = usePegline();
+  const work = useBackupWork();
+  const { run } = useAction();
+  const restore = async (): Promise<void> => {
+    if (await restoreFromFolder(pegline)) await pegline.settings.update({ onboarded: true });
+  };
+  return (
+    <Button
+      kind="plain"
+      label={work?.label ?? 'Restore a backup'}
+      busy={!!work}
+      progress={work?.progress}
+      onPress={() => run(restore)}
+    />
+  );
+}
+
 function PrivacyStep({ onNext }: { onNext(): void }): ReactNode {
   return (
     <Step
       title="Welcome to Pegline"
       message="Scan your children’s art, find any piece in a moment, and print it as books."
-      footer={<Button label="Continue" onPress={onNext} />}
+      footer={
+        <>
+          <Button label="Continue" onPress={onNext} />
+          <RestoreButton />
+        </>
+      }
     >
       {PROMISES.map((promise) => (
         <Row key={promise.label} {...promise} />

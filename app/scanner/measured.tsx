@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '@/core/pictures/geometry';
+import type { Size } from '@/core/base/geometry';
 
 /** Takes the room that is left, and centres in it what `children` draws for that size. */
 export function Measured({ children }: { children(room: Size): ReactNode }): ReactNode {

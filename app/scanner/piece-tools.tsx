@@ -4,7 +4,8 @@ import { Tool } from '@/components/ui/tools';
 import { useReportError } from '@/components/use-action';
 import { rotatePieces } from '@/core/library/artworks';
 import { adjustPiece } from '@/core/scanning/adjustments';
-import type { Artwork, Draft } from '@/core/storage/records';
+import type { Draft } from '@/core/storage/local-records';
+import type { Artwork } from '@/core/storage/records';
 import { usePegline } from '@/hooks/pegline';
 
 export function RotateTool({ piece }: { piece: Draft | Artwork }): ReactNode {
@@ -35,12 +36,11 @@ export function BrightenTool({
       icon="sunny-outline"
       label="Brighten"
       spokenLabel="Brighten paper"
-      checked={piece.brighten}
+      checked={piece.colour !== 'asShot'}
       onPress={() =>
-        adjustPiece(pegline, piece.id, ({ brighten }) => ({ brighten: !brighten })).then(
-          onChange,
-          reportError,
-        )
+        adjustPiece(pegline, piece.id, ({ colour }) => ({
+          colour: colour === 'asShot' ? 'auto' : 'asShot',
+        })).then(onChange, reportError)
       }
     />
   );

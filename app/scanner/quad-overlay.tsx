@@ -4,7 +4,7 @@ import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-rean
 import Svg, { Path } from 'react-native-svg';
 
 import { PALETTES, type ColorName } from '@/constants/theme';
-import { scaleQuad, type Quad, type Size } from '@/core/pictures/geometry';
+import { scaleQuad, type Quad, type Size } from '@/core/base/geometry';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

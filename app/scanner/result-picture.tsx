@@ -4,9 +4,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ArtPicture } from '@/components/art/art-picture';
 import { Turning } from '@/components/art/turning';
 import { Notice } from '@/components/ui/notice';
-import { messageOf } from '@/core/errors';
-import { cropKeyOf, recipeOf } from '@/core/pictures/darkroom';
-import type { Size } from '@/core/pictures/geometry';
+import { messageOf } from '@/core/base/errors';
+import type { Size } from '@/core/base/geometry';
+import { cropKeyOf } from '@/core/base/recipe';
+import { recipeOf } from '@/core/pictures/picture-maker';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles, useColors } from '@/hooks/theme';
 
@@ -14,7 +15,7 @@ import { themedStyles, useColors } from '@/hooks/theme';
 export function ResultPicture({ id, box }: { id: string; box: Size }): ReactNode {
   const styles = useStyles();
   const { accent } = useColors();
-  const { darkroom } = usePegline();
+  const { pictureMaker } = usePegline();
   const { cropKey, madeBy, rotation } = useRecords((records) => {
     const recipe = recipeOf(records, id);
     return {
@@ -26,8 +27,8 @@ export function ResultPicture({ id, box }: { id: string; box: Size }): ReactNode
   const [failure, setFailure] = useState<{ cropKey: string; message: string }>();
   useEffect(() => {
     if (cropKey)
-      darkroom.finish(id).catch((error: unknown) => setFailure({ cropKey, message: messageOf(error) }));
-  }, [darkroom, id, cropKey]);
+      pictureMaker.finish(id).catch((error: unknown) => setFailure({ cropKey, message: messageOf(error) }));
+  }, [pictureMaker, id, cropKey]);
 
   return (
     <View>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Row } from '@/components/ui/row';
+import { counted } from '@/core/base/words';
 import { listCards } from '@/core/scanning/batch';
-import { counted } from '@/core/words';
 import { useRecords } from '@/hooks/pegline';
 
 /** The way back to a batch that was left, or cut short, before it was saved. */

@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { choose, confirm } from '@/components/ui/dialogs';
 import { useAction } from '@/components/use-action';
+import { counted } from '@/core/base/words';
 import type { Pegline } from '@/core/pegline';
 import { discardBatch, listCards } from '@/core/scanning/batch';
-import { counted } from '@/core/words';
 import { usePegline } from '@/hooks/pegline';
 
 async function mayLeave(pegline: Pegline): Promise<boolean> {

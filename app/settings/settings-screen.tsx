@@ -8,8 +8,11 @@ import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { useReportError } from '@/components/use-action';
+import { counted } from '@/core/base/words';
 import { PAPER_NAMES } from '@/core/books/paper';
 import { listChildren } from '@/core/library/children';
+import { DAYS_KEPT } from '@/core/library/countdown';
+import { listDeleted } from '@/core/library/recently-deleted';
 import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
 import { version } from '@/package.json';
 
@@ -32,6 +35,7 @@ export function SettingsScreen(): ReactNode {
   const { settings } = usePegline();
   const reportError = useReportError();
   const children = useRecords(listChildren);
+  const deleted = useRecords(listDeleted).length;
   const paper = useSetting('defaultPaper');
   return (
     <Screen tab title="Settings">
@@ -54,6 +58,12 @@ export function SettingsScreen(): ReactNode {
       <Section title="Keeping it safe">
         <BackupRow />
         <SyncRow />
+        <Row
+          icon="trash-outline"
+          label="Recently Deleted"
+          detail={deleted > 0 ? counted(deleted, 'item') : `Kept for ${DAYS_KEPT} days`}
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
         <StorageCard />
       </Section>
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Dot } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
-import { formatBytes, measureStorage, type StorageUsed } from '@/core/storage-used';
-import { useServices } from '@/hooks/services';
+import { formatBytes, measureStorage, type StorageUsed } from '@/core/storage/storage-used';
+import { usePegline } from '@/hooks/pegline';
 import { themedStyles, useColors } from '@/hooks/theme';
 
 import { Panel } from './panel';
@@ -14,18 +14,19 @@ import { Panel } from './panel';
 const KINDS = [
   { kind: 'pictures', label: 'Pictures', color: 'rose' },
   { kind: 'voiceNotes', label: 'Voice notes', color: 'success' },
+  { kind: 'recentlyDeleted', label: 'Recently Deleted', color: 'danger' },
   { kind: 'exports', label: 'Exports', color: 'text' },
 ] as const;
 
 export function StorageCard(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { files } = useServices();
+  const pegline = usePegline();
   const [used, setUsed] = useState<StorageUsed | 'Measuring…' | 'Couldn’t be measured'>('Measuring…');
   useFocusEffect(
     useCallback(
-      () => void measureStorage(files).then(setUsed, () => setUsed('Couldn’t be measured')),
-      [files],
+      () => void measureStorage(pegline).then(setUsed, () => setUsed('Couldn’t be measured')),
+      [pegline],
     ),
   );
   const sizes = typeof used === 'string' ? null : used;

@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/notice';
 import { useAction } from '@/components/use-action';
-import { messageOf } from '@/core/errors';
+import { messageOf } from '@/core/base/errors';
+import type { PauseReason } from '@/core/services/sync-store';
 import type { SyncState } from '@/core/sync/sync';
-import type { PauseReason } from '@/core/sync/sync-store';
 import { usePegline } from '@/hooks/pegline';
 
 const KEPT = 'Your changes are kept until then.';

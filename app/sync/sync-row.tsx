@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { useReportError } from '@/components/use-action';
 import type { SyncState } from '@/core/sync/sync';
@@ -49,6 +50,15 @@ export function SyncRow(): ReactNode {
         checked={isOn}
         onPress={() => void sync.setEnabled(!isOn).catch(reportError)}
       />
+      {isOn && (state.phase === 'idle' || state.phase === 'syncing') && (
+        <Button
+          kind="quiet"
+          icon="sync-outline"
+          label="Sync now"
+          busy={state.phase === 'syncing'}
+          onPress={sync.run}
+        />
+      )}
       {isOn && <SyncNotice state={state} />}
     </>
   );

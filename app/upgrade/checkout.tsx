@@ -6,9 +6,9 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useAction } from '@/components/use-action';
-import { messageOf } from '@/core/errors';
-import type { Product } from '@/core/pro/billing';
+import { messageOf } from '@/core/base/errors';
 import { proProduct, purchasePro, restorePro } from '@/core/pro/purchases';
+import type { Product } from '@/core/services/billing';
 import { usePegline } from '@/hooks/pegline';
 
 const WAYS = {

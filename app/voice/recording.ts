@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { toast } from '@/components/ui/toast';
-import { CancelledError, messageOf } from '@/core/errors';
+import { messageOf } from '@/core/base/errors';
+import { CancelledError } from '@/core/base/work';
 import type { Pegline } from '@/core/pegline';
 import { MAX_NOTE_MS, type Recorder } from '@/core/voice/take';
 import { recordVoiceNote } from '@/core/voice/voice-notes';

@@ -6,6 +6,8 @@ import { Card } from '@/components/ui/card';
 import { confirm } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/notice';
 import { useAction } from '@/components/use-action';
+import { useUndo } from '@/components/use-undo';
+import { voiceNoteOf } from '@/core/library/artworks';
 import { requirePro } from '@/core/pro/limits';
 import { deleteVoiceNote } from '@/core/voice/voice-notes';
 import { useIsPro, usePegline, useRecords } from '@/hooks/pegline';
@@ -18,26 +20,28 @@ import { startRecording, stopRecording, useRecording } from './recording';
 
 const REPLACE = {
   title: 'Replace this voice note?',
-  message: 'The note you have now stays until the new one is saved.',
+  message: 'Once the new one is saved, this one goes to Recently Deleted.',
   confirmLabel: 'Record',
 };
 const DELETE = {
   title: 'Delete this voice note?',
-  message: 'The recording can’t be brought back. The artwork stays.',
+  message: 'The recording goes to Recently Deleted. The artwork stays.',
   confirmLabel: 'Delete',
   danger: true,
 };
+const DISCARD = { ...DELETE, message: 'It was never saved, so it can’t be brought back.' };
 
 /** A piece's voice note: the Pro lock, the recorder or the player. */
 export function VoiceNoteCard({ artworkId }: { artworkId: string }): ReactNode {
   const pegline = usePegline();
   const { openSystemSettings } = useServices();
   const isPro = useIsPro();
-  const note = useRecords((records) => records.voiceNotes.get(artworkId));
+  const note = useRecords((records) => voiceNoteOf(records, artworkId));
   // An unsaved note holds the microphone, so every piece shows it until it is settled.
   const phase = useRecording((recording) =>
     recording.artworkId === artworkId || recording.phase?.name === 'unsaved' ? recording.phase : null,
   );
+  const offerUndo = useUndo();
   const { run } = useAction();
   useFocusEffect(useCallback(() => () => stopRecording(artworkId), [artworkId]));
 
@@ -46,10 +50,14 @@ export function VoiceNoteCard({ artworkId }: { artworkId: string }): ReactNode {
       requirePro(pegline, 'voiceNotes');
       if (!note || (await confirm(REPLACE))) startRecording(artworkId);
     });
-  const remove = (): void => run(async () => (await confirm(DELETE)) && deleteVoiceNote(pegline, artworkId));
+  const remove = (): void =>
+    run(
+      async () =>
+        (await confirm(DELETE)) && offerUndo('Voice note deleted', await deleteVoiceNote(pegline, artworkId)),
+    );
 
   if (phase?.name === 'unsaved') {
-    const discard = (): void => run(async () => (await confirm(DELETE)) && phase.retry(false));
+    const discard = (): void => run(async () => (await confirm(DISCARD)) && phase.retry(false));
     return (
       <Card>
         <Notice tone="error" message={`Your last recording isn’t saved yet. ${phase.reason}`} />

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SHADOW } from '@/constants/theme';
+import { briefMadeOn } from '@/core/base/made-on';
 import { childOf, describeArtwork } from '@/core/library/captions';
-import { briefMadeOn } from '@/core/library/made-on';
 import { useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 

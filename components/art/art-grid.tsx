@@ -2,8 +2,8 @@ import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE, GUTTER } from '@/constants/theme';
+import { counted } from '@/core/base/words';
 import type { Section } from '@/core/library/browse';
-import { counted } from '@/core/words';
 
 import { Dot } from '../ui/chip';
 import { Text } from '../ui/text';

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SHADOW } from '@/constants/theme';
-import { recipeOf } from '@/core/pictures/darkroom';
-import { fitInside, turned, turnedSize, type Size } from '@/core/pictures/geometry';
-import type { Picture } from '@/core/storage/records';
+import { fitInside, turned, turnedSize, type Size } from '@/core/base/geometry';
+import { recipeOf } from '@/core/pictures/picture-maker';
+import type { Picture } from '@/core/storage/local-records';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 
@@ -28,11 +28,11 @@ interface Props {
  * until the new one has loaded, so the switch can't be seen. The control around it supplies the label.
  */
 export function ArtPicture({ id, box, full, flat, zoomable }: Props): ReactNode {
-  const { darkroom } = usePegline();
+  const { pictureMaker } = usePegline();
   const { files } = useServices();
   const { picture, rotation } = useRecords((records) => ({
     picture: records.pictures.get(id),
-    rotation: recipeOf(records, id)?.rotation ?? 0,
+    rotation: (recipeOf(records, id) ?? records.pictures.get(id))?.rotation ?? 0,
   }));
   const [loaded, setLoaded] = useState<Picture>();
   const outgoing = loaded?.id === id && loaded.imagePath !== picture?.imagePath ? [loaded] : [];
@@ -57,7 +57,7 @@ export function ArtPicture({ id, box, full, flat, zoomable }: Props): ReactNode 
                 cachePolicy="memory"
                 accessibilityLabel=""
                 onLoad={() => setLoaded(layer)}
-                onError={() => darkroom.repair(id).catch(noop)}
+                onError={() => pictureMaker.repair(id).catch(noop)}
                 style={StyleSheet.absoluteFill}
               />
             </View>

@@ -8,6 +8,7 @@ import { movePiece, removePieces, type Collection } from '@/core/library/collect
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { useReportError } from '../use-action';
+import { useUndo } from '../use-undo';
 import { PieceRow } from './piece-row';
 
 interface Props {
@@ -36,13 +37,18 @@ export function PieceList({
 }: Props): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
+  const offerUndo = useUndo();
   const arranged = useRecords((records) => kind.items(records, ownerId).map((item) => item.artworkId));
   const ids = fixedOrder ?? arranged;
   // Only vertical movement is the list's, which leaves the swipe back to the system.
   const [pan] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
   const move = (id: string, to: number): void =>
     void movePiece(pegline, kind, ownerId, id, to).catch(reportError);
-  const remove = (id: string): void => void removePieces(pegline, kind, ownerId, [id]).catch(reportError);
+  const remove = (id: string): void =>
+    void removePieces(pegline, kind, ownerId, [id]).then(
+      (removal) => offerUndo('Removed, and still in your Library', removal),
+      reportError,
+    );
 
   return (
     <ReorderableList

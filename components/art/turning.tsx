@@ -2,8 +2,7 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { turned } from '@/core/pictures/geometry';
-import type { Rotation } from '@/core/storage/records';
+import { turned, type Rotation } from '@/core/base/geometry';
 
 interface SwingProps {
   rotation: Rotation;

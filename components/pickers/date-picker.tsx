@@ -12,7 +12,7 @@ import {
   toMadeOn,
   type MadeOn,
   type Precision,
-} from '@/core/library/made-on';
+} from '@/core/base/made-on';
 import { useServices } from '@/hooks/services';
 
 import { ButtonRow } from '../ui/button';

@@ -3,9 +3,9 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, GAP, GUTTER } from '@/constants/theme';
+import { counted } from '@/core/base/words';
 import { listArtworks } from '@/core/library/artworks';
 import { oldestMadeFirst } from '@/core/library/browse';
-import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 

@@ -1,6 +1,6 @@
 import { useEffect, useId, type ReactNode } from 'react';
 
-import { ButtonRow } from './button';
+import { Button, ButtonRow } from './button';
 import type { IconName } from './icon';
 import { present } from './overlays';
 import { Row } from './row';
@@ -41,6 +41,14 @@ export async function confirm({
   ));
   return answer ?? false;
 }
+
+/** A message that waits until it has been read. */
+export const inform = (title: string, message: string): Promise<unknown> =>
+  present((close) => (
+    <Sheet dialog title={title} onClose={close} footer={<Button label="OK" onPress={close} />}>
+      <Text>{message}</Text>
+    </Sheet>
+  ));
 
 export interface Option<Value> {
   value: Value;

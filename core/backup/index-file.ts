@@ -2,19 +2,34 @@ import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import { z } from 'zod';
 
-import { UserError } from '../errors';
-import { SYNCED_TABLES, syncedSchemas, type Picture } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
-import { isPathIn, readEntry, type Entry } from '../sync/entries';
-import type { Copy } from './tree';
+import { UserError } from '../base/errors';
+import { holdsRecord, readEntry } from '../merge/entries';
+import type { Picture } from '../storage/local-records';
+import { SYNCED_TABLES } from '../storage/records';
+import { hasSoundPaths } from '../storage/relations';
+import { recordsIn, unlessPurged, type RecordEntry, type Rows } from '../storage/tables';
+import { FORMAT_VERSION, upgradeRow } from '../storage/upgrade';
 
 const FORMAT = 'pegline-backup';
-const VERSION = 1;
+
+const staysInside = (name: string): boolean => name.split(/[/\\]/).every((part) => !/^\.{0,2}$|:/.test(part));
+
+const copySchema = z.object({
+  name: z.string().refine(staysInside),
+  size: z.int().min(0),
+  /** Absent until the file has been proved whole. */
+  checksum: z.string().optional(),
+  /** When it was last read back. */
+  checkedAt: z.int().optional(),
+});
+
+/** Where a backup keeps one of the app's files. */
+export type Copy = z.infer<typeof copySchema>;
 
 /** One whole library at one moment. */
 export interface BackupIndex {
   createdAt: number;
-  entries: Entry[];
+  entries: RecordEntry[];
   pictures: Picture[];
   /** By the file's path in the app. */
   copies: Map<string, Copy>;
@@ -26,36 +41,24 @@ export class NewerBackupError extends UserError {
   }
 }
 
-const { originalWidth: pixels, rotation } = syncedSchemas.artworks.shape;
-
-const pictureSchema: z.ZodType<Picture> = z.object({
-  id: z.string(),
-  imagePath: z.string().refine((path) => isPathIn('pictures', path)),
-  thumbPath: z.string().refine((path) => isPathIn('thumbs', path)),
-  width: pixels,
-  height: pixels,
-  rotation,
-  cropKey: z.string(),
-});
-
-const staysInside = (name: string): boolean => name.split(/[/\\]/).every((part) => !/^\.{0,2}$|:/.test(part));
-
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.number() });
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });
 
 const contentSchema = z.object({
   createdAt: z.iso.datetime({ offset: true }),
-  records: z.record(z.enum(SYNCED_TABLES), z.array(z.unknown())),
-  pictures: z.array(pictureSchema),
-  files: z.array(z.object({ path: z.string(), name: z.string().refine(staysInside), size: z.int().min(0) })),
+  // A table that a later version added is simply absent.
+  records: z.object({ artworks: z.array(z.unknown()) }).catchall(z.array(z.unknown())),
+  pictures: z.array(z.unknown()),
+  files: z.array(copySchema.extend({ path: z.string() })),
 });
 
-export function formatIndex(snapshot: Snapshot, copies: Map<string, Copy>, createdAt: number): string {
+/** Holds what is in Recently Deleted too, and no tombstones, so a restore can't remove anything. */
+export function formatIndex(rows: Rows, copies: Map<string, Copy>, createdAt: number): string {
   return JSON.stringify({
     format: FORMAT,
-    version: VERSION,
+    version: FORMAT_VERSION,
     createdAt: new Date(createdAt).toISOString(),
-    records: Object.fromEntries(SYNCED_TABLES.map((table) => [table, [...snapshot[table].values()]])),
-    pictures: [...snapshot.pictures.values()].filter(({ id }) => snapshot.artworks.has(id)),
+    records: Object.fromEntries(SYNCED_TABLES.map((table) => [table, recordsIn(rows, table)])),
+    pictures: recordsIn(rows, 'pictures').filter(({ id }) => rows.artworks.has(id)),
     files: Array.from(copies, ([path, copy]) => ({ path, ...copy })),
   });
 }
@@ -66,9 +69,9 @@ export function parseIndex(fileName: string, text: string): BackupIndex {
   const json: unknown = attempt(JSON.parse, text.trim());
   if (isError(json))
     throw new UserError(`This backup can’t be read: “${fileName}” is cut short, or is no longer UTF-8 JSON.`);
-  const header = headerSchema.safeParse(json).data;
-  if (!header) throw new UserError(`“${fileName}” isn’t from a Pegline backup.`);
-  if (header.version > VERSION) throw new NewerBackupError();
+  const version = headerSchema.safeParse(json).data?.version;
+  if (!version) throw new UserError(`“${fileName}” isn’t from a Pegline backup.`);
+  if (version > FORMAT_VERSION) throw new NewerBackupError();
 
   const refuse = (place: PropertyKey[]): never => {
     throw new UserError(
@@ -80,13 +83,15 @@ export function parseIndex(fileName: string, text: string): BackupIndex {
   const { createdAt, records, pictures, files } = content.data;
   return {
     createdAt: Date.parse(createdAt),
-    pictures,
     copies: new Map(files.map(({ path, ...copy }) => [path, copy])),
-    entries: SYNCED_TABLES.flatMap((table) =>
-      records[table].map((record, position) => {
-        const entry = readEntry({ table, record });
-        // A backup holds no tombstones, so a restore can't remove anything.
-        return entry && !entry.record.deleted ? entry : refuse(['records', table, position]);
+    pictures: pictures.map((row, position) => {
+      const picture = unlessPurged(upgradeRow('pictures', row, version));
+      return picture && hasSoundPaths(picture) ? picture : refuse(['pictures', position]);
+    }),
+    entries: Object.entries(records).flatMap(([table, rows]) =>
+      rows.map((record, position) => {
+        const entry = readEntry({ table, record }, version);
+        return entry && holdsRecord(entry) ? entry : refuse(['records', table, position]);
       }),
     ),
   };

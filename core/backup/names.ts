@@ -1,54 +1,47 @@
 import compact from 'lodash/compact';
 
-import { childOf } from '../library/captions';
-import { yearOf } from '../library/made-on';
-import type { Artwork } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
-import { safeFileName } from '../words';
-import { nameKey, type Copy } from './tree';
+import { toMadeOn, yearOf } from '../base/made-on';
+import { safeFileName } from '../base/words';
+import { FILE_FIELDS, filesOf, folderOf } from '../storage/relations';
+import { recordsIn, unlessPurged, type Rows } from '../storage/tables';
 
-export interface LibraryFile {
-  path: string;
-  kind: 'Pictures' | 'Originals' | 'Voice notes' | 'Thumbnails';
-  artwork: Artwork;
-}
+const KINDS: Record<string, string> = {
+  [FILE_FIELDS.originalPath]: 'Originals',
+  [FILE_FIELDS.imagePath]: 'Pictures',
+  [FILE_FIELDS.thumbPath]: 'Thumbnails',
+  [FILE_FIELDS.filePath]: 'Voice notes',
+};
 
-export function libraryFiles({ artworks, pictures, voiceNotes }: Snapshot): LibraryFile[] {
-  const files: LibraryFile[] = [];
-  for (const artwork of artworks.values()) {
-    const add = (kind: LibraryFile['kind'], path: string | undefined): void => {
-      if (path) files.push({ path, kind, artwork });
-    };
-    add('Originals', artwork.originalPath);
-    add('Pictures', pictures.get(artwork.id)?.imagePath);
-    add('Thumbnails', pictures.get(artwork.id)?.thumbPath);
-    add('Voice notes', voiceNotes.get(artwork.id)?.filePath);
+/** The files that a backup holds, each with the id of a piece that it belongs to. */
+export function libraryFiles(rows: Rows): Map<string, string> {
+  const files = new Map<string, string>();
+  for (const artwork of recordsIn(rows, 'artworks')) {
+    for (const path of [...filesOf(artwork), ...filesOf(rows.pictures.get(artwork.id) ?? { id: '' })])
+      files.set(path, artwork.id);
   }
+  for (const { filePath, artworkId } of recordsIn(rows, 'voiceNotes')) files.set(filePath, artworkId);
   return files;
 }
 
-export const isPictureName = (name: string): boolean => /^(Pictures|Thumbnails)\//.test(name);
+/** From the file's name in the app, whose content never changes: the usual code, and one for when that is taken. */
+export function codesOf(path: string): [short: string, long: string] {
+  const [id] = path.split(/[/.]/)[1].split('--');
+  return [id.slice(0, 8), id.slice(0, 36)];
+}
 
-/** The `nameKey` of every file that these backups hold. */
-export const namesIn = (backups: { copies: Map<string, Copy> }[]): Set<string> =>
-  new Set(backups.flatMap(({ copies }) => Array.from(copies.values(), ({ name }) => nameKey(name))));
+/** The codes in brackets in a name, which outlast a garbled or edited title. */
+export const codesIn = (name: string): string[] =>
+  Array.from(name.matchAll(/\(([\w-]{4,})\)/g), ([, code]) => code.toLowerCase());
 
-/**
- * `Pictures/2024/2024-03-17 Child - Title (1a2b3c4d).jpg`. The code is from the file's name in the app, whose
- * content never changes, so an interrupted backup knows its files again.
- */
-export function readableName(
-  snapshot: Snapshot,
-  { path, kind, artwork }: LibraryFile,
-  isTaken: (name: string) => boolean,
-): string {
-  const [, code, extension] = path.split(/[/.]/);
-  const words = safeFileName(
-    compact([childOf(snapshot, artwork)?.name, artwork.title]).join(' - '),
-    'Untitled',
-  );
-  const named = (tag: string): string =>
-    `${kind}/${yearOf(artwork.madeOn)}/${artwork.madeOn} ${words} (${tag}).${extension}`;
-  const short = named(code.slice(0, 8));
-  return isTaken(short) ? named(code) : short;
+/** `Pictures/2024/2024-03-17 Child - Title (1a2b3c4d).jpg`, and then the names to fall back on. */
+export function* readableNames(rows: Rows, path: string, artworkId: string, now: number): Generator<string> {
+  const { title = '', madeOn = toMadeOn(now), childId } = unlessPurged(rows.artworks.get(artworkId)) ?? {};
+  const child = unlessPurged(rows.children.get(childId ?? ''));
+  const words = safeFileName(compact([child?.name, title]).join(' - '), 'Untitled');
+  const named = (ending: string): string =>
+    `${KINDS[folderOf(path)]}/${yearOf(madeOn)}/${madeOn} ${words} ${ending}.${path.split('.')[1]}`;
+  const [short, long] = codesOf(path);
+  yield named(`(${short})`);
+  yield named(`(${long})`);
+  for (let number = 2; ; number++) yield named(`(${short}) ${number}`);
 }

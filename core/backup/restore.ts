@@ -1,103 +1,185 @@
+import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
+import omit from 'lodash/omit';
 import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 
-import { throwIfCancelled, UserError } from '../errors';
-import type { Storage } from '../pegline';
-import type { WorkOptions } from '../services';
-import { filesOf } from '../storage/records';
-import type { Entry } from '../sync/entries';
-import { merge, withOwnFiles, type Arrival, type WantedFile } from '../sync/merge';
-import { counted } from '../words';
-import type { Backup } from './shelf';
+import { UNTOUCHED, type Recipe } from '../base/recipe';
+import { throwIfCancelled, type WorkOptions } from '../base/work';
+import { checkOwnCopy, isUsable } from '../merge/copies';
+import { withIncomingFiles, type IncomingFiles } from '../merge/incoming-files';
+import { mergeEntries } from '../merge/merge';
+import { pendingTurn } from '../pictures/picture-maker';
+import type { Picture } from '../storage/local-records';
+import { SYNCED_TABLES, type Artwork } from '../storage/records';
+import { filesOf } from '../storage/relations';
+import type { Snapshot } from '../storage/snapshot';
+import { unlessPurged, type RecordEntry } from '../storage/tables';
+import type { Library } from './back-up';
+import { readIndex, type Backup } from './backup-folder';
+import { createCopyFinder, type FindCopy } from './find-copy';
+import type { BackupIndex } from './index-file';
+import type { RestoreReport } from './reports';
 
-export class IncompleteBackupError extends UserError {
-  constructor({ copies }: Backup, [first, ...others]: string[]) {
-    const more = others.length > 0 ? `and ${counted(others.length, 'other file')} are` : 'is';
-    super(`This backup is incomplete: “${copies.get(first)?.name ?? first}” ${more} missing or changed.`);
+interface Restoring {
+  library: Library;
+  index: BackupIndex;
+  incoming: IncomingFiles;
+  findCopy: FindCopy;
+  /** Counts a file as seen to, and stops here if the user has cancelled. */
+  step(): void;
+}
+
+type FileFindings = Pick<RestoreReport, 'repaired' | 'damaged' | 'missing'>;
+
+/** Reads every original and recording on both sides, and takes those that this device lacks or holds damaged. */
+async function takeFiles(
+  { library, index, incoming, findCopy, step }: Restoring,
+  paths: string[],
+): Promise<FileFindings> {
+  const findings: FileFindings = { repaired: 0, damaged: new Map(), missing: new Map() };
+  for (const path of paths) {
+    const theirs = await findCopy(path);
+    const isTaken = await incoming.offer(path, { own: await checkOwnCopy(library, path), theirs });
+    if (isTaken && library.store.names(path)) findings.repaired++;
+    if (!theirs) findings.missing.set(path, index.copies.get(path)?.name ?? path);
+    else if (theirs.condition === 'damaged') findings.damaged.set(path, theirs.name);
+    step();
   }
+  return findings;
 }
 
-export interface RestoreOptions extends WorkOptions {
-  /** Leaves out the pieces and recordings whose files are missing, where otherwise the backup is refused. */
-  skipMissing?: boolean;
-}
-
-/** Checking a file is this much of the work of restoring it. */
-const CHECK_SHARE = 0.1;
-
-async function wholeFiles(
-  { tree, copies }: Backup,
-  { signal, onProgress }: WorkOptions,
-): Promise<Set<string>> {
-  const whole = new Set<string>();
-  for (const [path, copy] of copies) {
-    throwIfCancelled(signal);
-    if (await tree.holds(copy)) whole.add(path);
-    onProgress?.(whole.size * CHECK_SHARE, copies.size);
+/** The backup's pictures spare making them again. One that was moved or edited in the folder is no loss. */
+async function takePictures({ library, index, incoming, findCopy, step }: Restoring): Promise<Picture[]> {
+  const { store } = library;
+  const taken: Picture[] = [];
+  for (const picture of index.pictures) {
+    if (!store.rows.pictures.has(picture.id) && !filesOf(picture).some(store.names)) {
+      for (const path of filesOf(picture))
+        await incoming.offer(path, { own: null, theirs: await findCopy(path) });
+      if (filesOf(picture).every(incoming.has)) taken.push(picture);
+    }
+    step();
   }
-  return whole;
+  return taken;
 }
 
-/** Leaves out a lost piece's links too, so that they can still come with it from a better copy of the backup. */
-function without(entries: Entry[], lost: Set<Entry>): Entry[] {
-  const pieces = new Set([...lost].flatMap(({ table, record }) => (table === 'artworks' ? record.id : [])));
-  return entries.filter(
-    (entry) => !lost.has(entry) && !('artworkId' in entry.record && pieces.has(entry.record.artworkId)),
-  );
+/** A recipe on the piece's picture, from this device or the backup, for a piece whose original is lost. */
+async function standInFor(
+  { library, index, incoming, findCopy }: Restoring,
+  artwork: Artwork,
+): Promise<Recipe | null> {
+  const { rows } = library.store;
+  const held = unlessPurged(rows.artworks.get(artwork.id));
+  if (held && incoming.has(held.originalPath)) return null;
+  for (const picture of [
+    unlessPurged(rows.pictures.get(artwork.id)),
+    index.pictures.find(({ id }) => id === artwork.id),
+  ]) {
+    if (!picture) continue;
+    const copy = [await checkOwnCopy(library, picture.imagePath), await findCopy(picture.imagePath)].find(
+      isUsable,
+    );
+    if (!copy) continue;
+    return {
+      ...UNTOUCHED,
+      originalPath: await incoming.newFiles.write('originals', 'jpg', copy.bytes),
+      originalWidth: picture.width,
+      originalHeight: picture.height,
+      standIn: true,
+      rotation: pendingTurn(held ?? artwork, picture),
+    };
+  }
+  return null;
 }
 
-function arrivalsFrom(backup: Backup, whole: Set<string>, skipMissing: boolean): Arrival[] {
-  const missingFrom = ({ record }: Entry): string[] => filesOf(record).filter((path) => !whole.has(path));
-  const lost = backup.entries.filter((entry) => missingFrom(entry).length > 0);
-  if (lost.length > 0 && !skipMissing) throw new IncompleteBackupError(backup, lost.flatMap(missingFrom));
+const VERSION_FIELDS = ['updatedAt', 'updatedBy', 'stamps'];
+const saysTheSame = (a: object | undefined, b: object | undefined): boolean =>
+  a === b || isEqual(omit(a, VERSION_FIELDS), omit(b, VERSION_FIELDS));
 
-  // A picture that was moved or edited in the folder is no loss: the darkroom makes it again.
-  const usable = backup.pictures.filter((picture) => filesOf(picture).every((path) => whole.has(path)));
-  const pictures = new Map(usable.map((picture) => [picture.id, picture]));
-  return without(backup.entries, new Set(lost)).map((entry) =>
-    entry.table === 'artworks' ? { ...entry, picture: pictures.get(entry.record.id) } : entry,
-  );
+/** How many of a table's records the user will see added or changed. */
+const newsIn = (table: RecordEntry['table'], before: Snapshot, after: Snapshot): number =>
+  sumBy([...after[table].values()], (record) => Number(!saysTheSame(record, before[table].get(record.id))));
+
+async function bringIn(restoring: Restoring, paths: string[]): Promise<RestoreReport> {
+  const { library, index, incoming } = restoring;
+  const { store } = library;
+  const findings = await takeFiles(restoring, paths);
+  const pictures = await takePictures(restoring);
+
+  const standIns = new Map<string, Recipe>();
+  const leftOut = new Set<RecordEntry>();
+  for (const entry of index.entries.filter(({ record }) => !filesOf(record).every(incoming.has))) {
+    const standIn = entry.table === 'artworks' && (await standInFor(restoring, entry.record));
+    if (standIn) standIns.set(entry.record.id, standIn);
+    // Its places in lists still come, and wait for it unseen.
+    else if (!unlessPurged(store.rows[entry.table].get(entry.record.id))) leftOut.add(entry);
+  }
+
+  const before = await incoming.commit((tx) => {
+    mergeEntries(
+      tx,
+      index.entries.filter((entry) => !leftOut.has(entry)),
+      { from: 'backup', has: incoming.has },
+    );
+    for (const picture of pictures) if (tx.stored('artworks', picture.id)) tx.place('pictures', picture);
+    for (const [id, standIn] of standIns) {
+      tx.remove('lostFiles', tx.stored('artworks', id)?.originalPath ?? '');
+      tx.repair('artworks', id, 'standIn', standIn);
+    }
+    return tx.before;
+  });
+  const changes = sumBy(SYNCED_TABLES, (table) => newsIn(table, before, store.getState()));
+  const pieces = newsIn('artworks', before, store.getState());
+  return { ...findings, pieces, changes, standIns: standIns.size, leftOut: leftOut.size };
 }
 
-async function copyIn(
-  { services, vault }: Storage,
-  backup: Backup,
-  wanted: WantedFile[],
-  { signal, onProgress }: WorkOptions,
+/** Notes which of the library's records this backup holds, so that they don't count as in none. */
+function noteAsBackedUp(
+  { store, backupStatus }: Library,
+  index: BackupIndex,
+  report: RestoreReport,
 ): Promise<void> {
-  await vault.requireSpace(sumBy(wanted, ({ path }) => backup.copies.get(path)?.size ?? 0));
-  for (const [index, { path }] of wanted.entries()) {
-    const copy = backup.copies.get(path);
-    const bytes = copy && (await backup.tree.read(copy.name));
-    if (!bytes || bytes.length !== copy.size) throw new IncompleteBackupError(backup, [path]);
-    const writer = await services.files.create(path);
-    await writer.append(bytes).finally(writer.close);
-    onProgress?.(wanted.length * CHECK_SHARE + (index + 1) * (1 - CHECK_SHARE), wanted.length);
-    throwIfCancelled(signal);
-  }
+  const isSound = (path: string): boolean => !report.damaged.has(path) && !report.missing.has(path);
+  const held = index.entries
+    .filter(({ record }) => filesOf(record).every(isSound))
+    .map(({ table, record }) => {
+      const own = store.rows[table].get(record.id);
+      return { table, record: saysTheSame(own, record) ? own : record } as RecordEntry;
+    });
+  return backupStatus.noteRestore(held, [...report.damaged.keys()]);
 }
 
 /**
- * Merges a backup into the library, wholly or not at all, and returns the records that it added or updated.
- * What was deleted since comes back, later edits stay, and nothing is removed.
+ * Merges a backup into the library, in one commit. What was deleted since comes back, later edits stay, nothing is
+ * removed, and damaged files here are mended. A bad file in the backup is reported, and holds nothing else back.
  */
 export async function restore(
-  storage: Storage,
-  backup: Backup,
-  options: RestoreOptions = {},
-): Promise<Entry[]> {
-  const { store, settings } = storage;
-  const arrivals = arrivalsFrom(backup, await wholeFiles(backup, options), !!options.skipMissing);
-  if (withOwnFiles(store.getState(), arrivals).length < arrivals.length)
-    throw new UserError('This backup is damaged: one of its pieces names another piece’s file.');
+  library: Library,
+  { tree, indexName }: Backup,
+  { signal, onProgress }: WorkOptions = {},
+): Promise<RestoreReport> {
+  const { services, store, settings, fileKeeper } = library;
+  const index = await readIndex(tree, indexName);
+  let needed = 0;
+  for (const [path, { size }] of index.copies) if ((await services.files.size(path)) === null) needed += size;
+  await fileKeeper.requireSpace(needed);
 
+  const paths = uniq(index.entries.flatMap(({ record }) => filesOf(record)));
+  const findCopy = createCopyFinder(services, tree, index.copies);
   const isNewPhone = store.getState().artworks.size === 0 && settings.getState().lastBackupAt === null;
-  const restored = await merge(storage, arrivals, {
-    revive: true,
-    fetchFiles: (wanted) => copyIn(storage, backup, wanted, options),
-  });
-  // All that a new phone now holds is in this backup, so there is no need to suggest another.
-  if (isNewPhone && !options.skipMissing)
-    await settings.update({ lastBackupAt: backup.createdAt }).catch(noop);
-  return restored;
+  let done = 0;
+  const step = (): void => {
+    onProgress?.(++done, paths.length + index.pictures.length);
+    throwIfCancelled(signal);
+  };
+  const report = await withIncomingFiles(library, (incoming) =>
+    bringIn({ library, index, incoming, findCopy, step }, paths),
+  );
+
+  await noteAsBackedUp(library, index, report).catch(noop);
+  await settings
+    .update({ databaseSetAside: false, ...(isNewPhone && { lastBackupAt: index.createdAt }) })
+    .catch(noop);
+  return report;
 }

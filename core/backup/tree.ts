@@ -1,12 +1,6 @@
 import noop from 'lodash/noop';
 
-import type { Listing, PickedFile, PickedFolder } from './folder';
-
-/** Where a backup keeps one of the app's files. */
-export interface Copy {
-  name: string;
-  size: number;
-}
+import type { Listing, PickedFile, PickedFolder } from '../services/picked-folder';
 
 /**
  * A picked folder by path (`Pictures/2024/name.jpg`). Each folder in it is listed once, and only what a listing
@@ -15,8 +9,9 @@ export interface Copy {
 export interface Tree {
   /** What lies directly in the folder, by `nameKey`. */
   top(): Promise<Listing>;
-  /** Whether the file is there, at its full size. */
-  holds(copy: Copy): Promise<boolean>;
+  /** The path of every file in it, however deep. */
+  allFiles(): Promise<string[]>;
+  size(path: string): Promise<number | undefined>;
   read(path: string): Promise<Uint8Array | undefined>;
   /** Replaces a file of the same name. */
   write(path: string, content: Uint8Array | string): Promise<PickedFile>;
@@ -36,11 +31,13 @@ function split(path: string): [folders: string[], name: string] {
 
 export function openTree(root: PickedFolder): Tree {
   const listings = new Map<PickedFolder, Listing>();
+  const spellings = new Map<PickedFile, string>();
 
   async function list(folder: PickedFolder): Promise<Listing> {
     let listing = listings.get(folder);
     if (!listing) {
       const { files, folders } = await folder.list();
+      for (const [name, file] of files) spellings.set(file, name);
       listing = { files: byKey(files), folders: byKey(folders) };
       listings.set(folder, listing);
     }
@@ -51,6 +48,14 @@ export function openTree(root: PickedFolder): Tree {
     let folder: PickedFolder | undefined = root;
     for (const name of names) folder &&= (await list(folder)).folders.get(nameKey(name));
     return folder ? (await list(folder)).files : new Map();
+  }
+
+  async function filesUnder(folder: PickedFolder, prefix: string): Promise<string[]> {
+    const { files, folders } = await list(folder);
+    let paths = Array.from(files, ([key, file]) => prefix + (spellings.get(file) ?? key));
+    for (const inner of folders.values())
+      paths = paths.concat(await filesUnder(inner, `${prefix}${inner.name}/`));
+    return paths;
   }
 
   async function makeFolders(names: string[]): Promise<PickedFolder> {
@@ -78,7 +83,8 @@ export function openTree(root: PickedFolder): Tree {
   return {
     remove,
     top: () => list(root),
-    holds: async ({ name, size }) => (await (await find(name))?.size()) === size,
+    allFiles: () => filesUnder(root, ''),
+    size: async (path) => (await find(path))?.size(),
     read: async (path) => (await find(path))?.bytes(),
     async write(path, content) {
       await remove(path);

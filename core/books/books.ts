@@ -2,15 +2,16 @@ import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 
+import { yearOf } from '../base/made-on';
+import { checked, textRule } from '../base/rules';
 import { childOf } from '../library/captions';
-import { appendItems, BOOK, itemId } from '../library/collections';
-import { yearOf } from '../library/made-on';
-import { checked, textRule } from '../library/rules';
-import type { Storage } from '../pegline';
+import { appendItems, BOOK } from '../library/collections';
 import { createLimited } from '../pro/limits';
 import { derived } from '../storage/derived';
 import { paperSchema, templateSchema, type Book } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
+import { itemId } from '../storage/relations';
+import type { Snapshot } from '../storage/snapshot';
+import type { Storage } from '../storage/storage';
 
 export const bookRule = z.object({
   title: textRule(80, 'Enter a title.'),
@@ -47,12 +48,7 @@ export function createBook(
       showCaptions: true,
       ...input,
     });
-    const book = createLimited(storage, tx, 'books', {
-      ...fields,
-      coverArtworkId: null,
-      lastExportAt: null,
-      exportCount: 0,
-    });
+    const book = createLimited(storage, tx, 'books', fields);
     appendItems(tx, BOOK, book.id, artworkIds);
     return book;
   });

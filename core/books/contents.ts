@@ -1,13 +1,13 @@
 import sortBy from 'lodash/sortBy';
 
+import { turnedSize, type Size } from '../base/geometry';
+import { counted } from '../base/words';
 import { childOf } from '../library/captions';
 import { BOOK } from '../library/collections';
-import { pendingTurn } from '../pictures/darkroom';
-import { turnedSize, type Size } from '../pictures/geometry';
+import { pendingTurn } from '../pictures/picture-maker';
 import { derived } from '../storage/derived';
 import type { Artwork, Book, Child, Template } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
-import { counted } from '../words';
+import type { Snapshot } from '../storage/snapshot';
 
 const MAX_PAGES = 200;
 export const PIECES_PER_PAGE: Record<Template, number> = { minimal: 1, grid: 4, timeline: 1 };

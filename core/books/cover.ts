@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
-import { fitInside } from '../pictures/geometry';
+import { fitInside } from '../base/geometry';
 import type { BookContents } from './contents';
 import { watermarkAt, type Edition } from './layout';
 import { blankPage, grown, INK, moved, type Box, type Page } from './page';

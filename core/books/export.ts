@@ -1,13 +1,13 @@
 import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
 
-import { isOutOfSpace, throwIfCancelled, UserError } from '../errors';
-import type { Pegline } from '../pegline';
+import { isOutOfSpace, UserError } from '../base/errors';
+import { createQueue } from '../base/queue';
+import { throwIfCancelled, type WorkOptions } from '../base/work';
+import type { WithPictures } from '../pictures/picture-maker';
 import { isPro } from '../pro/limits';
-import { createQueue } from '../queue';
-import type { WorkOptions } from '../services';
+import { PDF_FOLDER, PRINT_SIZE_FOLDER } from '../storage/folders';
 import { contentsOf, exportObstacle, nameOf, type BookContents } from './contents';
-import { PDF_FOLDER, PRINT_SIZE_FOLDER } from './folders';
 import type { PlacedPicture } from './page';
 import { compose } from './pdf/compose';
 import { printText } from './pdf/print';
@@ -32,7 +32,7 @@ const damaged = (contents: BookContents, artworkId: string): UserError =>
     `The picture of ${nameOf(contents, artworkId)} is missing or damaged. Take it out of the book and try again.`,
   );
 
-function exportable({ store }: Pegline, bookId: string): BookContents {
+function exportable({ store }: WithPictures, bookId: string): BookContents {
   const contents = contentsOf(store.getState(), bookId);
   if (!contents) throw new UserError('This book has been deleted.');
   const obstacle = exportObstacle(contents.book.template, contents.pieces.length);
@@ -41,16 +41,20 @@ function exportable({ store }: Pegline, bookId: string): BookContents {
 }
 
 /** Waits for the turns and crops that haven't reached their files yet. */
-async function finishPictures(pegline: Pegline, contents: BookContents, signal?: AbortSignal): Promise<void> {
+async function finishPictures(
+  library: WithPictures,
+  contents: BookContents,
+  signal?: AbortSignal,
+): Promise<void> {
   for (const { artwork } of contents.pieces) {
     throwIfCancelled(signal);
-    if (!(await pegline.darkroom.finish(artwork.id).catch(nullUnlessFull)))
+    if (!(await library.pictureMaker.finish(artwork.id).catch(nullUnlessFull)))
       throw damaged(contents, artwork.id);
   }
 }
 
 async function writeVolume(
-  { services }: Pegline,
+  { services }: WithPictures,
   volume: Volume,
   {
     path,
@@ -76,7 +80,7 @@ async function writeVolume(
 
 /** Puts finished files where the share sheet finds them, and counts the export. */
 async function publish(
-  { services: { files }, store }: Pegline,
+  { services: { files }, store }: WithPictures,
   bookId: string,
   finished: { volume: Volume; path: string }[],
 ): Promise<ExportedFile[]> {
@@ -99,22 +103,22 @@ async function publish(
 }
 
 async function runExport(
-  pegline: Pegline,
+  library: WithPictures,
   bookId: string,
   { kind = 'pages', spine, signal, onProgress }: ExportOptions,
 ): Promise<ExportedFile[]> {
-  await finishPictures(pegline, exportable(pegline, bookId), signal);
-  const contents = exportable(pegline, bookId);
-  const { pictures } = pegline.store.getState();
-  const dpi = isPro(pegline) ? DPI.pro : DPI.free;
-  const volumes = volumesOf(contents, { kind, spine }, isPro(pegline));
+  await finishPictures(library, exportable(library, bookId), signal);
+  const contents = exportable(library, bookId);
+  const { pictures } = library.store.getState();
+  const dpi = isPro(library) ? DPI.pro : DPI.free;
+  const volumes = volumesOf(contents, { kind, spine }, isPro(library));
 
   const total = sumBy(volumes, ({ pages }) => sumBy(pages, (page) => page.pictures.length));
   const used = new Set<string>();
   let done = 0;
   const jpegFor: JpegSource = async ({ artworkId, box }) => {
     const picture = pictures.get(artworkId);
-    const sized = picture && (await atPrintSize(pegline, picture, pixelsFor(box, dpi)));
+    const sized = picture && (await atPrintSize(library, picture, pixelsFor(box, dpi)));
     if (!sized) throw damaged(contents, artworkId);
     used.add(sized.path);
     onProgress?.(++done, total);
@@ -122,23 +126,23 @@ async function runExport(
     return sized.bytes;
   };
 
-  await clearFolder(pegline, PDF_FOLDER);
+  await clearFolder(library, PDF_FOLDER);
   try {
-    await pegline.vault.requireSpace(0);
-    return await pegline.vault.withNewFiles(async (newFiles) => {
+    await library.fileKeeper.requireSpace(0);
+    return await library.fileKeeper.withNewFiles(async (newFiles) => {
       const files = volumes.map((volume) => ({ volume, path: newFiles.reserve('temp', 'pdf') }));
       for (const { volume, path } of files) {
-        await writeVolume(pegline, volume, { path, title: contents.book.title, jpegFor, signal });
+        await writeVolume(library, volume, { path, title: contents.book.title, jpegFor, signal });
       }
-      return publish(pegline, bookId, files);
+      return publish(library, bookId, files);
     });
   } catch (error) {
-    await clearFolder(pegline, PDF_FOLDER);
+    await clearFolder(library, PDF_FOLDER);
     // A failed export mustn't be what keeps the disk full.
-    if (isOutOfSpace(error)) await clearFolder(pegline, PRINT_SIZE_FOLDER);
+    if (isOutOfSpace(error)) await clearFolder(library, PRINT_SIZE_FOLDER);
     throw error;
   } finally {
-    await trimPrintSizes(pegline, used).catch(noop);
+    await trimPrintSizes(library, used).catch(noop);
   }
 }
 
@@ -147,7 +151,7 @@ const enqueue = createQueue();
 
 /** Writes a book as one PDF, or as two for a print service. They replace those of the export before. */
 export const exportBook = (
-  pegline: Pegline,
+  library: WithPictures,
   bookId: string,
   options: ExportOptions = {},
-): Promise<ExportedFile[]> => enqueue(() => runExport(pegline, bookId, options));
+): Promise<ExportedFile[]> => enqueue(() => runExport(library, bookId, options));

@@ -1,6 +1,6 @@
 import escape from 'lodash/escape';
 
-import type { Size } from '../pictures/geometry';
+import type { Size } from '../base/geometry';
 import { grown, INK, wholeOf, type Box, type Page, type TextBlock } from './page';
 import { BLEED } from './paper';
 

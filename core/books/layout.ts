@@ -2,8 +2,8 @@ import chunk from 'lodash/chunk';
 import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
 
+import { fitInside, type Size } from '../base/geometry';
 import { bylineOf } from '../library/captions';
-import { fitInside, type Size } from '../pictures/geometry';
 import { pagesIn, PIECES_PER_PAGE, type BookContents, type BookPiece } from './contents';
 import { blankPage, HAIRLINE, INK, moved, type Box, type Page, type TextBlock } from './page';
 import { BINDING_MARGIN, boundPageCount, MARGIN, PAPER_SIZES } from './paper';

@@ -1,4 +1,4 @@
-import type { Point, Size } from '../pictures/geometry';
+import type { Point, Size } from '../base/geometry';
 
 /** In points, from the top left of the trimmed page. */
 export type Box = Point & Size;

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import type { Size } from '../pictures/geometry';
-import type { Paper } from '../storage/records';
+import type { Size } from '../base/geometry';
+import type { PaperSize } from '../storage/records';
 
-export const PAPER_NAMES: Record<Paper, string> = { letter: 'Letter', a4: 'A4' };
+export const PAPER_NAMES: Record<PaperSize, string> = { letter: 'Letter', a4: 'A4' };
 
 /** Books are measured in points. */
 export const INCH = 72;
 
-export const PAPER_SIZES: Record<Paper, Size> = {
+export const PAPER_SIZES: Record<PaperSize, Size> = {
   letter: { width: 612, height: 792 },
   a4: { width: 595.28, height: 841.89 },
 };

@@ -1,9 +1,9 @@
-import { isOutOfSpace } from '../errors';
-import type { Pegline } from '../pegline';
-import { isWholeJpeg } from '../pictures/jpeg';
+import { isOutOfSpace } from '../base/errors';
+import type { WithPictures } from '../pictures/picture-maker';
 import { resizePicture } from '../pictures/resize';
-import type { Picture } from '../storage/records';
-import { PRINT_SIZE_FOLDER } from './folders';
+import { isWholeJpeg } from '../pixels/jpeg';
+import { PRINT_SIZE_FOLDER } from '../storage/folders';
+import type { Picture } from '../storage/local-records';
 import { longSideOf } from './resolution';
 
 /** A picture's file is never rewritten under the same name, so a copy named after it can't go stale. */
@@ -26,7 +26,7 @@ export function nullUnlessFull(error: unknown): null {
  * Null if the picture is missing or cut off, and can't be made again from its original.
  */
 export async function atPrintSize(
-  { services, vault, darkroom }: Pegline,
+  { services, fileKeeper, pictureMaker }: WithPictures,
   picture: Picture,
   longSide: number,
 ): Promise<{ path: string; bytes: Uint8Array } | null> {
@@ -35,12 +35,12 @@ export async function atPrintSize(
   const ready = await files.read(known).catch(() => null);
   if (ready && isWholeJpeg(ready)) return { path: known, bytes: ready };
 
-  const whole = await darkroom.repair(picture.id).catch(nullUnlessFull);
+  const whole = await pictureMaker.repair(picture.id).catch(nullUnlessFull);
   if (whole?.cropKey !== picture.cropKey || whole.rotation !== picture.rotation) return null;
   const { bytes } = await resizePicture(services, whole.imagePath, { longSide });
   const path = printSizePath(whole, longSide);
   if (path !== whole.imagePath) {
-    await vault.withNewFiles(async (newFiles) =>
+    await fileKeeper.withNewFiles(async (newFiles) =>
       files.move(await newFiles.write('temp', 'jpg', bytes), path),
     );
   }

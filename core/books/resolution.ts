@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import type { Size } from '../pictures/geometry';
+import type { Size } from '../base/geometry';
 import { PIECES_PER_PAGE, type BookContents, type BookPiece } from './contents';
 import { layOutPage } from './layout';
 import { INCH, PAPER_SIZES } from './paper';

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 import { listArtworks } from '../library/artworks';
 import { ALBUM } from '../library/collections';
 import type { Artwork } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
+import type { Snapshot } from '../storage/snapshot';
 
 /** The ids of the pieces that match, in the order that they were made. */
 export const oldestFirst = (records: Snapshot, matches: (artwork: Artwork) => boolean): string[] =>

@@ -1,5 +1,5 @@
-import type { Storage } from '../pegline';
-import { PDF_FOLDER, PRINT_SIZE_FOLDER } from './folders';
+import { PDF_FOLDER, PRINT_SIZE_FOLDER } from '../storage/folders';
+import type { Storage } from '../storage/storage';
 import { stemOf } from './print-sizes';
 
 /** Past this, the cache keeps only what the latest export used. */
@@ -7,20 +7,21 @@ const CACHE_BYTES = 200 * 1024 * 1024;
 
 /** Never fails: what can't be deleted now goes the next time. */
 export async function clearFolder(
-  { services, vault }: Storage,
+  { services, fileKeeper }: Storage,
   folder: string,
   keep: (path: string) => boolean = () => false,
 ): Promise<void> {
   const names = await services.files.list(folder).catch(() => []);
-  await vault.discard(names.map((name) => `${folder}/${name}`).filter((path) => !keep(path)));
+  await fileKeeper.discard(names.map((name) => `${folder}/${name}`).filter((path) => !keep(path)));
 }
 
 /** Drops the print sizes of pictures that have been deleted, turned or cropped again. */
 function dropOutdated(storage: Storage): Promise<void> {
   let current: Set<string> | undefined;
   return clearFolder(storage, PRINT_SIZE_FOLDER, (path) => {
+    const { pictures, artworks } = storage.store.getState();
     current ??= new Set(
-      [...storage.store.getState().pictures.values()].map(({ imagePath }) => stemOf(imagePath)),
+      [...pictures.values()].flatMap(({ id, imagePath }) => (artworks.has(id) ? stemOf(imagePath) : [])),
     );
     return current.has(stemOf(path));
   });
@@ -42,7 +43,8 @@ export function keepExportsTidy(storage: Storage): () => void {
   void dropOutdated(storage);
   return storage.store.subscribe((now, before) => {
     const lostBook = now.books.size < before.books.size;
-    if (!lostBook && now.artworks.size >= before.artworks.size) return;
+    const lostOther = now.artworks.size < before.artworks.size || now.children.size < before.children.size;
+    if (!lostBook && !lostOther) return;
     void clearFolder(storage, PDF_FOLDER);
     void (lostBook ? clearFolder(storage, PRINT_SIZE_FOLDER) : dropOutdated(storage));
   });

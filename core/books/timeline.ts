@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import { yearOf, type MadeOn } from '../library/made-on';
+import { yearOf, type MadeOn } from '../base/made-on';
 import type { BookPiece } from './contents';
 import { grown, HAIRLINE, INK, type Box, type Page } from './page';
 import { typeset, type Style } from './typeset';

@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 
-import { charactersOf } from '../library/rules';
+import { charactersOf } from '../base/rules';
 import type { TextBlock, Type } from './page';
 
 /**

@@ -1,5 +1,5 @@
-import { checked } from '../library/rules';
-import { safeFileName } from '../words';
+import { checked } from '../base/rules';
+import { safeFileName } from '../base/words';
 import { pagesIn, type BookContents } from './contents';
 import { layOutCover, layOutWrapCover } from './cover';
 import { layOutPages, type Edition } from './layout';

@@ -1,12 +1,12 @@
 import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
 
-import { checked, textRule } from '../library/rules';
-import type { Storage } from '../pegline';
+import { checked, textRule } from '../base/rules';
+import { counted } from '../base/words';
 import { createLimited } from '../pro/limits';
 import { derived } from '../storage/derived';
 import type { Exhibition } from '../storage/records';
-import { counted } from '../words';
+import type { Storage } from '../storage/storage';
 
 export const SLIDE_SECONDS = { min: 3, usual: 5, max: 15 };
 

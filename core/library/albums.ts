@@ -1,16 +1,15 @@
 import { z } from 'zod';
 
-import type { Storage } from '../pegline';
+import { checked } from '../base/rules';
 import { createLimited } from '../pro/limits';
 import { derived } from '../storage/derived';
 import type { Album } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
+import { itemId } from '../storage/relations';
+import type { Snapshot } from '../storage/snapshot';
+import type { Storage } from '../storage/storage';
+import { albumNameKey, albumNameRule } from './album-names';
 import { existingId } from './artworks';
-import { ALBUM, itemId } from './collections';
-import { checked, textRule } from './rules';
-
-/** Two album names are the same if their keys are. */
-export const albumNameKey = (name: string): string => name.trim().normalize().toLowerCase();
+import { ALBUM } from './collections';
 
 export interface AlbumInput {
   name: string;
@@ -22,7 +21,7 @@ export function albumRule(albums: Album[], ownId?: string): z.ZodType<AlbumInput
   const isFree = (name: string): boolean =>
     albums.every((album) => album.id === ownId || albumNameKey(album.name) !== albumNameKey(name));
   return z.object({
-    name: textRule(60, 'Enter a name.').refine(isFree, 'You already have an album with this name.'),
+    name: albumNameRule.refine(isFree, 'You already have an album with this name.'),
     childId: z.string().nullable(),
   });
 }
@@ -55,7 +54,6 @@ export function createAlbum(storage: Storage, input: AlbumInput): Promise<Album>
     return createLimited(storage, tx, 'albums', {
       name,
       childId: existingId(tx, 'children', childId),
-      coverArtworkId: null,
     });
   });
 }

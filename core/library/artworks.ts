@@ -1,14 +1,17 @@
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
-import type { Storage } from '../pegline';
-import { turned } from '../pictures/geometry';
-import type { Table } from '../storage/records';
+import { turned } from '../base/geometry';
+import { isMadeOn } from '../base/made-on';
+import { checked, textRule } from '../base/rules';
+import { derived } from '../storage/derived';
+import type { VoiceNote } from '../storage/records';
+import type { Snapshot } from '../storage/snapshot';
+import type { Storage } from '../storage/storage';
+import type { Table } from '../storage/tables';
 import type { Transaction } from '../storage/transaction';
-import { COLLECTIONS } from './collections';
-import { isMadeOn } from './made-on';
 import { byCapture, ordering } from './ordering';
-import { checked, textRule } from './rules';
+import { removeWithUndo, type Removal } from './recently-deleted';
 
 export const distinctTags = (tags: string[]): string[] => uniqBy(tags, (tag) => tag.toLowerCase());
 
@@ -41,7 +44,7 @@ export function editArtworks({ store }: Storage, ids: string[], edit: ArtworkEdi
   );
 }
 
-/** Turns pieces or drafts a quarter clockwise. The darkroom rewrites their files afterwards. */
+/** Turns pieces or drafts a quarter clockwise. The picture maker rewrites their files afterwards. */
 export function rotatePieces({ store }: Storage, table: 'artworks' | 'drafts', ids: string[]): Promise<void> {
   return store.write(
     (tx) => {
@@ -51,24 +54,16 @@ export function rotatePieces({ store }: Storage, table: 'artworks' | 'drafts', i
   );
 }
 
-/** Removes pieces with all that hangs on them: list items, covers, voice notes and files. */
-export function removeArtworks(tx: Transaction, ids: string[]): void {
-  const removed = new Set(ids);
-  for (const kind of COLLECTIONS) {
-    for (const item of tx.all(kind.table)) {
-      if (removed.has(item.artworkId)) tx.remove(kind.table, item.id);
-    }
-  }
-  for (const table of ['albums', 'books'] as const) {
-    for (const { id, coverArtworkId } of tx.all(table)) {
-      if (coverArtworkId && removed.has(coverArtworkId)) tx.update(table, id, { coverArtworkId: null });
-    }
-  }
-  for (const id of ids) {
-    for (const table of ['voiceNotes', 'pictures', 'artworks'] as const) tx.remove(table, id);
-  }
-}
+/** Moves pieces to Recently Deleted. Their list places, covers and voice notes wait with them. */
+export const deleteArtworks = (storage: Storage, ids: string[]): Promise<Removal> =>
+  removeWithUndo(storage, (tx) => ids.forEach((id) => tx.remove('artworks', id)));
 
-export function deleteArtworks({ store }: Storage, ids: string[]): Promise<void> {
-  return store.write((tx) => removeArtworks(tx, ids));
-}
+const notesByPiece = derived(
+  ['voiceNotes'],
+  ({ voiceNotes }) => new Map([...voiceNotes.values()].map((note) => [note.artworkId, note])),
+);
+
+export const voiceNoteOf = (
+  snapshot: Pick<Snapshot, 'voiceNotes'>,
+  artworkId: string,
+): VoiceNote | undefined => notesByPiece(snapshot).get(artworkId);

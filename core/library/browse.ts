@@ -1,13 +1,13 @@
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 
+import { yearOf } from '../base/made-on';
 import { derived } from '../storage/derived';
 import type { Artwork } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
+import type { Snapshot } from '../storage/snapshot';
 import { albumPieceIds, albumsByPiece, listAlbums } from './albums';
 import { listArtworks } from './artworks';
 import { listChildren } from './children';
-import { yearOf } from './made-on';
 import { byCapture, compareText, ordering, type Ordering } from './ordering';
 import { search } from './search';
 

@@ -1,6 +1,6 @@
+import { formatMadeOn, yearOf } from '../base/made-on';
 import type { Artwork, Child } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
-import { formatMadeOn, yearOf } from './made-on';
+import type { Snapshot } from '../storage/snapshot';
 
 export const childOf = (
   { children }: Pick<Snapshot, 'children'>,

@@ -1,12 +1,12 @@
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
-import type { Storage } from '../pegline';
+import { checked, textRule } from '../base/rules';
 import { createLimited } from '../pro/limits';
 import { derived } from '../storage/derived';
-import type { Child } from '../storage/records';
-import { removeArtworks } from './artworks';
-import { checked, textRule } from './rules';
+import { hexColourSchema, type Child } from '../storage/records';
+import type { Storage } from '../storage/storage';
+import { removeWithUndo, type Removal } from './recently-deleted';
 
 export const CRAYONS = {
   Red: '#DE5246',
@@ -28,7 +28,7 @@ export const childRule = z.object({
     .int(YEAR_HINT)
     .refine((year) => year >= 1900 && year <= new Date().getFullYear(), YEAR_HINT)
     .nullable(),
-  colour: z.string().regex(/^#[0-9A-F]{6}$/i),
+  colour: hexColourSchema,
 });
 
 export type ChildInput = z.infer<typeof childRule>;
@@ -46,15 +46,11 @@ export function updateChild({ store }: Storage, id: string, input: ChildInput): 
   return store.write((tx) => tx.update('children', id, checked(childRule, input)));
 }
 
-/** The child's albums stay either way. */
-export function deleteChild({ store }: Storage, id: string, theirArt: 'keep' | 'delete'): Promise<void> {
-  return store.write((tx) => {
-    const theirs = (table: 'artworks' | 'albums'): string[] =>
-      tx.all(table).flatMap((record) => (record.childId === id ? record.id : []));
-    if (theirArt === 'delete') removeArtworks(tx, theirs('artworks'));
-    for (const table of ['artworks', 'albums'] as const) {
-      for (const recordId of theirs(table)) tx.update(table, recordId, { childId: null });
-    }
+/** The child's albums stay either way. Art that is kept shows no child, until the child is restored. */
+export function deleteChild(storage: Storage, id: string, theirArt: 'keep' | 'delete'): Promise<Removal> {
+  return removeWithUndo(storage, (tx) => {
+    const taken = theirArt === 'delete' ? tx.all('artworks').filter(({ childId }) => childId === id) : [];
+    for (const artwork of taken) tx.remove('artworks', artwork.id, id);
     tx.remove('children', id);
   });
 }

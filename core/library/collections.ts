@@ -1,11 +1,14 @@
 import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
 
-import type { Storage } from '../pegline';
 import { derived } from '../storage/derived';
-import type { Records } from '../storage/records';
-import type { Fields, Snapshot, Transaction } from '../storage/transaction';
+import { itemId } from '../storage/relations';
+import type { Snapshot } from '../storage/snapshot';
+import type { Storage } from '../storage/storage';
+import type { NewFields, Records } from '../storage/tables';
+import type { Transaction } from '../storage/transaction';
 import { compareText } from './ordering';
+import { removeWithUndo, type Removal } from './recently-deleted';
 
 type OwnerTable = 'albums' | 'books' | 'exhibitions';
 export type ItemTable = 'albumItems' | 'bookPages' | 'exhibitionItems';
@@ -15,7 +18,7 @@ export interface Collection<T extends ItemTable = ItemTable> {
   owners: OwnerTable;
   table: T;
   ownerIdOf(item: Records[T]): string;
-  newItem(ownerId: string, placed: { artworkId: string; position: number }): Fields<T>;
+  newItem(ownerId: string, placed: { artworkId: string; position: number }): NewFields<T>;
   /** One owner's items in order. The array is stable until the table changes. */
   items(snapshot: Pick<Snapshot, T>, ownerId: string): Records[T][];
 }
@@ -27,7 +30,7 @@ const byPosition = (a: Records[ItemTable], b: Records[ItemTable]): number =>
 
 function collection<T extends ItemTable>(kind: Omit<Collection<T>, 'items'>): Collection<T> {
   const byOwner = derived([kind.table], (snapshot) =>
-    groupBy([...(snapshot as Snapshot)[kind.table].values()].sort(byPosition), kind.ownerIdOf),
+    groupBy(([...snapshot[kind.table].values()] as Records[T][]).sort(byPosition), kind.ownerIdOf),
   );
   return { ...kind, items: (snapshot, ownerId) => byOwner(snapshot)[ownerId] ?? NO_ITEMS };
 }
@@ -43,7 +46,7 @@ export const BOOK = collection({
   owners: 'books',
   table: 'bookPages',
   ownerIdOf: (page) => page.bookId,
-  newItem: (bookId, placed) => ({ bookId, ...placed, showCaption: null }),
+  newItem: (bookId, placed) => ({ bookId, ...placed }),
 });
 
 export const EXHIBITION = collection({
@@ -54,9 +57,6 @@ export const EXHIBITION = collection({
 });
 
 export const COLLECTIONS: Collection[] = [ALBUM, BOOK, EXHIBITION];
-
-/** The same on every device, so adding one piece on two of them makes one item. */
-export const itemId = (ownerId: string, artworkId: string): string => `${ownerId}_${artworkId}`;
 
 const itemsIn = (tx: Transaction, kind: Collection, ownerId: string): Records[ItemTable][] =>
   tx
@@ -75,14 +75,6 @@ export function appendItems(tx: Transaction, kind: Collection, ownerId: string, 
   }
 }
 
-/** Takes a piece out of a list, and off its cover. */
-function removeItem(tx: Transaction, kind: Collection, ownerId: string, artworkId: string): void {
-  tx.remove(kind.table, itemId(ownerId, artworkId));
-  if (kind.owners !== 'exhibitions' && tx.get(kind.owners, ownerId)?.coverArtworkId === artworkId) {
-    tx.update(kind.owners, ownerId, { coverArtworkId: null });
-  }
-}
-
 export function addPieces(
   { store }: Storage,
   kind: Collection,
@@ -92,14 +84,14 @@ export function addPieces(
   return store.write((tx) => appendItems(tx, kind, ownerId, artworkIds));
 }
 
-export function removePieces(
-  { store }: Storage,
+/** Takes pieces out of a list, and off its cover. */
+export const removePieces = (
+  storage: Storage,
   kind: Collection,
   ownerId: string,
   artworkIds: string[],
-): Promise<void> {
-  return store.write((tx) => artworkIds.forEach((artworkId) => removeItem(tx, kind, ownerId, artworkId)));
-}
+): Promise<Removal> =>
+  removeWithUndo(storage, (tx) => artworkIds.forEach((id) => tx.remove(kind.table, itemId(ownerId, id))));
 
 /** Writes only the moved item, at a position between its new neighbours. */
 export function movePiece(
@@ -131,10 +123,6 @@ export function movePiece(
   );
 }
 
-/** Deletes an album, book or exhibition. Its art stays. */
-export function deleteCollection({ store }: Storage, kind: Collection, ownerId: string): Promise<void> {
-  return store.write((tx) => {
-    for (const item of itemsIn(tx, kind, ownerId)) tx.remove(kind.table, item.id);
-    tx.remove(kind.owners, ownerId);
-  });
-}
+/** Moves an album, book or exhibition to Recently Deleted. Its art stays. */
+export const deleteCollection = (storage: Storage, kind: Collection, ownerId: string): Promise<Removal> =>
+  removeWithUndo(storage, (tx) => tx.remove(kind.owners, ownerId));

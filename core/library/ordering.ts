@@ -1,6 +1,6 @@
 import { derived } from '../storage/derived';
 import type { Artwork } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
+import type { Snapshot } from '../storage/snapshot';
 
 type Compare = (a: Artwork, b: Artwork) => number;
 export type Ordering = (snapshot: Pick<Snapshot, 'artworks' | 'pictures'>) => Artwork[];

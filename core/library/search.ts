@@ -1,5 +1,5 @@
 import type { Album, Artwork, Child } from '../storage/records';
-import type { Snapshot } from '../storage/transaction';
+import type { Snapshot } from '../storage/snapshot';
 import { albumPieceIds } from './albums';
 import { fold } from './fold';
 

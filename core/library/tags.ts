@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
 
 import { derived } from '../storage/derived';
-import type { Snapshot } from '../storage/transaction';
+import type { Snapshot } from '../storage/snapshot';
 import { artworkRule } from './artworks';
 import { fold } from './fold';
 

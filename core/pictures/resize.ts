@@ -1,6 +1,6 @@
+import { isWholeJpeg, jpegFrame } from '../pixels/jpeg';
+import { UNDECODABLE, type Jpeg } from '../pixels/skia';
 import type { CoreServices } from '../services';
-import { isWholeJpeg, jpegFrame } from './jpeg';
-import { UNDECODABLE, type Jpeg } from './skia';
 
 function measured(bytes: Uint8Array): Jpeg {
   const frame = isWholeJpeg(bytes) && jpegFrame(bytes);
@@ -10,7 +10,7 @@ function measured(bytes: Uint8Array): Jpeg {
 
 /**
  * A stored picture with its long side at most `longSide`: the file itself if that is small enough. Throws if the
- * file is missing or cut off, which `darkroom.repair` mends.
+ * file is missing or cut off, which `pictureMaker.repair` mends.
  */
 export async function resizePicture(
   { files, decoder, pixels }: Pick<CoreServices, 'files' | 'decoder' | 'pixels'>,

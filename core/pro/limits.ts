@@ -1,7 +1,7 @@
-import { UserError } from '../errors';
-import type { Storage } from '../pegline';
-import type { Records } from '../storage/records';
-import type { Fields, Transaction } from '../storage/transaction';
+import { UserError } from '../base/errors';
+import type { Storage } from '../storage/storage';
+import type { NewFields, Records } from '../storage/tables';
+import type { Transaction } from '../storage/transaction';
 
 const FREE_LIMITS = { children: 1, albums: 10, exhibitions: 1, books: 2 } as const;
 
@@ -25,6 +25,8 @@ export class LimitError extends UserError {
   }
 }
 
+export const isLimited = (table: string): table is LimitedTable => table in FREE_LIMITS;
+
 export const isPro = ({ settings }: Storage): boolean => settings.getState().entitlement.isPro;
 
 export function requirePro(storage: Storage, limit: Limit): void {
@@ -45,8 +47,8 @@ export function createLimited<T extends LimitedTable>(
   storage: Storage,
   tx: Transaction,
   table: T,
-  fields: Omit<Fields<T>, 'createdAt'>,
+  fields: Omit<NewFields<T>, 'createdAt'>,
 ): Records[T] {
   requireRoom(storage, table, tx.all(table).length);
-  return tx.put(table, storage.services.newId(), { ...fields, createdAt: tx.now } as Fields<T>);
+  return tx.put(table, storage.services.newId(), { ...fields, createdAt: tx.now } as NewFields<T>);
 }

@@ -1,7 +1,7 @@
-import { UserError } from '../errors';
-import type { Storage } from '../pegline';
+import { UserError } from '../base/errors';
+import type { Billing, Entitlement, Product } from '../services/billing';
 import type { Settings } from '../storage/settings';
-import type { Billing, Entitlement, Product } from './billing';
+import type { Storage } from '../storage/storage';
 
 async function askStore<Answer>(
   { services }: Storage,

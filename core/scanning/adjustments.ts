@@ -1,11 +1,12 @@
-import { UserError } from '../errors';
-import type { Storage } from '../pegline';
-import { isConvex, isWholePhoto, turned, type Quad } from '../pictures/geometry';
-import type { Draft, Recipe, Rotation } from '../storage/records';
+import { UserError } from '../base/errors';
+import { isConvex, isWholePhoto, turned, type Quad, type Rotation } from '../base/geometry';
+import type { ColourChoice, Look, Recipe } from '../base/recipe';
+import type { Draft } from '../storage/local-records';
+import type { Storage } from '../storage/storage';
 import type { Transaction } from '../storage/transaction';
 
 /** How a picture is made from its original, which itself never changes. */
-export type Adjustment = Partial<Pick<Draft, 'cropQuad' | 'rotation' | 'brighten' | 'doubtful'>>;
+export type Adjustment = Partial<Look & Pick<Draft, 'doubtful'>>;
 
 /** An import in which a sheet was found, and which is still uncropped. */
 export const isCropOffered = ({ source, foundQuad, cropQuad }: Draft): boolean =>
@@ -55,7 +56,7 @@ export function cropAllImports({ store }: Storage): Promise<void> {
   });
 }
 
-type Finish = Pick<Recipe, 'rotation' | 'brighten'>;
+type Finish = Pick<Recipe, 'rotation' | 'colour'>;
 
 function changeAll({ store }: Storage, change: (card: Finish) => Partial<Finish>): Promise<void> {
   return store.write(
@@ -70,11 +71,11 @@ function changeAll({ store }: Storage, change: (card: Finish) => Partial<Finish>
 export const rotateAll = (storage: Storage, by: Rotation): Promise<void> =>
   changeAll(storage, ({ rotation }) => ({ rotation: turned(rotation, by) }));
 
-export const brightenAll = (storage: Storage, brighten: boolean): Promise<void> =>
-  changeAll(storage, () => ({ brighten }));
+export const colourAll = (storage: Storage, colour: ColourChoice): Promise<void> =>
+  changeAll(storage, () => ({ colour }));
 
 /** Searches a piece's original for its sheet. */
-export async function findEdges({ services }: Storage, { originalPath }: Recipe): Promise<Quad | null> {
+export async function findSheetIn({ services }: Storage, { originalPath }: Recipe): Promise<Quad | null> {
   const photo = await services.files.read(originalPath);
   return (await services.pixels.run('look', { photo, effort: 'still' })).finding.quad;
 }

@@ -1,5 +1,5 @@
-import { distance } from '../pictures/geometry';
-import type { Sighting } from '../pictures/jobs';
+import { distance } from '../base/geometry';
+import type { Sighting } from '../pixels/jobs';
 import { looksAlike } from './likeness';
 
 /** `none`: no sheet in view. `taken`: the sheet in view is the one that was shot last. */
@@ -14,7 +14,7 @@ const GONE_MS = 1200;
 const VIEWS_KEPT = 6;
 
 /** The frames since the view last changed. */
-interface Spell {
+interface SteadyRun {
   first: Sighting;
   since: number;
   views: Sighting[];
@@ -32,26 +32,26 @@ export interface AutoShutter {
 }
 
 export function createAutoShutter(): AutoShutter {
-  let spell: Spell | null = null;
+  let run: SteadyRun | null = null;
   let taken: Sighting[] = [];
   return {
     see(sighting, at) {
-      if (!spell || !holdsStill(spell.first, sighting)) spell = { first: sighting, since: at, views: [] };
+      if (!run || !holdsStill(run.first, sighting)) run = { first: sighting, since: at, views: [] };
       if (!sighting.finding.quad) {
-        if (at - spell.since >= GONE_MS) taken = [];
+        if (at - run.since >= GONE_MS) taken = [];
         return 'none';
       }
       if (taken.some((view) => looksAlike(view, sighting))) {
-        // The next sheet must look new for a whole spell of its own, so one odd frame sets nothing off.
-        spell = null;
+        // The next sheet must look new for a whole run of its own, so one odd frame sets nothing off.
+        run = null;
         return 'taken';
       }
-      spell.views = [...spell.views, sighting].slice(-VIEWS_KEPT);
-      return at - spell.since >= STEADY_MS ? 'steady' : 'moving';
+      run.views = [...run.views, sighting].slice(-VIEWS_KEPT);
+      return at - run.since >= STEADY_MS ? 'steady' : 'moving';
     },
     noteShot() {
-      if (spell) taken = spell.views;
-      spell = null;
+      if (run) taken = run.views;
+      run = null;
     },
   };
 }

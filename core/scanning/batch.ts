@@ -1,18 +1,22 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
-import { isOutOfSpace, NoSpaceError, throwIfCancelled, UserError } from '../errors';
+import { isOutOfSpace, NoSpaceError, UserError } from '../base/errors';
+import type { MadeOn } from '../base/made-on';
+import { recipeIn } from '../base/recipe';
+import { listed, quoted } from '../base/words';
+import { throwIfCancelled, type WorkOptions } from '../base/work';
 import { existingId } from '../library/artworks';
 import { ALBUM, appendItems } from '../library/collections';
-import type { MadeOn } from '../library/made-on';
-import type { Pegline, Storage } from '../pegline';
-import type { WorkOptions } from '../services';
 import { derived } from '../storage/derived';
-import type { Draft } from '../storage/records';
+import type { Draft } from '../storage/local-records';
+import type { Storage } from '../storage/storage';
 import type { Transaction } from '../storage/transaction';
-import { counted } from '../words';
 import { binnedIds, removeCards } from './bin';
-import type { IncomingPhoto } from './intake';
+import type { IncomingPhoto, Scanning } from './intake';
+
+/** After a batch of this many the paper is likely to go, so the Library suggests a backup. */
+const LARGE_BATCH = 10;
 
 export interface BatchDetails {
   childId: string | null;
@@ -38,7 +42,7 @@ export const listDrafts = derived(['shots', 'drafts'], (records) =>
 
 /** Takes in every photo that it can, in order, and then fails with the names of those it couldn't. */
 export async function addPhotos(
-  { intake }: Pegline,
+  { intake }: Scanning,
   photos: IncomingPhoto[],
   onAdded?: () => void,
 ): Promise<void> {
@@ -46,12 +50,14 @@ export async function addPhotos(
   for (const photo of photos)
     await intake.add(photo).then(onAdded, (error: unknown) => missed.push({ name: photo.name, error }));
   if (missed.length === 0) return;
-  const names = missed.slice(0, 3).map(({ name }) => `“${name}”`);
-  const others = missed.length > names.length ? ` and ${counted(missed.length - names.length, 'other')}` : '';
+  const names = listed(
+    missed.map(({ name }) => quoted(name)),
+    3,
+  );
   const advice = missed.some(({ error }) => isOutOfSpace(error))
     ? new NoSpaceError().message
     : 'Please try again.';
-  throw new UserError(`${names.join(', ')}${others} couldn’t be added. ${advice}`);
+  throw new UserError(`${names} couldn’t be added. ${advice}`);
 }
 
 export function discardCards({ store }: Storage, ids: string[]): Promise<void> {
@@ -64,16 +70,13 @@ export function discardBatch({ store }: Storage): Promise<void> {
 
 /** The artwork takes over the draft's id, original and picture, so no file moves. */
 function keepDraft(tx: Transaction, draft: Draft, details: BatchDetails, createdAt: number): string {
-  const { id, position, foundQuad, doubtful, takenOn, binned, ...recipeAndSource } = draft;
+  const { id, source, takenOn } = draft;
   tx.remove('drafts', id);
   return tx.put('artworks', id, {
-    ...recipeAndSource,
+    ...recipeIn(draft),
+    source,
     childId: existingId(tx, 'children', details.childId),
     madeOn: (details.ownDates && takenOn) || details.madeOn,
-    title: '',
-    note: '',
-    tags: [],
-    favourite: false,
     createdAt,
   }).id;
 }
@@ -94,21 +97,24 @@ function keepDrafts(tx: Transaction, ids: string[], details: BatchDetails): stri
  * already named as unreadable are dropped; one that only now turns out so stays, to be named.
  */
 export async function saveBatch(
-  pegline: Pegline,
+  library: Scanning,
   details: BatchDetails,
   { signal, onProgress }: WorkOptions = {},
 ): Promise<string[]> {
-  const { store, intake, darkroom, settings } = pegline;
+  const { store, intake, pictureMaker, settings } = library;
   const [unreadable, ids] = partition(listCardIds(store.getState()), intake.isHopeless);
   await store.write((tx) => removeCards(tx, [...unreadable, ...binnedIds(tx.before)]));
-  await settings.update({ lastChildId: details.childId });
+  await settings.update({
+    lastChildId: details.childId,
+    ...(ids.length >= LARGE_BATCH && { backupSuggestion: 'due' }),
+  });
   const finished: string[] = [];
   let failure: unknown;
   for (const [index, id] of ids.entries()) {
     onProgress?.(index, ids.length);
     try {
       await intake.finish(id);
-      await darkroom.finish(id);
+      await pictureMaker.finish(id);
       finished.push(id);
     } catch (error) {
       if (!intake.isHopeless(id)) failure = error;

@@ -1,5 +1,6 @@
-import type { Storage } from '../pegline';
-import type { Snapshot, Transaction } from '../storage/transaction';
+import type { Snapshot } from '../storage/snapshot';
+import type { Storage } from '../storage/storage';
+import type { Transaction } from '../storage/transaction';
 
 export function removeCards(tx: Transaction, ids: string[]): void {
   for (const id of ids) {

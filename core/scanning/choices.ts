@@ -1,6 +1,8 @@
-import type { Storage } from '../pegline';
-import type { BatchChoices } from '../storage/records';
-import type { Fields, Snapshot, Transaction } from '../storage/transaction';
+import type { BatchChoices } from '../storage/local-records';
+import type { Snapshot } from '../storage/snapshot';
+import type { Storage } from '../storage/storage';
+import type { Fields } from '../storage/tables';
+import type { Transaction } from '../storage/transaction';
 
 const ID = 'batch';
 

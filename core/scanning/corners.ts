@@ -1,5 +1,4 @@
-import { distance, isConvex, WHOLE_PHOTO, type Point, type Quad } from '../pictures/geometry';
-import type { Rotation } from '../storage/records';
+import { distance, isConvex, WHOLE_PHOTO, type Point, type Quad, type Rotation } from '../base/geometry';
 
 /** A box in fractions of the photo. */
 export interface Reach {

@@ -3,15 +3,17 @@ import noop from 'lodash/noop';
 import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { messageOf } from '../errors';
-import type { Storage } from '../pegline';
-import { developPhoto, UnreadablePhotoError } from '../pictures/develop';
-import { WHOLE_PHOTO } from '../pictures/geometry';
-import { createQueue } from '../queue';
-import type { Shot, Source } from '../storage/records';
-import { createWorker } from '../worker';
-import { forgetChoices } from './choices';
+import { messageOf } from '../base/errors';
+import { WHOLE_PHOTO } from '../base/geometry';
+import { createQueue } from '../base/queue';
+import { createWorker } from '../base/worker';
+import type { WithPictures } from '../pictures/picture-maker';
+import type { Shot } from '../storage/local-records';
+import type { Source } from '../storage/records';
+import type { Storage } from '../storage/storage';
 import { binnedIds, removeCards } from './bin';
+import { forgetChoices } from './choices';
+import { readPhoto, UnreadablePhotoError } from './read-photo';
 
 export interface IncomingPhoto {
   uri: string;
@@ -36,16 +38,18 @@ export interface Intake {
   settled(): Promise<void>;
 }
 
-async function develop({ services, store, vault }: Storage, shot: Shot): Promise<void> {
+export type Scanning = WithPictures & { intake: Intake };
+
+async function makeDraft({ services, store, fileKeeper }: Storage, shot: Shot): Promise<void> {
   const { id, position, source, name, rawPath, precropped, replaces } = shot;
-  const { original, finding, takenOn } = await developPhoto(services, { path: rawPath, name });
+  const { original, finding, takenOn } = await readPhoto(services, { path: rawPath, name });
   const foundQuad = precropped ? null : finding.quad;
-  await vault.withNewFiles(async (newFiles) => {
+  await fileKeeper.withNewFiles(async (newFiles) => {
     const originalPath = await newFiles.write('originals', 'jpg', original.bytes);
     const kept = await store.write((tx) => {
       const current = tx.get('shots', id);
       if (!current) return null;
-      const { autoCrop, rotation, brighten } = current;
+      const { autoCrop, rotation, colour } = current;
       removeCards(tx, replaces ? [id, replaces] : [id]);
       return tx.put('drafts', id, {
         position,
@@ -55,19 +59,19 @@ async function develop({ services, store, vault }: Storage, shot: Shot): Promise
         originalHeight: original.height,
         cropQuad: (autoCrop && foundQuad) || WHOLE_PHOTO,
         rotation,
-        brighten,
+        colour,
         foundQuad,
         doubtful: !precropped && finding.doubtful,
         takenOn: source === 'import' ? takenOn : null,
         binned: false,
       });
     });
-    if (!kept) await vault.discard([originalPath]);
+    if (!kept) await fileKeeper.discard([originalPath]);
   });
 }
 
 export function createIntake(storage: Storage): Intake {
-  const { services, store, vault } = storage;
+  const { services, store, fileKeeper } = storage;
   const problems = createStore<Record<string, string>>(() => ({}));
   const hopeless = new Set<string>();
   const attempts = new Map<string, Promise<void>>();
@@ -79,7 +83,7 @@ export function createIntake(storage: Storage): Intake {
     if (!shot) return;
     if (id in problems.getState()) problems.setState(omit(problems.getState(), id), true);
     try {
-      await develop(storage, shot);
+      await makeDraft(storage, shot);
     } catch (error) {
       // A shot discarded meanwhile took its file along.
       if (!store.getState().shots.has(id)) return;
@@ -109,7 +113,7 @@ export function createIntake(storage: Storage): Intake {
   });
 
   const add: Intake['add'] = ({ uri, name, source, precropped = false, replaces }) =>
-    vault.withNewFiles(async (newFiles) => {
+    fileKeeper.withNewFiles(async (newFiles) => {
       const id = services.newId();
       const rawPath = await newFiles.adopt('inbox', 'photo', uri);
       await store.write((tx) => {
@@ -126,7 +130,7 @@ export function createIntake(storage: Storage): Intake {
           replaces: replaced?.id ?? null,
           autoCrop: source === 'scan',
           rotation: 0,
-          brighten: replaced?.brighten ?? false,
+          colour: replaced?.colour ?? 'asShot',
         });
       });
       void settled();

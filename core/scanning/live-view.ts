@@ -1,7 +1,6 @@
-import { turnedSize, type Quad, type Size } from '../pictures/geometry';
-import type { Sighting } from '../pictures/jobs';
+import { turnedSize, type Quad, type Rotation, type Size } from '../base/geometry';
+import type { Sighting } from '../pixels/jobs';
 import type { CoreServices } from '../services';
-import type { Rotation } from '../storage/records';
 import { turnQuad } from './corners';
 import { looksAlike } from './likeness';
 

@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Pegline } from '../pegline';
-import { createQueue } from '../queue';
+import { createQueue } from '../base/queue';
 import { listCards } from './batch';
+import type { Scanning } from './intake';
 
 /** About what one photo takes. Asked for first, so that the parent hears of a full disk while the sheet is still there. */
 const SHOT_BYTES = 6 * 1024 * 1024;
@@ -17,7 +17,7 @@ export interface Shutter {
   settled(): Promise<void>;
 }
 
-export function createShutter({ intake, store, vault }: Pegline): Shutter {
+export function createShutter({ intake, store, fileKeeper }: Scanning): Shutter {
   const pending = createStore(() => 0);
   const [atCamera, atDisk] = [createQueue(), createQueue()];
   return {
@@ -25,7 +25,7 @@ export function createShutter({ intake, store, vault }: Pegline): Shutter {
     settled: () => atDisk(async () => undefined),
     press(capture, replaces) {
       pending.setState((count) => count + 1);
-      const photo = atCamera(() => vault.requireSpace(SHOT_BYTES).then(capture));
+      const photo = atCamera(() => fileKeeper.requireSpace(SHOT_BYTES).then(capture));
       // Its failure is reported in its turn, below.
       photo.catch(noop);
       return atDisk(async () => {

@@ -1,8 +1,7 @@
-import type { Table } from './records';
-import type { Snapshot } from './transaction';
+import type { Snapshot } from './snapshot';
 
 /** A query that runs again only when one of the tables it names has changed, so its result is stable. */
-export function derived<T extends Table, Result>(
+export function derived<T extends keyof Snapshot, Result>(
   tables: T[],
   compute: (snapshot: Pick<Snapshot, T>) => Result,
 ): (snapshot: Pick<Snapshot, T>) => Result {

@@ -1,58 +1,68 @@
-import { UserError } from '../errors';
-import type { Database } from '../services';
-import { inTransaction } from './sql';
+import mapValues from 'lodash/mapValues';
 
-const VERSIONED = `id TEXT PRIMARY KEY NOT NULL, updatedAt INTEGER NOT NULL, updatedBy TEXT NOT NULL,
-  deleted BOOLEAN NOT NULL`;
-const RECIPE = `originalPath TEXT NOT NULL, originalWidth INTEGER NOT NULL, originalHeight INTEGER NOT NULL,
-  cropQuad JSON_TEXT NOT NULL, rotation INTEGER NOT NULL, brighten BOOLEAN NOT NULL`;
+import { UserError } from '../base/errors';
+import type { Database, SqlValue } from '../services';
+import { createTable, eraseLog, inTransaction, selectAll, upsert } from './sql';
+import { TABLES, type Row, type Table } from './tables';
+import { FORMAT_VERSION, upgradeRow } from './upgrade';
 
-/** Migration N takes `user_version` from N − 1 to N. A released migration is never edited. */
-const MIGRATIONS = [
-  `
-  CREATE TABLE children (${VERSIONED}, name TEXT NOT NULL, birthYear INTEGER, colour TEXT NOT NULL,
-    createdAt INTEGER NOT NULL);
-  CREATE TABLE artworks (${VERSIONED}, ${RECIPE}, childId TEXT, title TEXT NOT NULL, madeOn TEXT NOT NULL,
-    favourite BOOLEAN NOT NULL, note TEXT NOT NULL, tags JSON_TEXT NOT NULL, source TEXT NOT NULL,
-    createdAt INTEGER NOT NULL);
-  CREATE TABLE albums (${VERSIONED}, name TEXT NOT NULL, childId TEXT, coverArtworkId TEXT,
-    createdAt INTEGER NOT NULL);
-  CREATE TABLE books (${VERSIONED}, title TEXT NOT NULL, subtitle TEXT NOT NULL, coverArtworkId TEXT,
-    template TEXT NOT NULL, paper TEXT NOT NULL, showCaptions BOOLEAN NOT NULL, lastExportAt INTEGER,
-    exportCount INTEGER NOT NULL, createdAt INTEGER NOT NULL);
-  CREATE TABLE exhibitions (${VERSIONED}, name TEXT NOT NULL, slideSeconds INTEGER NOT NULL,
-    showCaptions BOOLEAN NOT NULL, createdAt INTEGER NOT NULL);
-  CREATE TABLE albumItems (${VERSIONED}, albumId TEXT NOT NULL, artworkId TEXT NOT NULL, position REAL NOT NULL);
-  CREATE TABLE bookPages (${VERSIONED}, bookId TEXT NOT NULL, artworkId TEXT NOT NULL, position REAL NOT NULL,
-    showCaption BOOLEAN);
-  CREATE TABLE exhibitionItems (${VERSIONED}, exhibitionId TEXT NOT NULL, artworkId TEXT NOT NULL,
-    position REAL NOT NULL);
-  CREATE TABLE voiceNotes (${VERSIONED}, artworkId TEXT NOT NULL, filePath TEXT NOT NULL,
-    durationMs INTEGER NOT NULL, createdAt INTEGER NOT NULL);
+class UnreadableRecordError extends Error {}
 
-  CREATE TABLE shots (id TEXT PRIMARY KEY NOT NULL, position REAL NOT NULL, source TEXT NOT NULL,
-    name TEXT NOT NULL, rawPath TEXT NOT NULL, precropped BOOLEAN NOT NULL, replaces TEXT,
-    autoCrop BOOLEAN NOT NULL, rotation INTEGER NOT NULL, brighten BOOLEAN NOT NULL);
-  CREATE TABLE drafts (id TEXT PRIMARY KEY NOT NULL, ${RECIPE}, position REAL NOT NULL, source TEXT NOT NULL,
-    foundQuad JSON_TEXT, doubtful BOOLEAN NOT NULL, takenOn TEXT, binned BOOLEAN NOT NULL);
-  CREATE TABLE batchChoices (id TEXT PRIMARY KEY NOT NULL, childId TEXT, albumId TEXT, madeOn TEXT,
-    ownDates BOOLEAN NOT NULL);
-  CREATE TABLE pictures (id TEXT PRIMARY KEY NOT NULL, imagePath TEXT NOT NULL, thumbPath TEXT NOT NULL,
-    width INTEGER NOT NULL, height INTEGER NOT NULL, rotation INTEGER NOT NULL, cropKey TEXT NOT NULL);
-  CREATE TABLE syncMarks (id TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
-  `,
-];
+/** Tells a database that is past reading from a failure that may pass, such as a lock or a full disk. */
+export const isDamagedDatabase = (error: unknown): boolean =>
+  error instanceof UnreadableRecordError ||
+  error instanceof SyntaxError ||
+  /malformed|not a database|no such (table|column)|unsupported file format|SQLITE_CORRUPT/i.test(
+    String(error),
+  );
 
+/** Version 1 kept each field in a column, whose declared type says how to read it. */
+async function selectColumns(database: Database, table: Table): Promise<unknown[]> {
+  const columns = await database.all<{ name: string; type: string }>(`PRAGMA table_info(${table})`);
+  const types = new Map(columns.map(({ name, type }) => [name, type]));
+  const read = (value: SqlValue, name: string): unknown => {
+    if (value === null) return null;
+    if (types.get(name) === 'BOOLEAN') return value === 1;
+    return types.get(name) === 'JSON_TEXT' ? JSON.parse(String(value)) : value;
+  };
+  const rows = await database.all<Record<string, SqlValue>>(`SELECT * FROM ${table}`);
+  return rows.map((row) => mapValues(row, read));
+}
+
+async function readOlder(database: Database, table: Table, version: number): Promise<Row[]> {
+  const rows = await (version === 1 ? selectColumns(database, table) : selectAll(database, table));
+  return rows.map((older) => {
+    const row = upgradeRow(table, older, version);
+    if (!row) throw new UnreadableRecordError(`A record in ${table} can’t be read.`);
+    return row;
+  });
+}
+
+/** Brings a new or older database to the current version, wholly or not at all. */
 export async function migrate(database: Database): Promise<void> {
   const [{ user_version: version }] = await database.all<{ user_version: number }>('PRAGMA user_version');
-  if (version > MIGRATIONS.length) {
+  if (version > FORMAT_VERSION) {
     throw new UserError('This library was saved by a newer version of Pegline. Update the app to open it.');
   }
   // The whole file is read at launch, and larger pages take fewer reads.
-  await database.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL');
-  for (let next = version; next < MIGRATIONS.length; next++) {
-    await inTransaction(database, () =>
-      database.exec(`${MIGRATIONS[next]} PRAGMA user_version = ${next + 1}`),
-    );
-  }
+  await database.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
+  if (version === FORMAT_VERSION) return;
+
+  const existing = await database.all<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  await inTransaction(database, async () => {
+    for (const table of TABLES) {
+      const rows = existing.some(({ name }) => name === table)
+        ? await readOlder(database, table, version)
+        : [];
+      await database.exec(`DROP TABLE IF EXISTS ${table}`);
+      await createTable(database, table);
+      await upsert(database, table, rows);
+    }
+    await database.exec(`PRAGMA user_version = ${FORMAT_VERSION}`);
+  });
+  // Version 1 left the words of deleted records in its free pages.
+  if (version === 1) await database.exec('VACUUM');
+  await eraseLog(database);
 }

@@ -1,15 +1,16 @@
+import attempt from 'lodash/attempt';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { entitlementSchema, FREE } from '../pro/billing';
-import { createQueue } from '../queue';
+import { createQueue } from '../base/queue';
 import type { CoreServices } from '../services';
-import { paperSchema, type Paper } from './records';
+import { entitlementSchema, FREE } from '../services/billing';
+import { paperSchema, type PaperSize } from './records';
 
 const KEY = 'pegline.settings';
 const LETTER_REGIONS = /-(US|CA|MX|CL|CO|VE|PH|CR|GT|PA|DO|SV|NI|PR|BZ)\b/;
 
-const paperForLocale = (locale: string): Paper => (LETTER_REGIONS.test(locale) ? 'letter' : 'a4');
+const paperForLocale = (locale: string): PaperSize => (LETTER_REGIONS.test(locale) ? 'letter' : 'a4');
 
 /** A value that is missing or unreadable falls back alone, so a new setting needs no migration. */
 const schema = z.object({
@@ -24,8 +25,12 @@ const schema = z.object({
   syncEnabled: z.boolean().catch(false),
   lastSyncAt: z.number().nullable().catch(null),
   lastBackupAt: z.number().nullable().catch(null),
-  /** The Library has suggested a backup since the last one, and was answered. */
-  backupSuggested: z.boolean().catch(false),
+  /** Since the last backup: a large batch was saved, or the Library's suggestion was answered, or neither. */
+  backupSuggestion: z.enum(['due', 'answered', 'none']).catch('none'),
+  /** A damaged database was set aside, and the user hasn't been told yet. */
+  databaseSetAside: z.boolean().catch(false),
+  /** A finished recording that is still in the recorder's folder, and the path that it is to have. */
+  waitingRecording: z.object({ uri: z.string(), path: z.string() }).nullable().catch(null),
 });
 
 export type SettingValues = z.infer<typeof schema>;
@@ -38,7 +43,8 @@ export interface Settings extends Pick<
 }
 
 export async function openSettings({ keyValues, newId }: CoreServices): Promise<Settings> {
-  const stored = schema.parse(JSON.parse((await keyValues.getItem(KEY)) ?? '{}'));
+  // Settings that were cut off start afresh.
+  const stored = schema.parse({ ...attempt<object>(JSON.parse, (await keyValues.getItem(KEY)) ?? '{}') });
   const { setState, ...values } = createStore<SettingValues>(() => stored);
   const enqueue = createQueue();
   const update: Settings['update'] = (patch) =>

@@ -1,15 +1,15 @@
-import difference from 'lodash/difference';
+import noop from 'lodash/noop';
+import once from 'lodash/once';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createQueue } from '../queue';
+import { createQueue } from '../base/queue';
 import type { Database } from '../services';
-import { filesOf, TABLES, type Records, type Table } from './records';
-import { deleteRows, inTransaction, selectAll, upsert } from './sql';
-import { isLive, Transaction, type Changes, type Snapshot } from './transaction';
-import type { Vault } from './vault';
-
-type AnyRecord = Records[Table];
-type TableChanges = [Table, Map<string, AnyRecord | null>];
+import type { FileKeeper } from './file-keeper';
+import { canBeRemade, filesOf } from './relations';
+import { snapshotAfter, snapshotOf, type Changes, type Snapshot } from './snapshot';
+import { deleteRows, eraseLog, inTransaction, selectAll, upsert } from './sql';
+import { isPurged, TABLES, type Row, type Rows, type Table } from './tables';
+import { Transaction } from './transaction';
 
 export interface WriteOptions {
   /** Shows the change before SQLite has it, and takes it back if the write fails. */
@@ -18,93 +18,124 @@ export interface WriteOptions {
 
 /** Every record, held in memory for instant reads and written through to SQLite. */
 export interface Store extends Pick<StoreApi<Snapshot>, 'getState' | 'getInitialState' | 'subscribe'> {
-  tombstones(): Snapshot;
+  /** All that is stored, deleted and purged records included. Each commit changes these maps in place. */
+  rows: Rows;
+  /** Whether any record names the file, be it in Recently Deleted. */
+  names(path: string): boolean;
   /** Runs `edit` alone and commits all its changes or none. Files that lose their last record are then deleted. */
   write<Result>(edit: (tx: Transaction) => Result, options?: WriteOptions): Promise<Result>;
 }
 
 interface Dependencies {
   database: Database;
-  vault: Vault;
+  fileKeeper: FileKeeper;
   deviceId: string;
   now(): number;
 }
 
-const entriesOf = (changes: Changes): TableChanges[] => Object.entries(changes) as TableChanges[];
-const isTombstone = (record: AnyRecord): boolean => !isLive(record);
+type RowMaps = Record<Table, Map<string, Row>>;
+/** By path, a number of records. */
+type FileCounts = Map<string, number>;
 
-function applied(
-  snapshot: Partial<Snapshot>,
-  changes: TableChanges[],
-  keep: (record: AnyRecord) => boolean,
-): Snapshot {
-  const next: Partial<Record<Table, ReadonlyMap<string, AnyRecord>>> = { ...snapshot };
-  for (const [table, changed] of changes) {
-    const records = new Map(next[table]);
-    for (const [id, record] of changed) {
-      if (record && keep(record)) records.set(id, record);
-      else records.delete(id);
+const entriesOf = (changes: Changes): [Table, Map<string, Row | null>][] =>
+  Object.entries(changes) as [Table, Map<string, Row | null>][];
+
+function count(counts: FileCounts, row: Row | null | undefined, by: number): void {
+  for (const path of row ? filesOf(row) : []) counts.set(path, (counts.get(path) ?? 0) + by);
+}
+
+async function persist(database: Database, rows: RowMaps, changes: Changes): Promise<void> {
+  await inTransaction(database, async () => {
+    for (const [table, changed] of entriesOf(changes)) {
+      const kept = [...changed.values()].filter((row) => row !== null);
+      const dropped = [...changed.keys()].filter((id) => !changed.get(id));
+      await upsert(database, table, kept);
+      await deleteRows(database, table, dropped);
     }
-    next[table] = records;
-  }
-  return next as Snapshot;
-}
-
-const filesIn = (records: (AnyRecord | null | undefined)[]): string[] =>
-  records.filter(isLive).flatMap(filesOf);
-
-async function persist(database: Database, changes: TableChanges[]): Promise<void> {
-  for (const [table, changed] of changes) {
-    await upsert(
-      database,
-      table,
-      [...changed.values()].filter((record) => record !== null),
-    );
-    await deleteRows(
-      database,
-      table,
-      [...changed.keys()].filter((id) => !changed.get(id)),
-    );
+  });
+  for (const [table, changed] of entriesOf(changes)) {
+    for (const [id, row] of changed) {
+      if (row) rows[table].set(id, row);
+      else rows[table].delete(id);
+    }
   }
 }
 
-export async function openStore({ database, vault, deviceId, now }: Dependencies): Promise<Store> {
-  const stored: TableChanges[] = [];
+export async function openStore({ database, fileKeeper, deviceId, now }: Dependencies): Promise<Store> {
+  const maps = {} as RowMaps;
   for (const table of TABLES) {
-    const records = await selectAll(database, table);
-    stored.push([table, new Map(records.map((record) => [record.id, record]))]);
+    maps[table] = new Map();
+    for (const row of await selectAll(database, table)) maps[table].set(row.id, row);
   }
-  const { setState, ...live } = createStore<Snapshot>(() => applied({}, stored, isLive));
-  let tombstones = applied({}, stored, isTombstone);
+  const rows = maps as Rows;
+  const { setState, ...live } = createStore<Snapshot>(() => snapshotOf(rows));
   const enqueue = createQueue();
+  const begin = (): Transaction => new Transaction({ snapshot: live.getState(), rows, now: now(), deviceId });
+
+  const fileCounts = once(() => {
+    const counts: FileCounts = new Map();
+    for (const table of TABLES) for (const row of maps[table].values()) count(counts, row, 1);
+    return counts;
+  });
+
+  /** How many records will name each file that the changes touch. */
+  function countsAfter(changes: Changes): FileCounts {
+    const counts: FileCounts = new Map();
+    for (const [table, changed] of entriesOf(changes)) {
+      for (const [id, row] of changed) {
+        count(counts, maps[table].get(id), -1);
+        count(counts, row, 1);
+      }
+    }
+    for (const [path, change] of counts) {
+      if (change === 0) counts.delete(path);
+      else counts.set(path, change + (fileCounts().get(path) ?? 0));
+    }
+    return counts;
+  }
+
+  async function deleteFiles(paths: string[]): Promise<void> {
+    const tx = begin();
+    for (const path of await fileKeeper.discard(paths)) tx.remove('leftovers', path);
+    if (tx.changes.leftovers) await persist(database, maps, tx.changes).catch(noop);
+  }
+
+  async function commit(tx: Transaction, showAtOnce: boolean): Promise<void> {
+    const counts = countsAfter(tx.changes);
+    const released = [...counts.keys()].filter((path) => counts.get(path) === 0);
+    for (const path of counts.keys()) tx.remove('leftovers', path);
+    for (const path of released.filter((each) => !canBeRemade(each))) {
+      tx.put('leftovers', path, {});
+      tx.remove('lostFiles', path);
+      tx.remove('checksums', path);
+    }
+
+    const next = snapshotAfter(tx.before, rows, tx.changes, tx.row);
+    const isNews = Object.entries(next).some(([table, map]) => map !== tx.before[table as keyof Snapshot]);
+    if (showAtOnce && isNews) setState(next, true);
+    try {
+      await persist(database, maps, tx.changes);
+    } catch (error) {
+      setState(tx.before, true);
+      throw error;
+    }
+    for (const [path, records] of counts) fileCounts().set(path, records);
+    fileKeeper.handOver(counts.keys());
+    if (isNews) setState(next, true);
+    await deleteFiles(released);
+    if (entriesOf(tx.changes).some(([, changed]) => [...changed.values()].some(isPurged)))
+      await eraseLog(database);
+  }
 
   return {
     ...live,
-    tombstones: () => tombstones,
+    rows,
+    names: (path) => !!fileCounts().get(path),
     write: (edit, { showAtOnce = false } = {}) =>
       enqueue(async () => {
-        const snapshot = live.getState();
-        const tx = new Transaction({ snapshot, tombstones, now: now(), deviceId });
+        const tx = begin();
         const result = edit(tx);
-        const changes = entriesOf(tx.changes);
-        if (changes.length === 0) return result;
-
-        const next = applied(snapshot, changes, isLive);
-        if (showAtOnce) setState(next, true);
-        try {
-          await inTransaction(database, () => persist(database, changes));
-        } catch (error) {
-          setState(snapshot, true);
-          throw error;
-        }
-        const written = filesIn(changes.flatMap(([, changed]) => [...changed.values()]));
-        const replaced = filesIn(
-          changes.flatMap(([table, changed]) => [...changed.keys()].map((id) => snapshot[table].get(id))),
-        );
-        vault.handOver(written);
-        tombstones = applied(tombstones, changes, isTombstone);
-        setState(next, true);
-        await vault.discard(difference(replaced, written));
+        if (entriesOf(tx.changes).length > 0) await commit(tx, showAtOnce);
         return result;
       }),
   };

@@ -1,15 +1,24 @@
 import debounce from 'lodash/debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { CancelledError } from '../errors';
-import type { Storage } from '../pegline';
+import { CancelledError } from '../base/work';
+import { createWorker } from '../base/worker';
 import { requirePro } from '../pro/limits';
+import { SyncPause, type PauseReason, type SyncStore } from '../services/sync-store';
 import { SYNCED_TABLES } from '../storage/records';
 import type { SettingValues } from '../storage/settings';
-import { createWorker } from '../worker';
-import { exchange, type Transfer } from './exchange';
-import { forgetCloud, queued } from './marks';
-import { SyncPause, type PauseReason } from './sync-store';
+import type { Storage } from '../storage/storage';
+import { mendCloudFiles, mendLostFiles } from './files';
+import { forgetCloud, queued, unreadRecords } from './marks';
+import { receive } from './receive';
+import { send } from './send';
+import { requireSameAccount, type Session } from './session';
+
+interface Transfer {
+  direction: 'receiving' | 'sending';
+  /** From 0 to 1. */
+  progress: number;
+}
 
 export type SyncState =
   | { phase: 'idle' }
@@ -25,11 +34,14 @@ export interface Sync {
   setEnabled(enabled: boolean): Promise<void>;
   /** The owner agrees to upload the library to a cloud that is another account's, or was erased. */
   startAfresh(): Promise<void>;
-  /** Syncs when it is switched on and shortly after each change, until the returned function is called. */
+  /** Syncs when it is switched on, shortly after each change and once a minute, until the returned function is called. */
   watch(): () => void;
 }
 
 const QUIET_MS = 3000;
+const PULL_EVERY_MS = 60_000;
+
+const WATCHED = [...SYNCED_TABLES, 'deleted'] as const;
 
 const isOn = ({ syncEnabled, entitlement }: SettingValues): boolean => syncEnabled && entitlement.isPro;
 
@@ -39,6 +51,8 @@ export function createSync(storage: Storage): Sync {
   const show = (next: SyncState): void => state.setState(next, true);
   let running: AbortController | undefined;
   let holdingOff = false;
+  /** Once a launch, the cloud is asked whether it still has every file. */
+  let cloudFilesChecked = false;
 
   function pause({ reason, retryAfterMs }: SyncPause): void {
     show({ phase: 'paused', reason });
@@ -50,17 +64,32 @@ export function createSync(storage: Storage): Sync {
     }, retryAfterMs);
   }
 
+  /** Receives and sends until this device and the cloud hold the same. It can be cut short at any point. */
+  async function exchange(cloud: SyncStore, signal: AbortSignal): Promise<void> {
+    const session = (direction: Transfer['direction']): Session => ({
+      storage,
+      cloud,
+      signal,
+      onProgress: (done, total) =>
+        show({ phase: 'syncing', transfer: { direction, progress: done / total } }),
+    });
+    do {
+      await requireSameAccount(session('receiving'));
+      await receive(session('receiving'));
+      await mendLostFiles(session('receiving'));
+    } while (await send(session('sending')));
+    if (!cloudFilesChecked) await mendCloudFiles(session('sending'));
+    cloudFilesChecked = true;
+    // All the rest is in step, but the user must know that something waits for an update.
+    if (unreadRecords(store).length > 0) throw new SyncPause('newerVersion');
+  }
+
   const run = createWorker(async () => {
     if (!services.syncStore || !isOn(settings.getState()) || holdingOff) return false;
     running = new AbortController();
     show({ phase: 'syncing' });
     try {
-      await exchange({
-        storage,
-        cloud: services.syncStore,
-        signal: running.signal,
-        onTransfer: (transfer) => show({ phase: 'syncing', transfer }),
-      });
+      await exchange(services.syncStore, running.signal);
       await settings.update({ lastSyncAt: services.now() });
       show({ phase: 'idle' });
     } catch (error) {
@@ -70,11 +99,10 @@ export function createSync(storage: Storage): Sync {
     return false;
   });
 
-  function sendChanges(): void {
+  function runUnlessPaused(): void {
     const now = state.getState();
-    // A connection may come back by itself. The other pauses wait for the owner, or for their time.
-    const worthTrying = now.phase !== 'paused' || now.reason === 'unreachable';
-    if (worthTrying && !queued(store).next().done) void run();
+    // A connection may come back by itself, and other records still cross. The other pauses wait for the owner.
+    if (now.phase !== 'paused' || now.reason === 'unreachable' || now.reason === 'newerVersion') void run();
   }
 
   return {
@@ -90,13 +118,14 @@ export function createSync(storage: Storage): Sync {
       await run();
     },
     watch() {
-      const sendSoon = debounce(sendChanges, QUIET_MS);
+      const sendSoon = debounce(() => queued(store).next().done || runUnlessPaused(), QUIET_MS);
+      const pulls = setInterval(runUnlessPaused, PULL_EVERY_MS);
       const stops = [
         sendSoon.cancel,
+        () => clearInterval(pulls),
         settings.subscribe((now, before) => isOn(now) && !isOn(before) && void run()),
         store.subscribe((now, before) => {
-          if (isOn(settings.getState()) && SYNCED_TABLES.some((table) => now[table] !== before[table]))
-            sendSoon();
+          if (isOn(settings.getState()) && WATCHED.some((table) => now[table] !== before[table])) sendSoon();
         }),
       ];
       return () => stops.forEach((stop) => stop());

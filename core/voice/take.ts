@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 
-import { throwIfCancelled, UserError } from '../errors';
+import { UserError } from '../base/errors';
+import { throwIfCancelled } from '../base/work';
 
 export const MAX_NOTE_MS = 5 * 60 * 1000;
 /** Anything shorter is a slip of the thumb, which mustn't replace a note. */

@@ -1,7 +1,15 @@
-import { CancelledError } from '../errors';
-import type { Storage } from '../pegline';
+import noop from 'lodash/noop';
+
+import { CancelledError } from '../base/work';
+import { voiceNoteOf } from '../library/artworks';
+import { makeOnlyNote, removeWithUndo, type Removal } from '../library/recently-deleted';
 import { requirePro } from '../pro/limits';
-import type { VoiceNote } from '../storage/records';
+import { checksumIn, checksumOf, withChecksum } from '../storage/checksums';
+import type { Artwork, VoiceNote } from '../storage/records';
+import type { Storage } from '../storage/storage';
+import type { NewFields } from '../storage/tables';
+import type { Transaction } from '../storage/transaction';
+import { recordingPath } from './recording-names';
 import { recordTake, type Recorder, type Take, type TakeOptions } from './take';
 
 /** Five minutes of AAC at 128 kbit/s. */
@@ -26,22 +34,51 @@ async function persevere<Result>(step: () => Promise<Result>, shouldRetry: Shoul
   }
 }
 
-/** The old note's file goes only once the new note is committed. */
+/** A note that this one replaces goes to Recently Deleted. So does this one, if its piece is there by now. */
+export function addNote(
+  tx: Transaction,
+  id: string,
+  fields: Omit<NewFields<'voiceNotes'>, 'createdAt'>,
+): VoiceNote {
+  const note = tx.put('voiceNotes', id, { ...fields, createdAt: tx.now });
+  makeOnlyNote(tx, note);
+  return note;
+}
+
+/** From the first step on, a kill leaves the recording where the next launch finds it and offers it. */
 function saveTake(
-  { store, vault }: Storage,
-  artworkId: string,
+  { services, store, fileKeeper, settings }: Storage,
+  artwork: Artwork,
   { uri, durationMs }: Take,
   shouldRetry: ShouldRetry,
 ): Promise<VoiceNote> {
-  return vault.withNewFiles(async (newFiles) => {
-    const filePath = await persevere(() => newFiles.adopt('voice', 'm4a', uri), shouldRetry);
+  const { files, newId } = services;
+  return fileKeeper.withNewFiles(async (newFiles) => {
+    const path = newFiles.claim(recordingPath(newId(), artwork, durationMs));
+    await settings.update({ waitingRecording: { uri, path } }).catch(noop);
+    await persevere(() => files.adopt(uri, path), shouldRetry).finally(() =>
+      settings.update({ waitingRecording: null }).catch(noop),
+    );
+    const filePath = await persevere(async () => {
+      const named = newFiles.claim(withChecksum(path, await checksumOf(services, await files.read(path))));
+      await files.move(path, named);
+      return named;
+    }, shouldRetry);
     const commit = (): Promise<VoiceNote> =>
-      store.write((tx) => {
-        if (!tx.get('artworks', artworkId)) throw new CancelledError();
-        return tx.put('voiceNotes', artworkId, { artworkId, filePath, durationMs, createdAt: tx.now });
-      });
+      store.write((tx) => addNote(tx, newId(), { artworkId: artwork.id, filePath, durationMs }));
     return persevere(commit, shouldRetry);
   });
+}
+
+/** Fetches a recording that a kill left in the recorder's folder, if the system hasn't cleared it away. */
+export async function fetchWaitingRecording({ services, settings, fileKeeper }: Storage): Promise<void> {
+  const waiting = settings.getState().waitingRecording;
+  if (!waiting || fileKeeper.isBeingWritten(waiting.path)) return;
+  const stem = waiting.path.split('.')[0];
+  const isSaved = (await fileKeeper.list('voice')).some((path) => checksumIn(path) && path.startsWith(stem));
+  await (isSaved ? Promise.resolve() : services.files.adopt(waiting.uri, waiting.path))
+    .then(() => settings.update({ waitingRecording: null }))
+    .catch(noop);
 }
 
 /**
@@ -55,10 +92,11 @@ export async function recordVoiceNote(
   { shouldRetry, ...options }: TakeOptions & { shouldRetry: ShouldRetry },
 ): Promise<VoiceNote> {
   requirePro(storage, 'voiceNotes');
-  await storage.vault.requireSpace(LONGEST_NOTE_BYTES);
-  return saveTake(storage, artworkId, await recordTake(recorder, options), shouldRetry);
+  await storage.fileKeeper.requireSpace(LONGEST_NOTE_BYTES);
+  const artwork = storage.store.getState().artworks.get(artworkId);
+  if (!artwork) throw new CancelledError();
+  return saveTake(storage, artwork, await recordTake(recorder, options), shouldRetry);
 }
 
-export function deleteVoiceNote({ store }: Storage, artworkId: string): Promise<void> {
-  return store.write((tx) => tx.remove('voiceNotes', artworkId));
-}
+export const deleteVoiceNote = (storage: Storage, artworkId: string): Promise<Removal> =>
+  removeWithUndo(storage, (tx) => tx.remove('voiceNotes', voiceNoteOf(tx.before, artworkId)?.id ?? ''));

@@ -1,8 +1,8 @@
+import type { Size } from '../base/geometry';
+import { linkToArtwork } from '../base/links';
+import { formatMadeOn } from '../base/made-on';
 import { listArtworks } from '../library/artworks';
-import { formatMadeOn } from '../library/made-on';
-import { linkToArtwork } from '../links';
-import type { Size } from '../pictures/geometry';
-import type { Snapshot } from '../storage/transaction';
+import type { Snapshot } from '../storage/snapshot';
 
 /** A JSON array of `WidgetPiece`, which `targets/widget/Feed.swift` reads too. */
 export const FEED_FILE = 'feed.json';

@@ -2,8 +2,8 @@ import debounce from 'lodash/debounce';
 import difference from 'lodash/difference';
 import noop from 'lodash/noop';
 
-import type { Storage } from '../pegline';
-import { createQueue } from '../queue';
+import { createQueue } from '../base/queue';
+import type { Storage } from '../storage/storage';
 import { FEED_FILE, feedOf } from './feed';
 
 /** The folder that the home-screen widgets can read, and the way to make them look again. */

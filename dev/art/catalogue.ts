@@ -1,4 +1,4 @@
-import type { Size } from '@/core/pictures/geometry';
+import type { Size } from '@/core/base/geometry';
 
 /** A drawing alone, its thumbnail, or a photo of it on a table. */
 export const SAMPLE_KINDS = ['drawing', 'thumb', 'photo'] as const;

@@ -9,7 +9,7 @@ import {
   WHOLE_PHOTO,
   type Quad,
   type Size,
-} from '@/core/pictures/geometry';
+} from '@/core/base/geometry';
 
 import { drawArt } from './drawing';
 import { createRandom, type Random } from './random';

@@ -5,15 +5,15 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
+import { messageOf } from '@/core/base/errors';
+import { toMadeOn } from '@/core/base/made-on';
+import { charactersOf } from '@/core/base/rules';
 import { createBook } from '@/core/books/books';
 import { exportObstacle } from '@/core/books/contents';
 import { exportBook } from '@/core/books/export';
-import { messageOf } from '@/core/errors';
 import { editArtworks } from '@/core/library/artworks';
-import { toMadeOn } from '@/core/library/made-on';
-import { charactersOf } from '@/core/library/rules';
 import type { Pegline } from '@/core/pegline';
-import { identify } from '@/core/pictures/formats';
+import { identify } from '@/core/pixels/formats';
 import { saveBatch } from '@/core/scanning/batch';
 import { paperSchema, templateSchema, type Template } from '@/core/storage/records';
 

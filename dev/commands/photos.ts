@@ -2,9 +2,10 @@ import { readdirSync, statSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { UserError } from '@/core/errors';
+import { UserError } from '@/core/base/errors';
 import type { Pegline } from '@/core/pegline';
-import type { Draft, Source } from '@/core/storage/records';
+import type { Draft } from '@/core/storage/local-records';
+import type { Source } from '@/core/storage/records';
 
 /** npm runs a script from the project's root; a path on the command line is meant from where it was typed. */
 export const fromCaller = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);

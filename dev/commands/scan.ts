@@ -5,10 +5,11 @@ import { parseArgs } from 'node:util';
 
 import uniq from 'lodash/uniq';
 
-import { messageOf } from '@/core/errors';
-import { developPhoto } from '@/core/pictures/develop';
-import { WHOLE_PHOTO, type Quad } from '@/core/pictures/geometry';
-import type { Jpeg } from '@/core/pictures/skia';
+import { messageOf } from '@/core/base/errors';
+import { WHOLE_PHOTO, type Quad } from '@/core/base/geometry';
+import { UNTOUCHED } from '@/core/base/recipe';
+import type { Jpeg } from '@/core/pixels/skia';
+import { readPhoto } from '@/core/scanning/read-photo';
 
 import { createNodeDecoder } from '../node/decoder';
 import { createNodeFiles } from '../node/files';
@@ -26,10 +27,10 @@ async function scan(photo: string, crop: boolean): Promise<{ quad: Quad | null; 
   const files = createNodeFiles(dirname(photo));
   const name = basename(photo);
   const services = { files, pixels, decoder: createNodeDecoder(files) };
-  const { original, finding } = await developPhoto(services, { path: name, name });
+  const { original, finding } = await readPhoto(services, { path: name, name });
   const quad = crop ? finding.quad : null;
-  const treatment = { cropQuad: quad ?? WHOLE_PHOTO, rotation: 0, brighten: false } as const;
-  const { image } = await pixels.run('render', { original: original.bytes, ...treatment });
+  const look = { ...UNTOUCHED, cropQuad: quad ?? WHOLE_PHOTO };
+  const { image } = await pixels.run('render', { original: original.bytes, ...look });
   return { quad, image };
 }
 

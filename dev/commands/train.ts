@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Weights } from '@/core/scanning/finder/judge';
+import type { Weights } from '@/core/pixels/finder/judge';
 
 import { lessonBatch, ROUNDS } from '../training/course';
 import { fitJudge } from '../training/fit';

@@ -1,9 +1,9 @@
 import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
 
-import { capped, type Size } from '@/core/pictures/geometry';
-import { JPEG_QUALITY } from '@/core/pictures/jobs';
-import { jpegFrame } from '@/core/pictures/jpeg';
-import { atBench, open } from '@/core/pictures/skia';
+import { capped, type Size } from '@/core/base/geometry';
+import { JPEG_QUALITY } from '@/core/pixels/jobs';
+import { jpegFrame } from '@/core/pixels/jpeg';
+import { open, withScope } from '@/core/pixels/skia';
 import type { Decoder, FileStore } from '@/core/services';
 
 import { nodeSkia } from './pixels';
@@ -25,7 +25,7 @@ async function checkHeader(jpeg: Uint8Array, { width, height }: Size): Promise<v
   const oneRow = Buffer.from(jpeg);
   const precisionAndSize = Buffer.from([8, height >> 8, height, width >> 8, width]);
   if (height <= MAX_JPEG_SIDE) oneRow.writeUInt16BE(1, oneRow.indexOf(precisionAndSize) + 1);
-  atBench(await nodeSkia(), (bench) => open(bench, oneRow));
+  withScope(await nodeSkia(), (scope) => open(scope, oneRow));
 }
 
 /** Native code stands in for the phone's decoder. It leaves all but JPEGs to Skia. */

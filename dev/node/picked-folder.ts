@@ -1,7 +1,7 @@
 import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
-import type { Listing, PickedFile, PickedFolder } from '@/core/backup/folder';
+import type { Listing, PickedFile, PickedFolder } from '@/core/services/picked-folder';
 
 const nodeFile = (path: string): PickedFile => ({
   size: async () => (await stat(path)).size,

@@ -1,9 +1,9 @@
 import once from 'lodash/once';
 
-import { runJob, type PixelRunner } from '@/core/pictures/jobs';
+import { runPixelJob, type PixelRunner } from '@/core/pixels/jobs';
 
 import { loadSkia } from '../load-skia';
 
 export const nodeSkia = once(() => loadSkia());
 
-export const pixels: PixelRunner = { run: async (name, input) => runJob(await nodeSkia(), name, input) };
+export const pixels: PixelRunner = { run: async (name, input) => runPixelJob(await nodeSkia(), name, input) };

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -20,11 +20,14 @@ export interface NodeServices extends CoreServices {
   close(): Promise<void>;
 }
 
+const DATABASE = 'pegline.db';
+
 /** Real SQLite, Skia and Chromium over a folder, for commands, tests and benchmarks. */
 export function createNodeServices(folder: string): NodeServices {
   const files = createNodeFiles(folder);
   const printer = createChromiumPrinter();
-  const database = new sqlite.Database(join(folder, 'pegline.db'));
+  const connect = (): sqlite.Database => new sqlite.Database(join(folder, DATABASE));
+  let database = connect();
   const keyValues: CoreServices['keyValues'] = {
     getItem: async (key) => (existsSync(join(folder, key)) ? readFileSync(join(folder, key), 'utf8') : null),
     setItem: async (key, value) => writeFileSync(join(folder, key), value),
@@ -39,13 +42,22 @@ export function createNodeServices(folder: string): NodeServices {
     pickFolder: async () => null,
     newId: randomUUID,
     now: () => Date.now(),
+    sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
     async openDatabase() {
+      if (!database.isOpen) database = connect();
       // This build of SQLite has no shared memory, and keeps a write-ahead log only with the file to itself.
       database.exec('PRAGMA locking_mode = EXCLUSIVE');
       return {
         exec: async (sql) => database.exec(sql),
         run: async (sql, values) => void database.run(sql, values),
         all: async <Row>(sql: string) => database.all(sql) as Row[],
+        async moveTo(path) {
+          database.close();
+          for (const suffix of ['-wal', '']) {
+            if (existsSync(join(folder, DATABASE + suffix)))
+              await files.move(DATABASE + suffix, path + suffix);
+          }
+        },
       };
     },
     async close() {

@@ -1,6 +1,6 @@
-import { WHOLE_PHOTO, type Quad } from '@/core/pictures/geometry';
-import { findSheet } from '@/core/scanning/finder/find-sheet';
-import { areaInView, sharedArea } from '@/core/scanning/finder/overlap';
+import { WHOLE_PHOTO, type Quad } from '@/core/base/geometry';
+import { findSheet } from '@/core/pixels/finder/find-sheet';
+import { areaInView, sharedArea } from '@/core/pixels/finder/overlap';
 
 import type { KindName } from './kinds';
 import { makeScene, pixelsOf } from './scene';

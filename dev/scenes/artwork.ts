@@ -3,8 +3,8 @@ import range from 'lodash/range';
 import { box } from '../art/hand';
 import { anyScale, anySide, blob, fill, fromSide, part, roughen, stroke, within, type Area } from './brush';
 import { dark, ink, paint } from './colours';
-import { type Style, paintShape, paintThings } from './marks';
-import { lineDrawing, stillLife, painting, drawing } from './styles';
+import { paintShape, paintThings, type Style } from './marks';
+import { drawing, lineDrawing, painting, stillLife } from './styles';
 
 function panel(area: Area, place: number[]): void {
   const { random } = area;

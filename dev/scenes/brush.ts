@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 
-import type { Size } from '@/core/pictures/geometry';
+import type { Size } from '@/core/base/geometry';
 
 import { box, type Outline } from '../art/hand';
 import { createRandom, type Random } from '../art/random';

@@ -1,6 +1,6 @@
 import type { ImageData } from '@napi-rs/canvas';
 
-import { squareToQuad, type Quad, type Size } from '@/core/pictures/geometry';
+import { squareToQuad, type Quad, type Size } from '@/core/base/geometry';
 
 import type { Random } from '../art/random';
 import { anyScale } from './brush';

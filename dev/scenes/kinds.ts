@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
 
 import { box } from '../art/hand';
-import { sometimes, hold, onTable, layCanvas, layBook, laySpread, layCraft, layArt } from './arrangements';
+import { hold, layArt, layBook, layCanvas, layCraft, laySpread, onTable, sometimes } from './arrangements';
 import { anyArt, bordered, boxed } from './artwork';
-import { type Area } from './brush';
+import type { Area } from './brush';
 import type { Framing } from './camera';
 import { paperWhite } from './colours';
 import { printCard, printPage } from './documents';

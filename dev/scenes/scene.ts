@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createCanvas, ImageData, loadImage } from '@napi-rs/canvas';
 
-import { capped, type Quad } from '@/core/pictures/geometry';
-import type { Pixels } from '@/core/pictures/skia';
+import { capped, type Quad } from '@/core/base/geometry';
+import type { Pixels } from '@/core/pixels/skia';
 
 import { createRandom } from '../art/random';
 import { part } from './brush';

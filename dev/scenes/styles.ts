@@ -19,7 +19,7 @@ import {
 } from './brush';
 import { css, dark, grey, ink, near, paint } from './colours';
 import { rule, write } from './documents';
-import { type Style, anyShape, wander, brushMarks, paintShape, paintThings } from './marks';
+import { anyShape, brushMarks, paintShape, paintThings, wander, type Style } from './marks';
 
 const subject: Style = (area) => {
   const { context, random, width, height } = area;

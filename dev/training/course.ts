@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import type { Weights } from '@/core/scanning/finder/judge';
+import type { Weights } from '@/core/pixels/finder/judge';
 
 import { createRandom } from '../art/random';
 import { makeLesson, type Lesson } from './lessons';

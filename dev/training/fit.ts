@@ -4,7 +4,7 @@ import '@tensorflow/tfjs-core/dist/register_all_gradients';
 import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 
-import type { Weights } from '@/core/scanning/finder/judge';
+import type { Weights } from '@/core/pixels/finder/judge';
 
 import { createRandom, type Random } from '../art/random';
 import { BYTE_SCALE, OUTLINES, type Lesson } from './lessons';

@@ -2,14 +2,14 @@ import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import type { Quad } from '@/core/pictures/geometry';
-import { EFFORTS } from '@/core/scanning/finder/efforts';
-import { gatherEvidence } from '@/core/scanning/finder/evidence';
-import { createDescriber } from '@/core/scanning/finder/features';
-import { createJudge, type Weights } from '@/core/scanning/finder/judge';
-import { searchOutlines, type Outline } from '@/core/scanning/finder/outlines';
-import { toFractions } from '@/core/scanning/finder/overlap';
-import { makePlate } from '@/core/scanning/finder/plate';
+import type { Quad } from '@/core/base/geometry';
+import { EFFORTS } from '@/core/pixels/finder/efforts';
+import { gatherEvidence } from '@/core/pixels/finder/evidence';
+import { createDescriber } from '@/core/pixels/finder/features';
+import { createJudge, type Weights } from '@/core/pixels/finder/judge';
+import { searchOutlines, type Outline } from '@/core/pixels/finder/outlines';
+import { toFractions } from '@/core/pixels/finder/overlap';
+import { makeSmallPhoto } from '@/core/pixels/finder/small-photo';
 
 import type { Random } from '../art/random';
 import { compare } from '../scenes/accuracy';
@@ -27,8 +27,8 @@ export interface Lesson {
 export const OUTLINES = 20;
 export const BYTE_SCALE = 90;
 const FAVOURITES = 7;
-/** Scenes are small, and a plate too near their own size would have jagged edges. */
-const LARGEST_PLATE = 256;
+/** Scenes are small, and a working copy too near their own size would have jagged edges. */
+const LARGEST_SIDE = 256;
 
 function toBytes(rows: number[][]): Int8Array {
   const bytes = new Int8Array(rows.length * rows[0].length);
@@ -41,12 +41,15 @@ function toBytes(rows: number[][]): Int8Array {
 /** The best outlines, those that the judge so far likes most, and a few others. */
 export async function makeLesson(scene: Scene, weights: Weights | null, random: Random): Promise<Lesson> {
   const effort = EFFORTS[random.chance(0.15) ? 'live' : 'still'];
-  const plate = makePlate(await pixelsOf(scene.jpeg, Infinity), Math.min(effort.plateSide, LARGEST_PLATE));
-  const evidence = gatherEvidence(plate, effort.lines);
+  const small = makeSmallPhoto(
+    await pixelsOf(scene.jpeg, Infinity),
+    Math.min(effort.smallSide, LARGEST_SIDE),
+  );
+  const evidence = gatherEvidence(small, effort.lines);
   const describe = createDescriber(evidence);
   const judge = weights && createJudge(weights);
   const meritOf = memoize((corners: Quad): number => {
-    const { overlap, kept } = compare(scene.corners, toFractions(corners, plate));
+    const { overlap, kept } = compare(scene.corners, toFractions(corners, small));
     return overlap + 0.3 * kept;
   });
   const best = searchOutlines(evidence, { guesses: 20, rounds: 2, swaps: 10 }, (_, corners) =>

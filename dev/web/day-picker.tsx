@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RADIUS } from '@/constants/theme';
-import { fromMadeOn, isMadeOn, toMadeOn } from '@/core/library/made-on';
+import { fromMadeOn, isMadeOn, toMadeOn } from '@/core/base/made-on';
 import type { DayPickerProps } from '@/hooks/services';
 import { useColors } from '@/hooks/theme';
 

@@ -1,5 +1,5 @@
 import { choose } from '@/components/ui/dialogs';
-import type { Listing, PickedFile, PickedFolder } from '@/core/backup/folder';
+import type { Listing, PickedFile, PickedFolder } from '@/core/services/picked-folder';
 
 declare function showDirectoryPicker(options: { mode: 'readwrite' }): Promise<FileSystemDirectoryHandle>;
 

@@ -1,8 +1,8 @@
 import { expose } from 'comlink';
 import once from 'lodash/once';
 
-import { capped } from '@/core/pictures/geometry';
-import { JPEG_QUALITY, runJob, type PixelRunner } from '@/core/pictures/jobs';
+import { capped } from '@/core/base/geometry';
+import { JPEG_QUALITY, runPixelJob, type PixelRunner } from '@/core/pixels/jobs';
 import type { Decoder } from '@/core/services';
 
 import { loadSkia } from '../load-skia';
@@ -14,7 +14,7 @@ export interface PixelWorker extends PixelRunner {
 const skia = once(() => loadSkia(`${self.origin}/dev/skia/canvaskit.wasm`));
 
 const worker: PixelWorker = {
-  run: async (name, input) => runJob(await skia(), name, input),
+  run: async (name, input) => runPixelJob(await skia(), name, input),
   async decode(file, { longSide, keepTransparency }) {
     const bitmap = await createImageBitmap(file);
     const { width, height } = capped(bitmap, longSide);

@@ -1,7 +1,7 @@
 import { wrap } from 'comlink';
 import memoize from 'lodash/memoize';
 
-import { laneOf, type Lane, type PixelRunner } from '@/core/pictures/jobs';
+import { laneOf, type Lane, type PixelRunner } from '@/core/pixels/jobs';
 import type { Decoder } from '@/core/services';
 
 import { fileAt } from './files';

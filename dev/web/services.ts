@@ -1,6 +1,9 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
 import { toast } from '@/components/ui/toast';
 import type { CloudKit } from '@/core/sync/cloudkit/native';
 import { createCloudKitStore } from '@/core/sync/cloudkit/store';
+import { openDatabase } from '@/device/database';
 import { portableServices } from '@/device/portable';
 import type { Services } from '@/hooks/services';
 
@@ -28,6 +31,8 @@ export const webServices: Services = {
   ...portableServices,
   ...captureServices,
   files,
+  // In a browser the database is no file that could be moved.
+  openDatabase: () => openDatabase(() => deleteDatabaseAsync('pegline.db')),
   pixels,
   billing,
   pickFolder,

@@ -10,7 +10,7 @@ import {
 
 import { SHEETS } from '@/constants/mark';
 import { GAP, RADIUS, SERIF, TYPE, type Colors } from '@/constants/theme';
-import { fitInside, type Size } from '@/core/pictures/geometry';
+import { fitInside, type Size } from '@/core/base/geometry';
 import type { WidgetPiece } from '@/core/widget/feed';
 
 export type ShownPiece = WidgetPiece & { image: ImageWidgetSource };

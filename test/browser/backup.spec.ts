@@ -28,10 +28,7 @@ async function backUpAndLose(page) {
   await withFolder(page, 'Back up now');
   await expect(page.getByText('3 pieces backed up')).toBeVisible();
   await page.evaluate(
-    (ids) =>
-      window.dev.pegline.store.write((tx) =>
-        ids.forEach((id) => ['artworks', 'pictures'].forEach((table) => tx.remove(table, id))),
-      ),
+    (ids) => window.dev.pegline.store.write((tx) => ids.forEach((id) => tx.purge('artworks', id))),
     ids,
   );
 }
@@ -49,7 +46,7 @@ test('a backup brings deleted pieces back, and Settings shows its date', async (
   await expect(button(page, /^Backup/)).toContainText('Last made');
 });
 
-test('an incomplete backup is refused by name, and the rest of it is offered', async ({ page }) => {
+test('a missing original is named, and its picture stands in', async ({ page }) => {
   await backUpAndLose(page);
   const lost = await page.evaluate(async () => {
     let folder = await navigator.storage.getDirectory();
@@ -63,8 +60,18 @@ test('an incomplete backup is refused by name, and the rest of it is offered', a
   await withFolder(page, 'Restore a backup');
   await button(sheet(page), 'Restore').click();
   await expect(sheet(page)).toContainText(lost);
-  await button(sheet(page), 'Restore the rest').click();
-  await expect(page.getByText('2 pieces restored')).toBeVisible();
+  await expect(sheet(page)).toContainText('the finished picture stands in');
+  await expect(heading(page, '3 pieces restored')).toBeVisible();
+});
+
+test('onboarding offers Restore, which leads straight to the Library', async ({ page }) => {
+  await backUpAndLose(page);
+  await page.evaluate(() => window.dev.pegline.settings.update({ onboarded: false }));
+  await relaunch(page);
+  await expect(heading(page, 'Welcome to Pegline')).toBeVisible();
+  await withFolder(page, 'Restore a backup');
+  await button(sheet(page), 'Restore').click();
+  await expect(artCells(page)).toHaveCount(3);
 });
 
 test('a folder with no backup in it is refused', async ({ page }) => {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import chunk from 'lodash/chunk';
 
-import { distance } from '@/core/pictures/geometry';
+import { distance } from '@/core/base/geometry';
 import { photographOnTable } from '@/dev/art/table-photo';
 import { chromiumOptions } from '@/dev/node/chromium';
 

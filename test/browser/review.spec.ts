@@ -1,10 +1,10 @@
-import { WHOLE_PHOTO } from '@/core/pictures/geometry';
+import { WHOLE_PHOTO } from '@/core/base/geometry';
 
 import { artCells, button, expect, heading, openApp, relaunch, test } from '../support/browser';
 import {
   card,
-  dragHandle,
   draftsIn,
+  dragHandle,
   handleCentre,
   importPieces,
   jpegFile,
@@ -47,8 +47,8 @@ test('a card is turned, brightened and uncropped with one tap each, and the batc
   await button(page, 'Rotate all right').click();
   await savePieces(page, 2);
   expect(await artworksIn(page)).toMatchObject([
-    { rotation: 270, brighten: true, cropQuad: WHOLE_PHOTO },
-    { rotation: 90, brighten: false },
+    { rotation: 270, colour: 'auto', cropQuad: WHOLE_PHOTO },
+    { rotation: 90, colour: 'asShot' },
   ]);
 });
 
@@ -164,8 +164,8 @@ test('on a full disk Save says so and keeps the batch, which saves once there is
 test('Re-crop widens a saved piece to its whole photo, and Auto finds the sheet again', async ({ page }) => {
   const pictureWidth = () =>
     page.evaluate(async () => {
-      const { store, darkroom } = window.dev.pegline;
-      return (await darkroom.finish([...store.getState().artworks.keys()][0])).width;
+      const { store, pictureMaker } = window.dev.pegline;
+      return (await pictureMaker.finish([...store.getState().artworks.keys()][0])).width;
     });
   const recrop = async (name) => {
     await relaunch(page);

@@ -1,12 +1,12 @@
-import { formatMadeOn, toMadeOn } from '@/core/library/made-on';
-import { isWholePhoto } from '@/core/pictures/geometry';
+import { isWholePhoto } from '@/core/base/geometry';
+import { formatMadeOn, toMadeOn } from '@/core/base/made-on';
 
 import { artCells, button, expect, heading, openApp, relaunch, sheet, test } from '../support/browser';
 import {
   card,
   counter,
-  dragHandle,
   draftsIn,
+  dragHandle,
   openScanner,
   savePieces,
   scanPieces,

@@ -121,9 +121,9 @@ test.each(Object.entries(WALKS))('every screen mounts in %s', async (_, { start,
   } finally {
     screen.unmount();
     dismissOverlays();
-    const [{ intake, darkroom }] = opened.mock.lastCall;
+    const [{ intake, pictureMaker }] = opened.mock.lastCall;
     await intake.settled();
-    await darkroom.settled();
+    await pictureMaker.settled();
     await services.close();
     rmSync(folder, { recursive: true });
     errors.mockRestore();

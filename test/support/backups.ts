@@ -1,9 +1,9 @@
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { backUp } from '@/core/backup/back-up';
+import { findBackups } from '@/core/backup/backup-folder';
 import { restore } from '@/core/backup/restore';
-import { findBackups } from '@/core/backup/shelf';
 import { nodeFolder } from '@/dev/node/picked-folder';
 
 import { addOneOfEach } from './devices';
@@ -16,7 +16,7 @@ export const filesUnder = (folder: string) =>
 
 /** Restores the folder's newest backup. */
 export const restoreFrom = async (pegline, folder: string, options?) =>
-  restore(pegline, (await findBackups(nodeFolder(folder)))[0], options);
+  restore(pegline, (await findBackups(nodeFolder(folder))).backups[0], options);
 
 /** A library with one of everything, and the drive that it has just been backed up to. */
 export async function backedUpLibrary() {
@@ -24,14 +24,14 @@ export async function backedUpLibrary() {
   const ids = await addOneOfEach(library.pegline);
   const drive = testFolder();
   await backUp(library.pegline, nodeFolder(drive));
-  const shelf = join(drive, 'Pegline Backup');
+  const backupFolder = join(drive, 'Pegline Backup');
   const find = (pattern: RegExp) =>
     join(
-      shelf,
-      filesUnder(shelf).find((name) => pattern.test(name)),
+      backupFolder,
+      filesUnder(backupFolder).find((name) => pattern.test(name)),
     );
   const rewriteIndex = (change) => writeFileSync(find(/json$/), change(readFileSync(find(/json$/), 'utf8')));
-  return { ...library, ids, drive, shelf, find, rewriteIndex };
+  return { ...library, ids, drive, backupFolder, find, rewriteIndex };
 }
 
 /** The folder, with each change to it passed through `around(change, file?, content?)`. */
@@ -52,3 +52,6 @@ export function watchedFolder(folder, around) {
     },
   };
 }
+
+export const cutShort = (file: string) => truncateSync(file, statSync(file).size >> 1);
+export const zero = (file: string) => writeFileSync(file, Buffer.alloc(statSync(file).size));

@@ -26,9 +26,9 @@ export function incoming(bytes: Uint8Array, more = {}) {
   return { uri: pathToFileURL(file).href, name: 'photo.jpg', source: 'scan' as const, ...more };
 }
 
-export async function backgroundWork({ intake, darkroom }: Pegline) {
+export async function backgroundWork({ intake, pictureMaker }: Pegline) {
   await intake.settled();
-  await darkroom.settled();
+  await pictureMaker.settled();
 }
 
 /** Returns the ids of that many finished cards. */

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { expect, test as base, type Locator, type Page } from '@playwright/test';
 
 export { openApp, relaunch } from '@/dev/node/open-app';
 export { expect };

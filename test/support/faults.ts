@@ -92,7 +92,7 @@ export async function atEveryStep<Prepared>(
       (reason) => reason,
     );
     const reopened = await library.reopen();
-    await expectWhole(reopened.pegline);
+    await expectWhole(reopened.pegline, reopened.pegline.recovery.strays.getState());
     await check(reopened, { error, prepared });
     await reopened.close();
     if (disk.struck()) continue;

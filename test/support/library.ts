@@ -3,10 +3,12 @@ import { rmSync } from 'node:fs';
 import { expect, onTestFinished } from 'vitest';
 
 import { COLLECTIONS } from '@/core/library/collections';
-import { openPegline, resumeWork, sweepLeftovers, type Pegline } from '@/core/pegline';
+import { listDeleted, purgeDeleted } from '@/core/library/recently-deleted';
+import { openPegline, resumeWork, type Pegline } from '@/core/pegline';
 import { refreshEntitlement } from '@/core/pro/purchases';
 import type { CoreServices } from '@/core/services';
-import { filesOf } from '@/core/storage/records';
+import { filesOf } from '@/core/storage/relations';
+import { recordsIn } from '@/core/storage/tables';
 import { sampleJpeg } from '@/dev/art/samples';
 import { createNodeServices, scratchFolder, type NodeServices } from '@/dev/node/services';
 import { loadSampleLibrary, type SampleOptions } from '@/dev/sample-library';
@@ -32,14 +34,14 @@ export async function openLibrary({ pro, samples, folder = testFolder(), wrap }:
   const pegline = await openPegline({ ...real, ...wrap?.(real) });
   const close = async () => {
     await pegline.intake.settled();
-    await pegline.darkroom.settled();
+    await pegline.pictureMaker.settled();
     await real.close();
   };
   onTestFinished(close);
   if (pro !== undefined) await real.billing.set({ owned: pro });
   await refreshEntitlement(pegline);
-  await sweepLeftovers(pegline);
   await resumeWork(pegline);
+  await pegline.recovery.sweep();
   const ids = samples ? await loadSampleLibrary(pegline, sampleJpeg, samples) : [];
 
   /** Closes the app and launches it again, on real services unless told otherwise. */
@@ -50,9 +52,9 @@ export async function openLibrary({ pro, samples, folder = testFolder(), wrap }:
   return { pegline, ids, folder, billing: real.billing, records: pegline.store.getState, close, reopen };
 }
 
-/** No link dangles, every record's files exist, and no file is orphaned. */
-export async function expectWhole({ store, services, darkroom }: Pegline) {
-  await darkroom.settled();
+/** No link dangles, every record's files exist, and no file is orphaned, but for the `strays` that a kill may leave. */
+export async function expectWhole({ store, services, pictureMaker }: Pegline, strays: string[] = []) {
+  await pictureMaker.settled();
   const records = store.getState();
   const links = [];
   for (const kind of COLLECTIONS) {
@@ -65,13 +67,17 @@ export async function expectWhole({ store, services, darkroom }: Pegline) {
     links.push(['artworks', coverArtworkId]);
   for (const { artworkId } of records.voiceNotes.values()) links.push(['artworks', artworkId]);
   for (const id of records.artworks.keys()) links.push(['pictures', id]);
-  for (const id of records.pictures.keys()) links.push([records.drafts.has(id) ? 'drafts' : 'artworks', id]);
+  const pieces = [...recordsIn(store.rows, 'artworks'), ...records.drafts.values()].map(({ id }) => id);
+  expect(pieces).toEqual(expect.arrayContaining([...records.pictures.keys()]));
   expect(links.filter(([table, id]) => id !== null && !records[table].has(id))).toEqual([]);
 
-  const owned = Object.values(records).flatMap((table) => [...table.values()].flatMap(filesOf));
+  const owned = Object.values(store.rows).flatMap((table) => [...table.values()].flatMap(filesOf));
   const onDisk = [];
   for (const folder of ['inbox', 'originals', 'pictures', 'thumbs', 'voice', 'temp']) {
     onDisk.push(...(await services.files.list(folder)).map((name) => `${folder}/${name}`));
   }
-  expect(onDisk.sort()).toEqual(owned.sort());
+  expect(onDisk.sort()).toEqual([...new Set([...owned, ...strays])].sort());
 }
+
+export const emptyRecentlyDeleted = (pegline: Pegline) =>
+  purgeDeleted(pegline, listDeleted(pegline.store.getState()));

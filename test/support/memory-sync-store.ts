@@ -1,7 +1,8 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
-import { fileOf, isNewer, keyOf, type Entry } from '@/core/sync/entries';
-import { SyncPause, type SyncStore } from '@/core/sync/sync-store';
+import { combineEntries } from '@/core/merge/merge';
+import type { SyncRecord, SyncStore } from '@/core/services/sync-store';
+import { pack, unpack } from '@/core/sync/bodies';
 
 /** How a stand-in cloud reaches a device's files. */
 export interface DeviceFiles {
@@ -17,38 +18,41 @@ export const filesOnDisk: DeviceFiles = {
   },
 };
 
-interface Stored {
-  entry: Entry;
-  file?: Uint8Array;
-  storedAt: number;
-}
-
 /** A cloud that keeps its records and files in memory. */
-export function createMemorySyncStore(): SyncStore & { stored: Map<string, Stored> } {
-  const stored = new Map<string, Stored>();
+export function createMemorySyncStore(): SyncStore & {
+  records: Map<string, SyncRecord & { storedAt: number }>;
+  files: Map<string, Uint8Array>;
+} {
+  const records = new Map<string, SyncRecord & { storedAt: number }>();
+  const files = new Map<string, Uint8Array>();
   let clock = 0;
   return {
-    stored,
+    records,
+    files,
     status: async () => ({ account: 'owner' }),
-    async push(parcels) {
-      for (const { fileUri, ...entry } of parcels) {
-        const file = fileUri ? await filesOnDisk.read(fileUri) : undefined;
-        if (isNewer(entry.record, stored.get(keyOf(entry))?.entry.record))
-          stored.set(keyOf(entry), { entry: structuredClone(entry), file, storedAt: ++clock });
+    async push(pushed) {
+      for (const record of pushed) {
+        const held = records.get(record.name)?.body ?? '';
+        const [theirs, ours] = [held, record.body].map((body) => unpack(body)?.entry);
+        const { name, body } = theirs && ours ? pack(combineEntries(theirs, ours)) : record;
+        if (body !== held) records.set(name, { name, body, storedAt: ++clock });
       }
     },
     pull: async (since) => ({
-      entries: [...stored.values()].flatMap(({ entry, storedAt }) => (storedAt > Number(since) ? entry : [])),
+      records: [...records.values()].filter(({ storedAt }) => storedAt > Number(since)),
       cursor: String(clock),
       complete: since === null,
-      async fetchFiles(parcels) {
-        for (const parcel of parcels) {
-          const held = stored.get(keyOf(parcel));
-          if (!held?.file || !parcel.fileUri || fileOf(held.entry) !== fileOf(parcel))
-            throw new SyncPause('busy');
-          await filesOnDisk.write(parcel.fileUri, held.file);
-        }
-      },
     }),
+    missingFiles: async (asked) => asked.filter(({ path }) => !files.has(path)),
+    async upload(sent) {
+      for (const { path, uri } of sent) if (!files.has(path)) files.set(path, await filesOnDisk.read(uri));
+    },
+    async download(wanted) {
+      for (const { path, uri } of wanted) {
+        const bytes = files.get(path);
+        if (bytes) await filesOnDisk.write(uri, bytes);
+      }
+    },
+    removeFiles: async (paths) => paths.forEach((path) => files.delete(path)),
   };
 }

@@ -1,6 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-import type { Pixels } from '@/core/pictures/skia';
+import type { Pixels } from '@/core/pixels/skia';
 
 const loadReader = () => import('pdfjs-dist/legacy/build/pdf.mjs');
 const open = async (bytes: Uint8Array) =>

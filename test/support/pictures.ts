@@ -1,8 +1,8 @@
 import { createCanvas, loadImage, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { expect } from 'vitest';
 
-import type { Size } from '@/core/pictures/geometry';
-import type { Pixels } from '@/core/pictures/skia';
+import type { Size } from '@/core/base/geometry';
+import type { Pixels } from '@/core/pixels/skia';
 
 /** A canvas filled with `ground` and then drawn on. */
 export function drawn({ width, height }: Size, ground: string, draw?: (context: SKRSContext2D) => void) {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import range from 'lodash/range';
 
-import { counted } from '@/core/words';
+import { counted } from '@/core/base/words';
 import { sampleJpeg } from '@/dev/art/samples';
 
 import { button, expect, heading, sheet } from './browser';

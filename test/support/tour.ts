@@ -73,6 +73,23 @@ export const WALKS = {
       await look('picker', 'Select all');
     },
   },
+  'a slip': {
+    start: { pro: true, samples: { pieces: 6 } },
+    async walk({ tap, look }: Visitor) {
+      await tap('Settings', 'tab');
+      await tap(/^Children/);
+      await tap('Delete Søren');
+      await tap(/^Delete the artwork too/);
+      await tap('Delete');
+      await look('undo', 'Søren deleted');
+      await tap('Back');
+      await tap(/^Recently Deleted/);
+      await look('recently-deleted', 'Child, with 3 pieces');
+      await tap('More');
+      await tap('Restore all');
+      await look('recently-deleted-empty', 'Nothing deleted');
+    },
+  },
   books: {
     start: { samples: { pieces: 6 } },
     async walk({ tap, look }: Visitor) {

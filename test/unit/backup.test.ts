@@ -4,18 +4,18 @@ import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 
 import { backUp } from '@/core/backup/back-up';
-import { changedSince } from '@/core/backup/reminder';
+import { findBackups } from '@/core/backup/backup-folder';
 import { restore } from '@/core/backup/restore';
-import { findBackups } from '@/core/backup/shelf';
-import { CancelledError } from '@/core/errors';
+import { isAllBackedUp, piecesInNoBackup } from '@/core/backup/status';
+import { CancelledError } from '@/core/base/work';
 import { deleteArtworks, editArtworks, rotatePieces } from '@/core/library/artworks';
 import { SYNCED_TABLES } from '@/core/storage/records';
 import { nodeFolder } from '@/dev/node/picked-folder';
 
-import { backedUpLibrary, filesUnder, restoreFrom, watchedFolder } from '../support/backups';
-import { addPiece, addVoiceNote, contentsOf } from '../support/devices';
+import { backedUpLibrary, cutShort, filesUnder, restoreFrom, watchedFolder, zero } from '../support/backups';
+import { addPiece, addVoiceNote, contentsOf, syncAll, twoDevices } from '../support/devices';
 import { FAULTS } from '../support/faults';
-import { expectWhole, openLibrary, testFolder } from '../support/library';
+import { emptyRecentlyDeleted, expectWhole, openLibrary, testFolder } from '../support/library';
 
 async function restoredContents(drive) {
   const { pegline, close } = await openLibrary();
@@ -54,13 +54,14 @@ test('a backup restored into an empty library gives the same records and files, 
 });
 
 test('a backup is ordinary files under readable names, whatever the title', async () => {
-  const { pegline, drive, shelf } = await backedUpLibrary();
+  const { pegline, drive, backupFolder } = await backedUpLibrary();
   await addPiece(pegline, { title: '../a/b: "c"?', madeOn: '2023-05' });
   await backUp(pegline, nodeFolder(drive));
   const pieces = ['2023/2023 Untitled.jpg', '2023/2023-05 a b c.jpg', '2024/2024-03-17 Zoë - Our house.jpg'];
-  expect(withoutCodes(filesUnder(shelf))).toEqual([
+  expect(withoutCodes(filesUnder(backupFolder))).toEqual([
     ...['Originals', 'Pictures', 'Thumbnails'].flatMap((kind) => pieces.map((piece) => `${kind}/${piece}`)),
     'Voice notes/2024/2024-03-17 Zoë - Our house.m4a',
+    'pegline-index-1.json',
     'pegline-index-2.json',
   ]);
 });
@@ -75,9 +76,9 @@ test('pieces whose names would be the same each keep their own files in a backup
 });
 
 test('a second backup copies only what is new or damaged, whichever of the two folders is picked', async () => {
-  const { pegline, ids, drive, shelf, find } = await backedUpLibrary();
+  const { pegline, ids, drive, backupFolder, find } = await backedUpLibrary();
   await editArtworks(pegline, ids, { title: 'Renamed' });
-  expect(await filesCopied(pegline, shelf)).toBe(0);
+  expect(await filesCopied(pegline, backupFolder)).toBe(0);
   await addPiece(pegline);
   expect(await filesCopied(pegline, drive)).toBe(3);
   truncateSync(find(/^Originals/), 10);
@@ -87,39 +88,40 @@ test('a second backup copies only what is new or damaged, whichever of the two f
 });
 
 test('a later backup replaces a turned picture, and keeps the files of a deleted piece', async () => {
-  const { pegline, ids, drive, shelf } = await backedUpLibrary();
-  const before = withoutCodes(filesUnder(shelf));
+  const { pegline, ids, drive, backupFolder } = await backedUpLibrary();
+  const before = withoutCodes(filesUnder(backupFolder));
   await rotatePieces(pegline, 'artworks', [ids[1]]);
   await deleteArtworks(pegline, [ids[0]]);
-  await pegline.darkroom.settled();
+  await emptyRecentlyDeleted(pegline);
+  await pegline.pictureMaker.settled();
   expect(await filesCopied(pegline, drive)).toBe(2);
-  expect(withoutCodes(filesUnder(shelf))).toEqual([...before.slice(0, -1), 'pegline-index-2.json']);
+  expect(withoutCodes(filesUnder(backupFolder))).toEqual([...before, 'pegline-index-2.json']);
   expect(await restoredContents(drive)).toEqual(await contentsOf(pegline));
 });
 
 test.each(['a fresh install', 'a phone with the same device id'])(
   'a backup from %s loses nothing of the one in the folder',
   async (kind) => {
-    const { pegline, drive, shelf } = await backedUpLibrary();
+    const { pegline, drive, backupFolder } = await backedUpLibrary();
     const other = await openLibrary();
     if (kind.includes('same'))
       await other.pegline.settings.update({ deviceId: pegline.settings.getState().deviceId });
     const newer = join(
-      shelf,
+      backupFolder,
       `pegline-index-${other.pegline.settings.getState().deviceId.slice(0, 8)}-7.json`,
     );
-    writeFileSync(newer, '{"format":"pegline-backup","version":2}');
+    writeFileSync(newer, '{"format":"pegline-backup","version":3}');
     for (let round = 0; round < 2; round++) {
       await addPiece(other.pegline);
       await backUp(other.pegline, nodeFolder(drive));
     }
 
-    const backups = await findBackups(nodeFolder(drive));
-    expect(backups).toHaveLength(2);
+    const { backups } = await findBackups(nodeFolder(drive));
+    expect(backups).toHaveLength(3);
     const fresh = await openLibrary();
-    await restore(fresh.pegline, backups[1]);
+    await restore(fresh.pegline, backups[2]);
     expect(await contentsOf(fresh.pegline)).toEqual(await contentsOf(pegline));
-    expect(readFileSync(newer, 'utf8')).toContain('"version":2');
+    expect(readFileSync(newer, 'utf8')).toContain('"version":3');
   },
 );
 
@@ -130,15 +132,57 @@ test('a new phone backs up beside the backup that it came from, without copying 
   expect(await filesCopied(pegline, drive)).toBe(0);
 });
 
+const statusOf = ({ store, backupStatus }) => ({
+  pieces: piecesInNoBackup(store.getState(), backupStatus.backedUp.getState()),
+  safe: isAllBackedUp(store.getState(), backupStatus.backedUp.getState()),
+});
+
 test('a voice note recorded after a backup counts as a change to back up', async () => {
-  let clock = Date.UTC(2026, 0, 1);
-  const { pegline, records } = await openLibrary({ wrap: () => ({ now: () => ++clock }) });
-  const id = await addPiece(pegline);
-  await backUp(pegline, nodeFolder(testFolder()));
-  const { lastBackupAt } = pegline.settings.getState();
-  expect(changedSince(records(), lastBackupAt)).toBe(false);
-  await addVoiceNote(pegline, id, 'the story');
-  expect(changedSince(records(), lastBackupAt)).toBe(true);
+  const { pegline, ids } = await backedUpLibrary();
+  expect(statusOf(pegline)).toEqual({ pieces: 0, safe: true });
+  await addVoiceNote(pegline, ids[1], 'the story');
+  expect(statusOf(pegline)).toEqual({ pieces: 0, safe: false });
+});
+
+test('older pieces that sync in after a backup count as in none, and restored ones as backed up', async () => {
+  const { a, b } = await twoDevices();
+  await addPiece(b.pegline);
+  const drive = testFolder();
+  await backUp(a.pegline, nodeFolder(drive));
+  await syncAll(b, a);
+  const { pegline } = await a.reopen();
+  await pegline.backupStatus.load();
+  expect(statusOf(pegline)).toEqual({ pieces: 1, safe: false });
+  const fresh = await openLibrary();
+  await restoreFrom(fresh.pegline, drive);
+  expect(statusOf(fresh.pegline)).toEqual({ pieces: 0, safe: true });
+});
+
+test.each([
+  ['cut short', cutShort],
+  ['zeroed', zero],
+  ['removed', rmSync],
+])('a file that is %s on either side is mended from the other by the next backup', async (_, spoil) => {
+  const { pegline, records, ids, folder, drive, find } = await backedUpLibrary();
+  const contents = await contentsOf(pegline);
+  spoil(join(folder, records().artworks.get(ids[0]).originalPath));
+  spoil(find(/^Originals.*Untitled/));
+  spoil(find(/^Voice/));
+  expect(await backUp(pegline, nodeFolder(drive))).toEqual({ pieces: 2, lost: [] });
+  expect(await contentsOf(pegline)).toEqual(contents);
+  expect(await restoredContents(drive)).toEqual(contents);
+});
+
+test('a missing thumbnail is made again, and a lost original is named while the rest is backed up', async () => {
+  const { pegline, records, ids, folder } = await backedUpLibrary();
+  rmSync(join(folder, records().pictures.get(ids[1]).thumbPath));
+  cutShort(join(folder, records().artworks.get(ids[0]).originalPath));
+  const drive = testFolder();
+  const { lost } = await backUp(pegline, nodeFolder(drive));
+  expect(lost).toEqual(['the original photo of “Our house, Zoë, about 5 · 17 March 2024”']);
+  expect(filesUnder(drive).filter((name) => name.includes('Thumbnails'))).toHaveLength(2);
+  expect(statusOf(pegline)).toEqual({ pieces: 1, safe: false });
+  expect(Object.keys((await restoredContents(drive)).artworks)).toHaveLength(2);
 });
 
 test('a cancelled backup records no date, and the next carries on from it', async () => {
@@ -160,7 +204,7 @@ test('a backup takes in what is added, turned and deleted while it runs', async 
     await rotatePieces(pegline, 'artworks', [ids[0]]);
     await deleteArtworks(pegline, [ids[1]]);
     await addPiece(pegline);
-    await pegline.darkroom.settled();
+    await pegline.pictureMaker.settled();
   });
   await backUp(
     pegline,
@@ -191,7 +235,7 @@ test.each(FAULTS)(
     await rotatePieces(pegline, 'artworks', [ids[1]]);
     await deleteArtworks(pegline, [ids[0]]);
     await addPiece(pegline, { madeOn: '2025' });
-    await pegline.darkroom.settled();
+    await pegline.pictureMaker.settled();
     const later = await contentsOf(pegline);
 
     for (let strikeAt = 0, steps = Infinity; steps >= strikeAt; strikeAt++) {
@@ -217,7 +261,7 @@ test.each(FAULTS)(
 
       await backUp(pegline, nodeFolder(drive));
       expect(await restoredContents(drive)).toEqual(later);
-      expect(filesUnder(drive)).toHaveLength(3 * 3 + 2);
+      expect(filesUnder(drive).filter((name) => name.includes('Originals'))).toHaveLength(3);
     }
   },
 );

@@ -1,8 +1,8 @@
 import memoize from 'lodash/memoize';
 import { describe, expect, test } from 'vitest';
 
-import { messageOf } from '@/core/errors';
-import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
+import { messageOf } from '@/core/base/errors';
+import { isWholePhoto, WHOLE_PHOTO } from '@/core/base/geometry';
 import { adjustPiece, rotateAll } from '@/core/scanning/adjustments';
 import { discardBatch, listCardIds, listDrafts, saveBatch } from '@/core/scanning/batch';
 import { setBinned } from '@/core/scanning/bin';

@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
 
-import { CancelledError } from '@/core/errors';
+import { isWholePhoto, WHOLE_PHOTO } from '@/core/base/geometry';
+import { CancelledError } from '@/core/base/work';
 import { ALBUM } from '@/core/library/collections';
-import { isWholePhoto, WHOLE_PHOTO } from '@/core/pictures/geometry';
 import {
   adjustPiece,
-  brightenAll,
+  colourAll,
   cropAllImports,
-  findEdges,
+  findSheetIn,
   isCropOffered,
   needsCheck,
   rotateAll,
@@ -92,11 +92,11 @@ describe('cards', () => {
   test('commands for the whole batch also reach the photos that are still waiting', async () => {
     const { pegline, records, release } = await heldLibrary();
     await pegline.intake.add(incoming(smallPhoto(0), IMPORT));
-    await Promise.all([cropAllImports(pegline), rotateAll(pegline, 270), brightenAll(pegline, true)]);
+    await Promise.all([cropAllImports(pegline), rotateAll(pegline, 270), colourAll(pegline, 'auto')]);
     release();
     await backgroundWork(pegline);
     const [draft] = listDrafts(records());
-    expect(draft).toMatchObject({ cropQuad: draft.foundQuad, rotation: 270, brighten: true });
+    expect(draft).toMatchObject({ cropQuad: draft.foundQuad, rotation: 270, colour: 'auto' });
   });
 
   test('a doubt outlasts a turn, and ends with a crop by hand', async () => {
@@ -240,7 +240,7 @@ describe('saving', () => {
     await fillBatch(pegline, 1);
     const [id] = await saveBatch(pegline, DETAILS);
     const artwork = records().artworks.get(id);
-    expect(await findEdges(pegline, artwork)).toEqual(
+    expect(await findSheetIn(pegline, artwork)).toEqual(
       artwork.cropQuad.map(({ x, y }) => ({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) })),
     );
   });

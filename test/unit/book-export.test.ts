@@ -4,10 +4,11 @@ import { join } from 'node:path';
 import memoize from 'lodash/memoize';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { messageOf } from '@/core/base/errors';
+import { CancelledError } from '@/core/base/work';
 import { updateBook } from '@/core/books/books';
 import { exportBook } from '@/core/books/export';
 import { keepExportsTidy } from '@/core/books/tidy';
-import { CancelledError, messageOf } from '@/core/errors';
 import { deleteArtworks, editArtworks, rotatePieces } from '@/core/library/artworks';
 
 import { atEveryStep, FAULTS } from '../support/faults';

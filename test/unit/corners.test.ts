@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { isConvex, WHOLE_PHOTO } from '@/core/pictures/geometry';
+import { isConvex, WHOLE_PHOTO } from '@/core/base/geometry';
 import { moveCorners, reachOf, turnQuad } from '@/core/scanning/corners';
 
 const quadOf = (...pairs) => pairs.map(([x, y]) => ({ x, y }));

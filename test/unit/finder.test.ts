@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import { expect, test } from 'vitest';
 
-import { isConvex } from '@/core/pictures/geometry';
-import { FINDER_LONG_SIDE, findSheet } from '@/core/scanning/finder/find-sheet';
+import { isConvex } from '@/core/base/geometry';
+import { FINDER_LONG_SIDE, findSheet } from '@/core/pixels/finder/find-sheet';
 import { createRandom } from '@/dev/art/random';
 import { photographOnTable } from '@/dev/art/table-photo';
 import { compare } from '@/dev/scenes/accuracy';

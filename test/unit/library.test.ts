@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { UserError } from '@/core/base/errors';
+import { formatMadeOn, toMadeOn } from '@/core/base/made-on';
 import { createBook } from '@/core/books/books';
-import { UserError } from '@/core/errors';
 import { albumPieceIds, createAlbum, setAlbumCover, updateAlbum } from '@/core/library/albums';
 import { deleteArtworks, editArtworks, rotatePieces } from '@/core/library/artworks';
 import { bylineOf } from '@/core/library/captions';
@@ -18,12 +19,12 @@ import {
   removePieces,
 } from '@/core/library/collections';
 import { describeLoss } from '@/core/library/loss';
-import { formatMadeOn, toMadeOn } from '@/core/library/made-on';
-import { copyForSharing } from '@/core/library/share';
+import { copyForSharing } from '@/core/pictures/share';
 import { LimitError } from '@/core/pro/limits';
+import { SYNCED_TABLES } from '@/core/storage/records';
 
 import { atEveryStep, FAULTS } from '../support/faults';
-import { expectWhole, openLibrary } from '../support/library';
+import { emptyRecentlyDeleted, expectWhole, openLibrary } from '../support/library';
 
 const CHILD = 'sample-child-0';
 const FRIDGE = 'sample-album-0';
@@ -36,7 +37,7 @@ async function entangle({ pegline, ids }) {
   await setAlbumCover(pegline, FRIDGE, ids[0]);
   await updateAlbum(pegline, FRIDGE, album('Fridge door', CHILD));
   for (const title of ['One', 'Two']) await createBook(pegline, { title }, ids);
-  await pegline.vault.withNewFiles(async (newFiles) => {
+  await pegline.fileKeeper.withNewFiles(async (newFiles) => {
     const filePath = await newFiles.write('voice', 'm4a', new Uint8Array(8));
     await pegline.store.write((tx) => {
       for (const { id } of tx.all('books')) tx.update('books', id, { coverArtworkId: ids[0] });
@@ -57,9 +58,10 @@ describe('deleting', () => {
   test('a piece takes its list items, voice note and files, and mends each cover that it was', async () => {
     const { pegline, ids, records } = await tangledLibrary();
     await deleteArtworks(pegline, [ids[0]]);
-    const left = Object.values(records()).flatMap((table) => [...table.values()]);
+    const left = SYNCED_TABLES.flatMap((table) => [...records()[table].values()]);
     expect(JSON.stringify(left)).not.toContain(ids[0]);
     expect(COLLECTIONS.map(({ table }) => records()[table].size)).toEqual([4, 4, 2]);
+    await emptyRecentlyDeleted(pegline);
     expect(await pegline.services.files.list('voice')).toEqual([]);
     await expectWhole(pegline);
 
@@ -77,10 +79,10 @@ describe('deleting', () => {
   test('the question names what goes', async () => {
     const { ids, records } = await tangledLibrary();
     expect(describeLoss(records(), [ids[0]])).toBe(
-      'It is in 1 album, 2 books and 1 exhibition, and has a voice note. This can’t be undone.',
+      'It is in 1 album, 2 books and 1 exhibition, and has a voice note. You can restore it from Recently Deleted for 30 days.',
     );
     expect(describeLoss(records(), ids.slice(1))).toBe(
-      'They are in 3 albums, 2 books and 1 exhibition. This can’t be undone.',
+      'They are in 3 albums, 2 books and 1 exhibition. You can restore them from Recently Deleted for 30 days.',
     );
   });
 
@@ -266,7 +268,7 @@ test('after any sequence of edits, no link dangles and files match records', asy
       const { pegline, records, reopen } = await tangledLibrary(6);
       // Deleted records are picked too, as a sheet that was open during a sync would pick them.
       const pick = (table, n) => {
-        const ids = [...records()[table].keys(), ...pegline.store.tombstones()[table].keys()];
+        const ids = [...pegline.store.rows[table].keys()];
         return ids[n % ids.length];
       };
       for (const [edit, a, b] of steps) {

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { distance } from '@/core/pictures/geometry';
+import { distance } from '@/core/base/geometry';
 import { createAutoShutter } from '@/core/scanning/auto-shutter';
 import { turnQuad } from '@/core/scanning/corners';
 import { looksAlike } from '@/core/scanning/likeness';

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { isOutOfSpace, UserError } from '@/core/errors';
-import { developPhoto, UnreadablePhotoError } from '@/core/pictures/develop';
+import { isOutOfSpace, UserError } from '@/core/base/errors';
 import { resizePicture } from '@/core/pictures/resize';
+import { readPhoto, UnreadablePhotoError } from '@/core/scanning/read-photo';
 import { createNodeDecoder } from '@/dev/node/decoder';
 import { createNodeFiles } from '@/dev/node/files';
 import { pixels } from '@/dev/node/pixels';
@@ -37,8 +37,8 @@ function onDisk(bytes) {
   return { folder, files, pixels, decoder: createNodeDecoder(files) };
 }
 
-const developWith = (services) => developPhoto(services, { path: 'file', name: 'Cat.jpg' });
-const develop = (bytes) => developWith(onDisk(bytes));
+const readWith = (services) => readPhoto(services, { path: 'file', name: 'Cat.jpg' });
+const read = (bytes) => readWith(onDisk(bytes));
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -46,36 +46,36 @@ afterEach(() => {
 });
 
 describe.each([
-  ['a decoder that converts', develop],
+  ['a decoder that converts', read],
   [
     'a decoder that leaves it all to Skia',
     (bytes) => {
       const services = onDisk(bytes);
-      return developWith({ ...services, decoder: { decode: services.files.read } });
+      return readWith({ ...services, decoder: { decode: services.files.read } });
     },
   ],
-])('with %s', (_, develop) => {
+])('with %s', (_, read) => {
   test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     'orientation %i comes out upright, with no metadata',
     async (orientation) => {
-      const { original } = await develop(cardStoredAs(orientation));
+      const { original } = await read(cardStoredAs(orientation));
       await expectCard(original.bytes);
       expect(Buffer.from(original.bytes).toString('latin1')).not.toMatch(new RegExp(`Exif|${PLACE}`));
     },
   );
 
   test('Display P3 keeps its colours', async () => {
-    await expectCard((await develop(cardInP3())).original.bytes);
+    await expectCard((await read(cardInP3())).original.bytes);
   });
 
   test('a long side over 4096 is brought down to it', async () => {
-    const { original } = await develop(jpegOf(card({ size: { width: 5120, height: 200 } })));
+    const { original } = await read(jpegOf(card({ size: { width: 5120, height: 200 } })));
     await expectCard(original.bytes, { size: { width: 4096, height: 160 } });
   });
 });
 
 test.each(['png', 'webp'])('transparency in a %s is flattened on white', async (format) => {
-  await expectCard((await develop(card({ ground: 'transparent' }).encodeSync(format))).original.bytes);
+  await expectCard((await read(card({ ground: 'transparent' }).encodeSync(format))).original.bytes);
 });
 
 test('a picture converted in several strips has no seam and loses no line', async () => {
@@ -85,14 +85,14 @@ test('a picture converted in several strips has no seam and loses no line', asyn
   context.fillStyle = 'black';
   for (let y = 0; y < 1100; y += 3) context.fillRect(0, y, 4096, 1);
   const png = ruled.encodeSync('png');
-  const [before, after] = [await decodePixels(png), await decodePixels((await develop(png)).original.bytes)];
+  const [before, after] = [await decodePixels(png), await decodePixels((await read(png)).original.bytes)];
   const darkRows = ({ data }) => Array.from({ length: 1100 }, (_, y) => data[4 * (y * 4096 + 2048)] < 30);
   expect(darkRows(after)).toEqual(darkRows(before));
 });
 
 test('a motion photo keeps its exact pixels, and loses its video, thumbnail, place and comment', async () => {
   const tagged = withSegment(withExif(JPEG, { thumbnail: JPEG }), 0xfe, joined(PLACE));
-  const { original } = await develop(joined(tagged, u32(24), `ftypmp42 ${PLACE}`));
+  const { original } = await read(joined(tagged, u32(24), `ftypmp42 ${PLACE}`));
   expect(meanDifference(await decodePixels(original.bytes), await decodePixels(JPEG))).toBe(0);
   expect(original.bytes.length).toBeLessThan(JPEG.length);
   expect(Buffer.from(original.bytes).includes(PLACE)).toBe(false);
@@ -101,30 +101,30 @@ test('a motion photo keeps its exact pixels, and loses its video, thumbnail, pla
 describe('the day a photo was taken', () => {
   test.each(['Pacific/Kiritimati', 'UTC', 'Pacific/Pago_Pago'])('is the same in %s', async (zone) => {
     vi.stubEnv('TZ', zone);
-    expect((await develop(withExif(JPEG, { taken: '2021:12:31 23:59:59' }))).takenOn).toBe('2021-12-31');
-    expect((await develop(withExif(JPEG, { taken: '2022:01:01 00:00:00' }))).takenOn).toBe('2022-01-01');
+    expect((await read(withExif(JPEG, { taken: '2021:12:31 23:59:59' }))).takenOn).toBe('2021-12-31');
+    expect((await read(withExif(JPEG, { taken: '2022:01:01 00:00:00' }))).takenOn).toBe('2022-01-01');
   });
 
   test('is null where it is absent, unset or impossible', async () => {
-    expect((await develop(JPEG)).takenOn).toBeNull();
+    expect((await read(JPEG)).takenOn).toBeNull();
     for (const taken of ['0000:00:00 00:00:00', '    :  :     :  :  ', '2021:02:30 10:00:00'])
-      expect((await develop(withExif(JPEG, { taken }))).takenOn).toBeNull();
+      expect((await read(withExif(JPEG, { taken }))).takenOn).toBeNull();
   });
 
   test('is read without the text decoders that phones lack', async () => {
     const photo = withExif(JPEG);
-    await develop(photo);
+    await read(photo);
     vi.stubGlobal('TextDecoder', function refuse() {
       throw new RangeError('Unknown encoding');
     });
-    expect((await developWith({ ...onDisk(photo), decoder: null })).takenOn).toBe('2020-05-06');
+    expect((await readWith({ ...onDisk(photo), decoder: null })).takenOn).toBe('2020-05-06');
   });
 });
 
 describe('refusals', () => {
   /** Nothing can be decoded with these services, so the refusal comes from the file's structure alone. */
   async function expectRefused({ files }, cause) {
-    const error = await developWith({ files }).catch((reason) => reason);
+    const error = await readWith({ files }).catch((reason) => reason);
     expect(error).toBeInstanceOf(UnreadablePhotoError);
     expect(error.message).toContain(`“Cat.jpg” ${cause}`);
   }
@@ -166,8 +166,8 @@ describe('refusals', () => {
   });
 
   test('HEIC is named where the system can’t decode it, and opens where it can', async () => {
-    await expect(develop(heicShell())).rejects.toThrow('“Cat.jpg” is in HEIC format');
-    const { original } = await developWith({
+    await expect(read(heicShell())).rejects.toThrow('“Cat.jpg” is in HEIC format');
+    const { original } = await readWith({
       ...onDisk(heicShell()),
       decoder: { decode: async () => cardInP3() },
     });
@@ -176,7 +176,7 @@ describe('refusals', () => {
 
   test('a full disk or a lack of memory doesn’t condemn the photo', async () => {
     const failing = (message) =>
-      developWith({
+      readWith({
         ...onDisk(cardStoredAs(6)),
         decoder: { decode: () => Promise.reject(new Error(message)) },
       }).catch((reason) => reason);
@@ -190,7 +190,7 @@ describe('refusals', () => {
     const damage = fc.asyncProperty(files, fc.nat(900), fc.nat(255), async (bytes, at, value) => {
       const damaged = Uint8Array.from(bytes);
       damaged[at] = value;
-      await develop(damaged).then(
+      await read(damaged).then(
         ({ original }) => expect(original.width).toBeGreaterThan(0),
         (error) => expect(error.message).toContain('“Cat.jpg”'),
       );

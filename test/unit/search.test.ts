@@ -141,7 +141,7 @@ test('an edit to one piece folds only that piece, and leaves the result the same
   const before = live(records());
   await edit(5, { title: 'Café noir', favourite: false });
   await rotatePieces(pegline, 'artworks', [ids[5]]);
-  await pegline.darkroom.settled();
+  await pegline.pictureMaker.settled();
 
   const normalize = vi.spyOn(String.prototype, 'normalize');
   onTestFinished(() => normalize.mockRestore());

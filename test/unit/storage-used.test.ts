@@ -1,20 +1,31 @@
 import { expect, test } from 'vitest';
 
-import { EXPORT_FOLDERS } from '@/core/books/folders';
-import { formatBytes, measureStorage } from '@/core/storage-used';
+import { EXPORT_FOLDERS } from '@/core/storage/folders';
+import { formatBytes, measureStorage } from '@/core/storage/storage-used';
 
 import { openLibrary } from '../support/library';
 
 test('each file counts under its kind', async () => {
-  const { files } = (await openLibrary()).pegline.services;
-  expect(await measureStorage(files)).toEqual({ pictures: 0, voiceNotes: 0, exports: 0 });
+  const { pegline } = await openLibrary();
+  const { files } = pegline.services;
+  expect(await measureStorage(pegline)).toEqual({
+    pictures: 0,
+    voiceNotes: 0,
+    recentlyDeleted: 0,
+    exports: 0,
+  });
   const sizes = { inbox: 1, originals: 20, pictures: 300, thumbs: 4000, voice: 55, [EXPORT_FOLDERS[0]]: 77 };
   for (const [folder, size] of Object.entries(sizes)) {
     const writer = await files.create(`${folder}/file`);
     await writer.append(new Uint8Array(size));
     await writer.close();
   }
-  expect(await measureStorage(files)).toEqual({ pictures: 4321, voiceNotes: 55, exports: 77 });
+  expect(await measureStorage(pegline)).toEqual({
+    pictures: 4321,
+    voiceNotes: 55,
+    recentlyDeleted: 0,
+    exports: 77,
+  });
 });
 
 test.each([

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import { describe, expect, test } from 'vitest';
 
-import { isConvex, partOf, scaleQuad, WHOLE_PHOTO } from '@/core/pictures/geometry';
-import { sheetSize } from '@/core/pictures/proportions';
+import { isConvex, partOf, scaleQuad, WHOLE_PHOTO } from '@/core/base/geometry';
+import { sheetSize } from '@/core/pixels/proportions';
 import { drawArt } from '@/dev/art/drawing';
 import { createRandom } from '@/dev/art/random';
 import { photographOnTable, warpSheet } from '@/dev/art/table-photo';
@@ -15,15 +15,15 @@ import { colourAt, decodePixels, drawn, expectColour, jpegOf, meanDifference } f
 const quadOf = (...points) => points.map(([x, y]) => ({ x, y }));
 const SLANTED = quadOf([0.2, 0.14], [0.82, 0.17], [0.88, 0.86], [0.13, 0.82]);
 
-const render = (photo, treatment = {}) =>
+const render = (photo, look = {}) =>
   pixels.run('render', {
     original: jpegOf(photo),
     cropQuad: WHOLE_PHOTO,
     rotation: 0,
-    brighten: false,
-    ...treatment,
+    colour: 'asShot',
+    ...look,
   });
-const rendered = async (photo, treatment?) => decodePixels((await render(photo, treatment)).image.bytes);
+const rendered = async (photo, look?) => decodePixels((await render(photo, look)).image.bytes);
 
 function onTable(sheet, corners, table = '#6F4A31') {
   const frame = { width: 750, height: 1000 };
@@ -247,12 +247,12 @@ describe('Brighten paper', () => {
   });
 
   test('takes the lamp’s cast and the shadow off white paper', async () => {
-    const picture = await rendered(lamplit, { brighten: true });
+    const picture = await rendered(lamplit, { colour: 'auto' });
     for (const y of range(0.03, 1, 0.05)) expectColour(colourAt(picture, 0.07, y), [250, 250, 250], 4);
   });
 
   test('keeps pale yellow crayon and pencil', async () => {
-    const picture = await rendered(lamplit, { brighten: true });
+    const picture = await rendered(lamplit, { colour: 'auto' });
     expectColour(colourAt(picture, 0.5, 0.25), [250, 240, 187]);
     expectColour(colourAt(picture, 0.5, 0.51), [190, 190, 190]);
   });
@@ -261,7 +261,7 @@ describe('Brighten paper', () => {
     'leaves %s paper alone',
     async (paper) => {
       const sheet = drawArt(3, 400, paper);
-      expect(meanDifference(await rendered(sheet, { brighten: true }), await rendered(sheet))).toBe(0);
+      expect(meanDifference(await rendered(sheet, { colour: 'auto' }), await rendered(sheet))).toBe(0);
     },
   );
 
@@ -269,7 +269,7 @@ describe('Brighten paper', () => {
     const sheet = blank('#A0A0A0', (context) =>
       Object.assign(context, { fillStyle: '#EEE' }).fillRect(150, 200, 200, 200),
     );
-    expectColour(colourAt(await rendered(sheet, { brighten: true }), 0.1, 0.1), [160, 160, 160], 2);
+    expectColour(colourAt(await rendered(sheet, { colour: 'auto' }), 0.1, 0.1), [160, 160, 160], 2);
   });
 });
 

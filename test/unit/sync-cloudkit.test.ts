@@ -1,12 +1,14 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { deleteArtworks, editArtworks } from '@/core/library/artworks';
+import { syncedSchemas } from '@/core/storage/records';
+import { pack } from '@/core/sync/bodies';
 import { createCloudKitStore } from '@/core/sync/cloudkit/store';
 import { queued } from '@/core/sync/marks';
 
 import { ckError, createCloudKitStandIn } from '../support/cloudkit-stand-in';
-import { addOneOfEach, addVoiceNote, contentsOf, openDevice, syncAll } from '../support/devices';
-import { expectWhole } from '../support/library';
+import { addOneOfEach, contentsOf, openDevice, syncAll } from '../support/devices';
+import { emptyRecentlyDeleted } from '../support/library';
 
 async function syncedDevice() {
   const { cloudKit, server } = createCloudKitStandIn();
@@ -27,19 +29,19 @@ async function syncedDevice() {
   };
 }
 
-const child = (id, updatedAt = 1) => ({
-  table: 'children',
-  record: {
-    id,
-    updatedAt,
-    updatedBy: 'phone',
-    deleted: false,
-    name: 'Mina',
-    birthYear: null,
-    colour: '#4486D9',
-    createdAt: 1,
-  },
-});
+const child = (id, updatedAt = 1) =>
+  pack({
+    table: 'children',
+    record: syncedSchemas.children.parse({
+      id,
+      updatedAt,
+      updatedBy: 'phone',
+      name: 'Mina',
+      birthYear: null,
+      colour: '#4486D9',
+      createdAt: 1,
+    }),
+  });
 
 async function emptyZone() {
   const standIn = createCloudKitStandIn();
@@ -60,8 +62,8 @@ test.each([
     expect(save.mock.calls.map(([records]) => records.length)).toEqual(sizes);
 
     const pulled = await store.pull(cursor);
-    expect(pulled.entries).toHaveLength(1000);
-    expect((await store.pull(pulled.cursor)).entries).toEqual([]);
+    expect(pulled.records).toHaveLength(1000);
+    expect((await store.pull(pulled.cursor)).records).toEqual([]);
   },
 );
 
@@ -79,7 +81,7 @@ test.each([
       return saveRecords(records);
     });
     await store.push([child('one', 5), child('two')]);
-    expect(new Set((await store.pull(null)).entries)).toEqual(new Set([child('one', kept), child('two')]));
+    expect(new Set((await store.pull(null)).records)).toEqual(new Set([child('one', kept), child('two')]));
   },
 );
 
@@ -93,22 +95,9 @@ test('a file crosses once however often its record changes, and leaves the cloud
   expect(await contentsOf(other.pegline)).toEqual(await contentsOf(pegline));
 
   await deleteArtworks(pegline, ids);
+  await emptyRecentlyDeleted(pegline);
   await syncAll(device);
   expect([...zone.values()].filter(({ file }) => file)).toEqual([]);
-});
-
-test('a recording replaced between the pull and its download is not taken for the old one', async () => {
-  const { cloudKit, store, device, pegline, ids } = await syncedDevice();
-  const other = await openDevice(store);
-  const { fetchRecords } = cloudKit;
-  vi.spyOn(cloudKit, 'fetchRecords').mockImplementationOnce(async (...request) => {
-    await addVoiceNote(pegline, ids[0], 'second take');
-    await syncAll(device);
-    return fetchRecords(...request);
-  });
-  await expect(syncAll(other)).rejects.toThrow('busy');
-  await expectWhole(other.pegline);
-  expect(other.records().voiceNotes.size).toBe(0);
 });
 
 test.each([
@@ -131,7 +120,7 @@ test.each([
 
 test('a cloud that names a time to wait is left alone until then, and tried again unasked', async () => {
   const { cloudKit, pegline } = await syncedDevice();
-  await pegline.darkroom.settled();
+  await pegline.pictureMaker.settled();
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   onTestFinished(() => void vi.useRealTimers());
   const fetchChanges = vi.spyOn(cloudKit, 'fetchChanges').mockResolvedValueOnce({ errors: [ckError(7, 30)] });
@@ -166,8 +155,8 @@ test('after its change token expires, a device reads everything and sends what t
   zone.delete(`artworks.${ids[0]}`);
   server.oldestToken = ++server.clock;
   expect(await run()).toEqual({ phase: 'idle' });
-  expect(zone.get(`artworks.${ids[0]}`).file).toBeDefined();
-  expect(server).toMatchObject({ uploads: 4, downloads: 0 });
+  expect(zone.has(`artworks.${ids[0]}`)).toBe(true);
+  expect(server).toMatchObject({ uploads: 3, downloads: 0 });
 });
 
 test('a record from a newer Pegline pauses sync and is not overwritten; an unreadable one is passed over', async () => {
@@ -175,10 +164,10 @@ test('a record from a newer Pegline pauses sync and is not overwritten; an unrea
   zone.set('artworks.odd', { body: '{"version":', changeTag: ++server.clock });
   expect(await run()).toEqual({ phase: 'idle' });
 
-  zone.set(`artworks.${ids[0]}`, { body: '{"version":2}', changeTag: ++server.clock });
+  zone.set(`artworks.${ids[0]}`, { body: '{"version":3}', changeTag: ++server.clock });
   await editArtworks(pegline, ids, { title: 'New' });
   expect(await run()).toEqual({ phase: 'paused', reason: 'newerVersion' });
-  expect(zone.get(`artworks.${ids[0]}`).body).toBe('{"version":2}');
+  expect(zone.get(`artworks.${ids[0]}`).body).toBe('{"version":3}');
 });
 
 test('a page with a record that failed is read again, and the error is reported', async () => {

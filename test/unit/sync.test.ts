@@ -1,46 +1,36 @@
-import { existsSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import once from 'lodash/once';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createAlbum, listAlbums, updateAlbum } from '@/core/library/albums';
-import { deleteArtworks, editArtworks, listArtworks, rotatePieces } from '@/core/library/artworks';
+import {
+  deleteArtworks,
+  editArtworks,
+  listArtworks,
+  rotatePieces,
+  voiceNoteOf,
+} from '@/core/library/artworks';
 import { deleteChild } from '@/core/library/children';
 import { addPieces, ALBUM } from '@/core/library/collections';
+import { listLostFiles } from '@/core/library/lost-files';
+import { listDeleted } from '@/core/library/recently-deleted';
 import { LimitError } from '@/core/pro/limits';
 import { refreshEntitlement } from '@/core/pro/purchases';
-import { queued } from '@/core/sync/marks';
-import { SyncPause } from '@/core/sync/sync-store';
+import { SyncPause } from '@/core/services/sync-store';
+import { queued, unreadRecords } from '@/core/sync/marks';
 
-import { addOneOfEach, addPiece, addVoiceNote, contentsOf, openDevice, syncAll } from '../support/devices';
+import { cutShort } from '../support/backups';
+import { addPiece, addVoiceNote, expectSame, syncAll, twoDevices } from '../support/devices';
 import { atEveryStep, FAULTS } from '../support/faults';
-import { expectWhole, openLibrary } from '../support/library';
+import { emptyRecentlyDeleted, expectWhole, openLibrary } from '../support/library';
 import { createMemorySyncStore } from '../support/memory-sync-store';
-
-/** Two devices in step, on a clock that ticks at each reading. */
-async function twoDevices() {
-  const cloud = createMemorySyncStore();
-  let clock = Date.UTC(2026, 0, 1);
-  const now = () => (clock += 1000);
-  const [a, b] = [await openDevice(cloud, { now }), await openDevice(cloud, { now })];
-  const ids = await addOneOfEach(a.pegline);
-  await syncAll(a, b);
-  return { cloud, a, b, ids };
-}
-
-async function expectSame(a, b) {
-  await expectWhole(a.pegline);
-  await expectWhole(b.pegline);
-  expect(await contentsOf(b.pegline)).toEqual(await contentsOf(a.pegline));
-}
 
 /** Runs `interrupt` before each download. */
 function beforeDownloads(cloud, interrupt) {
-  const { pull } = cloud;
-  cloud.pull = async (since) => {
-    const pulled = await pull(since);
-    return { ...pulled, fetchFiles: (parcels) => interrupt(parcels).then(() => pulled.fetchFiles(parcels)) };
-  };
+  const { download } = cloud;
+  cloud.download = (files) => interrupt(files).then(() => download(files));
 }
 
 test('every kind of record reaches a second device with its files, and a delete follows', async () => {
@@ -51,9 +41,12 @@ test('every kind of record reaches a second device with its files, and a delete 
   await rotatePieces(b.pegline, 'artworks', [ids[1]]);
   await deleteArtworks(b.pegline, [ids[0]]);
   await syncAll(b, a);
+  expect(listDeleted(a.records())).toMatchObject([{ record: { id: ids[0] } }]);
+  await emptyRecentlyDeleted(b.pegline);
+  await syncAll(b, a);
   await expectSame(a, b);
   expect([...a.records().pictures.values()]).toMatchObject([{ id: ids[1], rotation: 180 }]);
-  expect([...cloud.stored.values()].filter(({ file }) => file)).toHaveLength(1);
+  expect(cloud.files.size).toBe(1);
 });
 
 test('sync is off by default, needs Pro, and stops when Pro lapses', async () => {
@@ -68,18 +61,6 @@ test('sync is off by default, needs Pro, and stops when Pro lapses', async () =>
   expect(status).not.toHaveBeenCalled();
   await expect(pegline.sync.setEnabled(true)).rejects.toBeInstanceOf(LimitError);
 });
-
-test.each(['delete', 'edit'])(
-  'an edit newer than a delete brings the piece back, the %s arriving first',
-  async (first) => {
-    const { a, b, ids } = await twoDevices();
-    await deleteArtworks(a.pegline, [ids[0]]);
-    await editArtworks(b.pegline, [ids[0]], { title: 'Keep this' });
-    await syncAll(...(first === 'delete' ? [a, b, a] : [b, a, b]));
-    await expectSame(a, b);
-    expect(listArtworks(a.records()).map(({ title }) => title)).toContain('Keep this');
-  },
-);
 
 test('an edit made offline arrives although the other device has pulled since it was made', async () => {
   const { a, b, ids } = await twoDevices();
@@ -113,13 +94,14 @@ test('a suffix never overrules a rename that was made before it', async () => {
   expect(a.records().albums.get(id).name).toBe('Beach');
 });
 
-test('of voice notes recorded on both devices, the later stays', async () => {
+test('of voice notes recorded on both devices, the later plays and the other can be restored', async () => {
   const { a, b, ids } = await twoDevices();
   await addVoiceNote(a.pegline, ids[1], 'earlier');
   const later = await addVoiceNote(b.pegline, ids[1], 'later');
   await syncAll(a, b, a);
   await expectSame(a, b);
-  expect(a.records().voiceNotes.get(ids[1])).toEqual(later);
+  expect(voiceNoteOf(a.records(), ids[1])).toEqual(later);
+  expect(listDeleted(b.records())).toMatchObject([{ table: 'voiceNotes', record: { artworkId: ids[1] } }]);
 });
 
 test('links to what another device deleted are dropped, and new art is kept', async () => {
@@ -142,8 +124,8 @@ test('a piece shows only once its file has arrived, and a broken download keeps 
   for (let count = 0; count < 25; count++) await addPiece(a.pegline);
   await syncAll(a);
   const asked = [];
-  beforeDownloads(cloud, async (parcels) => {
-    if (asked.push(parcels.length) === 2) throw new SyncPause('unreachable');
+  beforeDownloads(cloud, async (files) => {
+    if (asked.push(files.length) === 2) throw new SyncPause('unreachable');
   });
   await b.pegline.sync.run();
   await expectWhole(b.pegline);
@@ -153,15 +135,18 @@ test('a piece shows only once its file has arrived, and a broken download keeps 
   expect(asked).toEqual([20, 5, 5]);
 });
 
-test('a piece deleted here while a newer version is on its way still gets its file', async () => {
+test('a piece purged here while a newer version is on its way still gets its file', async () => {
   const { cloud, a, b, ids } = await twoDevices();
   await a.pegline.store.write((tx) =>
     tx.place('artworks', { ...tx.get('artworks', ids[0]), updatedAt: tx.now + 1e9 }),
   );
   await addPiece(a.pegline);
   await syncAll(a);
-  beforeDownloads(cloud, () => deleteArtworks(b.pegline, [ids[0]]));
-  await syncAll(b, a);
+  beforeDownloads(
+    cloud,
+    once(() => deleteArtworks(b.pegline, [ids[0]]).then(() => emptyRecentlyDeleted(b.pegline))),
+  );
+  await syncAll(b, a, b);
   await expectSame(a, b);
   expect(b.records().artworks.has(ids[0])).toBe(true);
 });
@@ -182,7 +167,7 @@ test('a run of changes is sent once, shortly after the last', async () => {
   await Promise.all(['O', 'Ow', 'Owl'].map((title) => editArtworks(a.pegline, [ids[0]], { title })));
   await expect
     .poll(() => push.mock.calls, { timeout: 20_000 })
-    .toMatchObject([[[{ record: { title: 'Owl' } }]]]);
+    .toMatchObject([[[{ body: expect.stringContaining('"Owl"') }]]]);
   await syncAll(a);
 });
 
@@ -190,26 +175,95 @@ test('switching sync off stops an upload at its next step', async () => {
   const { cloud, a } = await twoDevices();
   for (let count = 0; count < 25; count++) await addPiece(a.pegline);
   const { push } = cloud;
-  cloud.push = (parcels) => push(parcels).then(() => a.pegline.sync.setEnabled(false));
+  cloud.push = (records) => push(records).then(() => a.pegline.sync.setEnabled(false));
   await syncAll(a);
   expect([...queued(a.pegline.store)]).toHaveLength(5);
 });
 
-test('records that name a file outside their folder, or another piece’s, are ignored', async () => {
+test('an open app pulls by itself', async () => {
+  const { a, b, ids } = await twoDevices();
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  onTestFinished(b.pegline.sync.watch());
+  await editArtworks(a.pegline, [ids[0]], { title: 'From afar' });
+  await syncAll(a);
+  vi.advanceTimersByTime(60_000);
+  await expect.poll(() => b.records().artworks.get(ids[0]).title).toBe('From afar');
+  await syncAll(b);
+});
+
+test.each([
+  [
+    'names a file outside its folder',
+    (piece) => ({ record: { ...piece, originalPath: 'originals/../stray.jpg' } }),
+  ],
+  ['has a field that is unknown here', (piece) => ({ record: { ...piece, glitter: true } })],
+  ['is of a kind that is unknown here', () => ({ table: 'stickers' })],
+])('a record that %s is kept unread and never overwritten, while the rest syncs', async (_, change) => {
   const { cloud, a, b, ids } = await twoDevices();
-  const piece = a.records().artworks.get(ids[0]);
-  const fileUri = a.pegline.services.files.uri(a.records().voiceNotes.get(ids[0]).filePath);
-  const paths = ['originals/../stray.jpg', 'stray.jpg', 'pictures/stray.jpg', piece.originalPath];
-  await cloud.push(
-    paths.map((originalPath, index) => ({
-      table: 'artworks',
-      record: { ...piece, id: `odd-${index}`, originalPath },
-      fileUri,
-    })),
-  );
+  const [name, record] = [`artworks.${ids[0]}`, a.records().artworks.get(ids[0])];
+  const body = JSON.stringify({ version: 2, table: 'artworks', record, ...change(record) });
+  await cloud.push([{ name, body }]);
+  await editArtworks(b.pegline, ids, { title: 'Edited' });
+  for (const { pegline } of [b, b, a]) {
+    await pegline.sync.run();
+    expect(pegline.sync.state.getState()).toEqual({ phase: 'paused', reason: 'newerVersion' });
+    expect(unreadRecords(pegline.store)).toMatchObject([{ name, body }]);
+  }
+  expect(cloud.records.get(name).body).toBe(body);
+  expect(a.records().artworks.get(ids[1]).title).toBe('Edited');
+  expect(existsSync(join(b.folder, 'stray.jpg'))).toBe(false);
+});
+
+test('a damaged file is never sent, is named, holds nothing else back, and is mended from the cloud', async () => {
+  const { cloud, a, b, ids } = await twoDevices();
+  const spoilt = await addPiece(a.pegline, { title: 'Spoilt' });
+  const sound = await addPiece(a.pegline);
+  const pathOf = (id) => a.records().artworks.get(id).originalPath;
+  cutShort(join(a.folder, pathOf(spoilt)));
+  rmSync(join(a.folder, pathOf(ids[0])));
+  await a.pegline.recovery.sweep();
+  await syncAll(a, b);
+  expect(cloud.files.has(pathOf(spoilt))).toBe(false);
+  expect(existsSync(join(b.folder, pathOf(sound)))).toBe(true);
+  expect(existsSync(join(a.folder, pathOf(ids[0])))).toBe(true);
+  for (const { records } of [a, b])
+    expect(listLostFiles(records())).toEqual([expect.stringContaining('Spoilt')]);
+});
+
+test('a file that arrives damaged is not taken, and is asked for again', async () => {
+  const { cloud, a, b } = await twoDevices();
+  const id = await addPiece(a.pegline);
+  const { originalPath } = a.records().artworks.get(id);
+  await syncAll(a);
+  const whole = cloud.files.get(originalPath);
+  cloud.files.set(originalPath, whole.slice(0, -1));
+  await syncAll(b);
+  expect(existsSync(join(b.folder, originalPath))).toBe(false);
+  cloud.files.set(originalPath, whole);
   await syncAll(b);
   await expectSame(a, b);
-  expect(existsSync(join(b.folder, 'stray.jpg'))).toBe(false);
+});
+
+test('a photo that pieces share crosses once, and goes only with the last of them', async () => {
+  const { cloud, a, b, ids } = await twoDevices();
+  const piece = a.records().artworks.get(ids[1]);
+  const transfers = [vi.spyOn(cloud, 'upload'), vi.spyOn(cloud, 'download')];
+  await a.pegline.store.write((tx) => tx.put('artworks', 'second', piece));
+  for (const [id, stays] of [
+    [ids[1], true],
+    ['second', false],
+  ]) {
+    await deleteArtworks(a.pegline, [id]);
+    await emptyRecentlyDeleted(a.pegline);
+    await syncAll(a, b);
+    await expectSame(a, b);
+    expect([cloud.files.has(piece.originalPath), existsSync(join(b.folder, piece.originalPath))]).toEqual([
+      stays,
+      stays,
+    ]);
+  }
+  for (const transfer of transfers) expect(transfer).not.toHaveBeenCalled();
 });
 
 test.each(FAULTS)(

@@ -1,21 +1,22 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { CancelledError, messageOf, NoSpaceError } from '@/core/errors';
-import { deleteArtworks } from '@/core/library/artworks';
+import { messageOf, NoSpaceError } from '@/core/base/errors';
+import { deleteArtworks, voiceNoteOf } from '@/core/library/artworks';
+import { listDeleted, restoreDeleted } from '@/core/library/recently-deleted';
 import { LimitError } from '@/core/pro/limits';
 import { refreshEntitlement } from '@/core/pro/purchases';
 import { MAX_NOTE_MS, recordTake } from '@/core/voice/take';
 import { deleteVoiceNote, formatDuration } from '@/core/voice/voice-notes';
 
 import { atEveryStep, FAULTS, faultyDisk } from '../support/faults';
-import { expectWhole, openLibrary } from '../support/library';
+import { emptyRecentlyDeleted, expectWhole, openLibrary } from '../support/library';
 import { standInRecorder, tell } from '../support/recorder';
 
 const ONE_PIECE = { pro: true, samples: { pieces: 1 } };
 
 /** What a piece's note says, read back from its file. */
 async function heard({ pegline, records }, id) {
-  const note = records().voiceNotes.get(id);
+  const note = voiceNoteOf(records(), id);
   return note && new TextDecoder().decode(await pegline.services.files.read(note.filePath));
 }
 
@@ -81,7 +82,7 @@ test.each([
   [MAX_NOTE_MS, '5:00'],
 ])('%i ms reads %s', (ms, text) => expect(formatDuration(ms)).toBe(text));
 
-test('a note is saved, replaced and deleted, and leaves no file behind', async () => {
+test('a note is saved, replaced and deleted, and its files go once they are purged', async () => {
   const library = await openLibrary(ONE_PIECE);
   const [id] = library.ids;
   await tell(library, id, 'a dragon');
@@ -91,6 +92,8 @@ test('a note is saved, replaced and deleted, and leaves no file behind', async (
   const reopened = await library.reopen();
   expect(await heard(reopened, id)).toBe('no, a horse');
   await deleteVoiceNote(reopened.pegline, id);
+  expect(listDeleted(reopened.records())).toHaveLength(2);
+  await emptyRecentlyDeleted(reopened.pegline);
   expect(await reopened.pegline.services.files.list('voice')).toEqual([]);
   await tell(reopened, id, 'a dragon after all');
   expect(await heard(reopened, id)).toBe('a dragon after all');
@@ -116,15 +119,17 @@ test('a note is kept if Pro lapses while it is recorded', async () => {
   expect(await heard(library, library.ids[0])).toBe('just in time');
 });
 
-test('a piece deleted while it is talked about gets no note', async () => {
+test('a piece deleted while it is talked about has its note when it is restored', async () => {
   const library = await openLibrary(ONE_PIECE);
   const whileRecording = () => deleteArtworks(library.pegline, library.ids);
-  await expect(tell(library, library.ids[0], 'x', { whileRecording })).rejects.toThrow(CancelledError);
+  await tell(library, library.ids[0], 'x', { whileRecording });
   expect(library.records().voiceNotes.size).toBe(0);
+  await restoreDeleted(library.pegline, listDeleted(library.records()));
+  expect(await heard(library, library.ids[0])).toBe('x');
   await expectWhole(library.pegline);
 });
 
-test.each([0, 1, 2])('a save that fails at step %i can be tried again', async (step) => {
+test.each([1, 3, 4, 5])('a save that fails at step %i can be tried again', async (step) => {
   const disk = faultyDisk('hiccup');
   const library = await openLibrary({ ...ONE_PIECE, wrap: disk.wrap });
   const shouldRetry = vi.fn(async () => true);
@@ -133,6 +138,21 @@ test.each([0, 1, 2])('a save that fails at step %i can be tried again', async (s
   expect(shouldRetry).toHaveBeenCalledOnce();
   expect(await heard(library, library.ids[0])).toBe('told only once');
 });
+
+test.each([1, 2, 3, 4, 5])(
+  'a recording whose save is killed at step %i is offered at the next launch',
+  async (step) => {
+    const disk = faultyDisk('kill');
+    const library = await openLibrary({ ...ONE_PIECE, wrap: disk.wrap });
+    disk.arm(step);
+    await expect(tell(library, library.ids[0], 'told only once')).rejects.toThrow('kill');
+    const relaunched = await library.reopen();
+    expect(await relaunched.pegline.recovery.recover()).toMatchObject({ voiceNotes: 1, pieces: 0 });
+    expect(await heard(relaunched, library.ids[0])).toBe('told only once');
+    expect(formatDuration(voiceNoteOf(relaunched.records(), library.ids[0]).durationMs)).toMatch(/^0:1\d$/);
+    await expectWhole(relaunched.pegline);
+  },
+);
 
 describe.each(FAULTS)('with a fault (%s) at each step', (fault) => {
   const trial = (before, act, after) =>

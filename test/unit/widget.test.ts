@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { artworkIdIn } from '@/core/base/links';
 import { deleteArtworks, editArtworks, rotatePieces } from '@/core/library/artworks';
-import { artworkIdIn } from '@/core/links';
 import { FEED_FILE, HOUR, pieceAt } from '@/core/widget/feed';
 import { publishToWidgets } from '@/core/widget/publisher';
 
@@ -51,7 +51,7 @@ test('a turned piece reaches the widget turned, and a deleted one leaves no pict
   const { pegline, ids, feed, folder, flush } = await withWidget(1);
   const [before] = feed();
   await rotatePieces(pegline, 'artworks', ids);
-  const { thumbPath } = await pegline.darkroom.finish(ids[0]);
+  const { thumbPath } = await pegline.pictureMaker.finish(ids[0]);
   await flush();
   expect(feed()).toMatchObject([{ width: before.height, height: before.width }]);
   expect(folder.get(feed()[0].file)).toEqual(await pegline.services.files.read(thumbPath));

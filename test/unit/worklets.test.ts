@@ -9,8 +9,8 @@ import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import { expect, test } from 'vitest';
 
-import { PIXEL_JOBS, runJob } from '@/core/pictures/jobs';
-import { UNDECODABLE } from '@/core/pictures/skia';
+import { PIXEL_JOBS, runPixelJob } from '@/core/pixels/jobs';
+import { UNDECODABLE } from '@/core/pixels/skia';
 import { photographOnTable } from '@/dev/art/table-photo';
 import { nodeSkia } from '@/dev/node/pixels';
 
@@ -61,22 +61,24 @@ const carried = memoize((value) => {
   return Object.freeze(mapValues(value, (item) => carried(item)));
 });
 
-const runOnPhone = once(() => carried(loadForPhone(resolve('core/pictures/jobs.ts')).runJob));
+const runOnPhone = once(() => carried(loadForPhone(resolve('core/pixels/jobs.ts')).runPixelJob));
 
 const scene = photographOnTable(1, { width: 360, height: 480 });
 const photo = jpegOf(scene.photo);
 const outOfFrame = [{ x: -0.1, y: 0.1 }, ...scene.corners.slice(1)];
 
 const CASES = {
-  develop: [
+  makeOriginal: [
     { photo, plain: true, keep: true },
     { photo: new Uint8Array(cardInP3()), plain: false, keep: false },
   ],
   look: [{ photo, effort: 'live' }],
   render: [
-    { original: photo, cropQuad: scene.corners, rotation: 90, brighten: true },
-    { original: photo, cropQuad: outOfFrame, rotation: 0, brighten: false },
+    { original: photo, cropQuad: scene.corners, rotation: 90, colour: 'auto' },
+    { original: photo, cropQuad: outOfFrame, rotation: 0, colour: 'asShot' },
   ],
+  checkJpeg: [{ bytes: photo }],
+  drawVoiceCard: [null],
   resize: [{ picture: photo, longSide: 100 }],
 };
 
@@ -92,7 +94,7 @@ test.each(Object.keys(PIXEL_JOBS))(
   async (name) => {
     const skia = await nodeSkia();
     for (const input of CASES[name])
-      expect(plain(runOnPhone()(skia, name, carried(input)))).toEqual(plain(runJob(skia, name, input)));
+      expect(plain(runOnPhone()(skia, name, carried(input)))).toEqual(plain(runPixelJob(skia, name, input)));
   },
 );
 
@@ -109,5 +111,5 @@ test('a view into a larger buffer decodes, although phones hand Skia the whole b
     Data: { fromBytes: ({ buffer }) => skia.Data.fromBytes(new Uint8Array(buffer)) },
   };
   const view = Uint8Array.from([0, ...photo]).subarray(1);
-  expect(runJob(phoneSkia, 'look', { photo: view, effort: 'live' }).width).toBe(360);
+  expect(runPixelJob(phoneSkia, 'look', { photo: view, effort: 'live' }).width).toBe(360);
 });

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { WHOLE_PHOTO, type Quad, type Size } from '@/core/pictures/geometry';
+import { WHOLE_PHOTO, type Quad, type Size } from '@/core/base/geometry';
 
 import { QuadOverlay } from '../quad-overlay';
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Tool, Tools } from '@/components/ui/tools';
 import { useReportError } from '@/components/use-action';
 import { COLUMN_WIDTH, GAP, PALETTES } from '@/constants/theme';
-import { fitInside } from '@/core/pictures/geometry';
+import { fitInside } from '@/core/base/geometry';
 import { VIEW_SHAPE } from '@/core/scanning/live-view';
 import { usePegline, useSetting } from '@/hooks/pegline';
 

@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/constants/theme';
+import { counted } from '@/core/base/words';
 import { listCardIds } from '@/core/scanning/batch';
-import { counted } from '@/core/words';
 import { useRecords } from '@/hooks/pegline';
 
 import { CardThumb } from '../card-thumb';

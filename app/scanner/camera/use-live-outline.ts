@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Quad } from '@/core/pictures/geometry';
+import type { Quad } from '@/core/base/geometry';
 import type { Aim, AutoShutter } from '@/core/scanning/auto-shutter';
 import { watchLiveView, type Frame } from '@/core/scanning/live-view';
 import { useServices } from '@/hooks/services';

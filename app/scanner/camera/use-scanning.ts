@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 
 import { haptic } from '@/components/ui/touchable';
 import { useAction } from '@/components/use-action';
+import { counted } from '@/core/base/words';
 import { addPhotos, listCards } from '@/core/scanning/batch';
 import { createShutter } from '@/core/scanning/shutter';
-import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 

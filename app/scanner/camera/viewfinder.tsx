@@ -17,7 +17,7 @@ import Animated, {
 
 import { Text } from '@/components/ui/text';
 import { GAP, RADIUS } from '@/constants/theme';
-import type { Size } from '@/core/pictures/geometry';
+import type { Size } from '@/core/base/geometry';
 import { createAutoShutter, type Aim } from '@/core/scanning/auto-shutter';
 import type { CameraHandle } from '@/hooks/capture-services';
 import { useServices } from '@/hooks/services';

@@ -5,9 +5,9 @@ import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { GUTTER, TOUCH } from '@/constants/theme';
-import { turned, type Point, type Quad } from '@/core/pictures/geometry';
+import { turned, type Point, type Quad } from '@/core/base/geometry';
+import type { Recipe } from '@/core/base/recipe';
 import { moveCorners, reachOf, turnQuad } from '@/core/scanning/corners';
-import type { Recipe } from '@/core/storage/records';
 
 import { Measured } from '../measured';
 import { QuadOverlay } from '../quad-overlay';

@@ -9,10 +9,12 @@ import { toast } from '@/components/ui/toast';
 import { Tool, Tools } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
 import { GUTTER } from '@/constants/theme';
-import { isWholePhoto, WHOLE_PHOTO, type Quad } from '@/core/pictures/geometry';
-import { createQueue } from '@/core/queue';
-import { adjustPiece, findEdges, type Adjustment } from '@/core/scanning/adjustments';
-import type { Artwork, Draft, Recipe } from '@/core/storage/records';
+import { isWholePhoto, WHOLE_PHOTO, type Quad } from '@/core/base/geometry';
+import { createQueue } from '@/core/base/queue';
+import type { Recipe } from '@/core/base/recipe';
+import { adjustPiece, findSheetIn, type Adjustment } from '@/core/scanning/adjustments';
+import type { Draft } from '@/core/storage/local-records';
+import type { Artwork } from '@/core/storage/records';
 import { usePegline } from '@/hooks/pegline';
 
 import { Measured } from '../measured';
@@ -47,13 +49,13 @@ export function CropEditor({ piece, title, subtitle, doneLabel, onDone, onCancel
   const crop = (how: (cropQuad: Quad) => Quad): void =>
     void adjust(({ cropQuad }) => ({ cropQuad: how(cropQuad) })).catch(reportError);
   const cropToSheet = async (): Promise<void> => {
-    const cropQuad = found === undefined ? await findEdges(pegline, piece) : found;
+    const cropQuad = found === undefined ? await findSheetIn(pegline, piece) : found;
     setFound(cropQuad);
     if (cropQuad) await adjustPiece(pegline, piece.id, () => ({ cropQuad }));
     else toast('No sheet was found in this photo. Drag the corners to crop it.', { tone: 'info' });
   };
   const cancel = (): Promise<void> =>
-    adjust(() => pick(before, 'cropQuad', 'rotation', 'brighten', 'doubtful')).then(onCancel);
+    adjust(() => pick(before, 'cropQuad', 'rotation', 'colour', 'doubtful')).then(onCancel);
   const accept = (): Promise<void> => adjust(() => ({ doubtful: false })).then(onDone);
 
   return (

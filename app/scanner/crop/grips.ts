@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/icon';
-import type { Point, Quad } from '@/core/pictures/geometry';
+import type { Point, Quad } from '@/core/base/geometry';
 
 /** Something to take hold of, and the corners that move with it. */
 export interface Grip {

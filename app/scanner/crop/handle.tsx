@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 're
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SHADOW, TOUCH } from '@/constants/theme';
-import { WHOLE_PHOTO, type Point, type Quad } from '@/core/pictures/geometry';
+import { WHOLE_PHOTO, type Point, type Quad } from '@/core/base/geometry';
 import { moveCorners } from '@/core/scanning/corners';
 import { themedStyles } from '@/hooks/theme';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { SHADOW } from '@/constants/theme';
-import type { Point, Quad } from '@/core/pictures/geometry';
-import type { Recipe } from '@/core/storage/records';
+import type { Point, Quad } from '@/core/base/geometry';
+import type { Recipe } from '@/core/base/recipe';
 import { themedStyles } from '@/hooks/theme';
 
 import { QuadOverlay } from '../quad-overlay';

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { turnedSize, type Size } from '@/core/pictures/geometry';
-import type { Recipe } from '@/core/storage/records';
+import { turnedSize, type Size } from '@/core/base/geometry';
+import type { Recipe } from '@/core/base/recipe';
 import { useServices } from '@/hooks/services';
 
 /** The uncropped photo, turned as its piece is. `size` is its size once turned. */

@@ -1,6 +1,6 @@
-import { fitInside, turnedSize, type Point, type Size } from '@/core/pictures/geometry';
+import { fitInside, turnedSize, type Point, type Size } from '@/core/base/geometry';
+import type { Recipe } from '@/core/base/recipe';
 import type { Reach } from '@/core/scanning/corners';
-import type { Recipe } from '@/core/storage/records';
 
 /** Keeps every handle clear of the system's edge gestures. */
 const MARGIN = { x: 36, y: 24 };

@@ -6,10 +6,10 @@ import { DatePicker } from '@/components/pickers/date-picker';
 import { Chip, Chips } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { useReportError } from '@/components/use-action';
-import { formatMadeOn } from '@/core/library/made-on';
+import { formatMadeOn } from '@/core/base/made-on';
+import { counted } from '@/core/base/words';
 import { listDrafts, type BatchDetails } from '@/core/scanning/batch';
 import { chooseForBatch } from '@/core/scanning/choices';
-import { counted } from '@/core/words';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 /** The child, album and date that every piece in the batch gets. */

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { choose } from '@/components/ui/dialogs';
 import { useAction } from '@/components/use-action';
+import { counted } from '@/core/base/words';
+import { colourAll, rotateAll } from '@/core/scanning/adjustments';
 import { listCards } from '@/core/scanning/batch';
-import { brightenAll, rotateAll } from '@/core/scanning/adjustments';
 import { binnedIds, setBinned } from '@/core/scanning/bin';
-import { counted } from '@/core/words';
 import { usePegline } from '@/hooks/pegline';
 
 import { useImport } from '../use-import';
@@ -18,7 +18,7 @@ export function BatchMenu(): ReactNode {
   const { run } = useAction();
 
   const open = async (): Promise<void> => {
-    const bright = listCards(pegline.store.getState()).every(({ brighten }) => brighten);
+    const bright = listCards(pegline.store.getState()).every(({ colour }) => colour !== 'asShot');
     const binned = binnedIds(pegline.store.getState());
     const bringBack = {
       value: () => setBinned(pegline, binned, false),
@@ -29,7 +29,7 @@ export function BatchMenu(): ReactNode {
       { value: () => rotateAll(pegline, 90), label: 'Rotate all right', icon: 'arrow-redo-outline' },
       { value: () => rotateAll(pegline, 270), label: 'Rotate all left', icon: 'arrow-undo-outline' },
       {
-        value: () => brightenAll(pegline, !bright),
+        value: () => colourAll(pegline, bright ? 'asShot' : 'auto'),
         label: bright ? 'Turn off Brighten paper' : 'Brighten paper on all',
         detail: bright
           ? 'Back to the colours as photographed'

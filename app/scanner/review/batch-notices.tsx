@@ -9,11 +9,11 @@ import { confirm } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { useAction } from '@/components/use-action';
-import { discardCards, listDrafts } from '@/core/scanning/batch';
+import { counted } from '@/core/base/words';
 import { cropAllImports, isCropOffered, needsCheck } from '@/core/scanning/adjustments';
-import type { Draft } from '@/core/storage/records';
-import type { Snapshot } from '@/core/storage/transaction';
-import { counted } from '@/core/words';
+import { discardCards, listDrafts } from '@/core/scanning/batch';
+import type { Draft } from '@/core/storage/local-records';
+import type { Snapshot } from '@/core/storage/snapshot';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 const idsWhere = (records: Snapshot, test: (draft: Draft) => boolean): string[] =>

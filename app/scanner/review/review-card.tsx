@@ -12,19 +12,12 @@ import { Tool, Tools } from '@/components/ui/tools';
 import { Touchable } from '@/components/ui/touchable';
 import { useReportError } from '@/components/use-action';
 import { GAP, RADIUS, TOUCH } from '@/constants/theme';
-import {
-  fitInside,
-  isWholePhoto,
-  turnedSize,
-  WHOLE_PHOTO,
-  type Quad,
-  type Size,
-} from '@/core/pictures/geometry';
-import { cropKeyOf } from '@/core/pictures/darkroom';
-import { turnQuad } from '@/core/scanning/corners';
+import { fitInside, isWholePhoto, turnedSize, WHOLE_PHOTO, type Quad, type Size } from '@/core/base/geometry';
+import { cropKeyOf } from '@/core/base/recipe';
 import { adjustPiece, cropToFoundEdges, isCropOffered, needsCheck } from '@/core/scanning/adjustments';
 import { setBinned } from '@/core/scanning/bin';
-import type { Draft } from '@/core/storage/records';
+import { turnQuad } from '@/core/scanning/corners';
+import type { Draft } from '@/core/storage/local-records';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 

@@ -8,10 +8,10 @@ import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { GAP } from '@/constants/theme';
-import { toMadeOn } from '@/core/library/made-on';
+import { toMadeOn } from '@/core/base/made-on';
+import { counted } from '@/core/base/words';
 import { listCardIds } from '@/core/scanning/batch';
 import { choicesOf } from '@/core/scanning/choices';
-import { counted } from '@/core/words';
 import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
 
 import { useLeaveQuestion } from '../use-leave-question';

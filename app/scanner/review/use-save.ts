@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { dismissOverlays } from '@/components/ui/overlays';
 import { toast } from '@/components/ui/toast';
 import { useAction } from '@/components/use-action';
+import { counted } from '@/core/base/words';
+import { createTask } from '@/core/base/work';
 import { listCards, saveBatch, type BatchDetails } from '@/core/scanning/batch';
-import { counted } from '@/core/words';
 import { usePegline } from '@/hooks/pegline';
 import { useStayAwake } from '@/hooks/stay-awake';
 
@@ -22,17 +24,12 @@ export function useSave(details: BatchDetails): Saving {
   const pegline = usePegline();
   const { run, busy } = useAction();
   useStayAwake(busy);
-  const [done, setDone] = useState(0);
-  const running = useRef<AbortController>(null);
-  useEffect(() => () => running.current?.abort(), []);
+  const [saving] = useState(createTask);
+  const done = useStore(saving.progress, (progress) => progress?.done ?? 0);
+  useEffect(() => saving.cancel, [saving]);
 
   const save = async (): Promise<void> => {
-    setDone(0);
-    running.current = new AbortController();
-    const saved = await saveBatch(pegline, details, {
-      signal: running.current.signal,
-      onProgress: (count) => setDone(count),
-    });
+    const saved = await saving.run((options) => saveBatch(pegline, details, options));
     if (saved.length > 0) toast(`${counted(saved.length, 'piece')} saved`);
     // A file that has only now turned out unreadable is still to be named here.
     if (listCards(pegline.store.getState()).length > 0) return;

@@ -1,7 +1,8 @@
 import { ParseSpeeds, PDFDocument, PDFName, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
 import round from 'lodash/round';
 
-import { throwIfCancelled, UserError } from '../../errors';
+import { UserError } from '../../base/errors';
+import { throwIfCancelled } from '../../base/work';
 import { MARK } from '../html';
 import { grown, HAIRLINE, INK, wholeOf, type Box, type Fill, type Page, type PlacedPicture } from '../page';
 import { findMark } from './find-mark';

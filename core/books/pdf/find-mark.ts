@@ -8,7 +8,7 @@ import {
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 
-import type { Point } from '../../pictures/geometry';
+import type { Point } from '../../base/geometry';
 import { MARK } from '../html';
 import type { Box } from '../page';
 

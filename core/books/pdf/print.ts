@@ -1,4 +1,5 @@
-import { CancelledError, throwIfCancelled, UserError } from '../../errors';
+import { UserError } from '../../base/errors';
+import { CancelledError, throwIfCancelled } from '../../base/work';
 import type { Printer } from '../../services';
 import { pagesToHtml, sheetFor } from '../html';
 import type { Page } from '../page';

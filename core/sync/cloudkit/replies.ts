@@ -1,4 +1,4 @@
-import { SyncPause, type PauseReason } from '../sync-store';
+import { SyncPause, type PauseReason } from '../../services/sync-store';
 import { CK_ERROR, type Reply } from './native';
 
 const PAUSES: Partial<Record<number, PauseReason>> = {

@@ -1,51 +1,65 @@
-import attempt from 'lodash/attempt';
 import chunk from 'lodash/chunk';
-import { z } from 'zod';
 
-import { fileOf, isNewer, keyOf, readEntry, type UncheckedEntry } from '../entries';
-import { SyncPause, type Parcel, type Pulled, type SyncStore } from '../sync-store';
+import { fileOf } from '../../merge/entries';
+import { combineEntries } from '../../merge/merge';
+import {
+  SyncPause,
+  type Pulled,
+  type SyncFile,
+  type SyncRecord,
+  type SyncStore,
+} from '../../services/sync-store';
+import { checksumIn } from '../../storage/checksums';
+import { pack, unpack } from '../bodies';
 import {
   CK_ACCOUNT,
   CK_ERROR,
   type ChangePage,
   type CloudKit,
   type CloudRecord,
+  type RecordRequest,
   type RecordToSave,
   type Reply,
 } from './native';
-import { busy, failedWith, valueOf } from './replies';
+import { failedWith, valueOf } from './replies';
 
-const FORMAT_VERSION = 1;
 /** Apple's guideline. The server may refuse fewer, and the batch is then halved. */
 const RECORDS_PER_REQUEST = 400;
 const TRIES_ON_CONFLICT = 3;
 
-const bodySchema = z.looseObject({ version: z.number() });
+/** A file is the asset of a record of its own, whose body says whether it is still held. */
+const FILE_PREFIX = 'file.';
+const [HELD, REMOVED] = ['held', 'removed'];
+const fileRecordName = (path: string): string => FILE_PREFIX + path.replace('/', '.');
 
-function unpack({ body }: CloudRecord): UncheckedEntry {
-  const content = bodySchema.safeParse(attempt(JSON.parse, body)).data;
-  if (content && content.version > FORMAT_VERSION) throw new SyncPause('newerVersion');
-  return { table: content?.table, record: content?.record };
+type Change = Omit<RecordToSave, 'name' | 'systemFields'>;
+
+/** Version 1 put a file on the record that named it. It stays there, so that no library is uploaded twice. */
+function attachedTo(record: CloudRecord | undefined): string | undefined {
+  const held = record && unpack(record.body);
+  return held?.version === 1 && held.entry ? fileOf(held.entry) : held?.attached;
 }
 
-/** Nothing, if the cloud's version is at least as new. A file that the cloud already holds isn't sent again. */
-function toSave(parcel: Parcel, inCloud: CloudRecord | undefined): RecordToSave[] {
-  const { table, record, fileUri } = parcel;
-  const held = inCloud && readEntry(unpack(inCloud));
-  if (!isNewer(record, held?.record)) return [];
-  const body = JSON.stringify({ version: FORMAT_VERSION, table, record });
-  const keepFile = !!held && fileOf(held) === fileOf(parcel);
-  return [{ name: keyOf(parcel), body, systemFields: inCloud?.systemFields, keepFile, fileUri }];
+/** The cloud's version and ours as one. Null if the cloud has that already, or has one that isn't understood. */
+function combinedWith(inCloud: CloudRecord | undefined, { body }: SyncRecord): Change | null {
+  const held = inCloud && unpack(inCloud.body);
+  if (!held) return { body, keepFile: true };
+  const ours = unpack(body)?.entry;
+  if (!held.entry || !ours) return null;
+  const entry = combineEntries(held.entry, ours);
+  const attached = attachedTo(inCloud) === fileOf(entry) ? fileOf(entry) : undefined;
+  const combined = pack(entry, attached).body;
+  return combined === inCloud.body ? null : { body: combined, keepFile: !!attached };
 }
 
 /** Sends one request a batch, in order, and returns their values. */
-async function inBatches<Value>(
-  parcels: Parcel[],
-  request: (batch: Parcel[]) => Promise<Reply<Value>>,
+async function inBatches<Item, Value>(
+  items: Item[],
+  request: (batch: Item[]) => Promise<Reply<Value>>,
   { harmless, size = RECORDS_PER_REQUEST }: { harmless?: number; size?: number } = {},
 ): Promise<Value[]> {
   const values: Value[] = [];
-  for (const batch of chunk(parcels, size)) {
+  for (const batch of chunk(items, size)) {
     const reply = await request(batch);
     if (batch.length > 1 && failedWith(reply, CK_ERROR.limitExceeded))
       values.push(...(await inBatches(batch, request, { harmless, size: Math.ceil(batch.length / 2) })));
@@ -55,34 +69,51 @@ async function inBatches<Value>(
 }
 
 export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
-  async function lookUp(parcels: Parcel[], withFiles: boolean): Promise<Map<string, CloudRecord>> {
-    const request = (batch: Parcel[]): Promise<Reply<CloudRecord[]>> =>
-      cloudKit.fetchRecords(
-        batch.map((parcel) => ({ name: keyOf(parcel), fileUri: parcel.fileUri })),
-        withFiles,
-      );
-    const found = await inBatches(parcels, request, { harmless: CK_ERROR.unknownItem });
+  async function fetchAll(requests: RecordRequest[], withFiles: boolean): Promise<Map<string, CloudRecord>> {
+    const found = await inBatches(requests, (batch) => cloudKit.fetchRecords(batch, withFiles), {
+      harmless: CK_ERROR.unknownItem,
+    });
     return new Map(found.flat().map((record) => [record.name, record]));
   }
 
+  const lookUp = (names: string[]): Promise<Map<string, CloudRecord>> =>
+    fetchAll(
+      names.map((name) => ({ name })),
+      false,
+    );
+
   /** If another device saves between the look and the save, CloudKit refuses, and the look is repeated. */
-  async function save(batch: Parcel[], triesLeft: number = TRIES_ON_CONFLICT): Promise<Reply<true>> {
-    const inCloud = await lookUp(batch, false);
-    const records = batch.flatMap((parcel) => toSave(parcel, inCloud.get(keyOf(parcel))));
-    if (records.length === 0) return { value: true, errors: [] };
-    const reply = await cloudKit.saveRecords(records);
-    return triesLeft > 1 && failedWith(reply, CK_ERROR.serverRecordChanged)
-      ? save(batch, triesLeft - 1)
-      : reply;
+  async function save<Item extends { name: string }>(
+    items: Item[],
+    changeFor: (inCloud: CloudRecord | undefined, item: Item) => Change | null,
+  ): Promise<void> {
+    async function attempt(batch: Item[], triesLeft: number): Promise<Reply<true>> {
+      const found = await lookUp(batch.map(({ name }) => name));
+      const records = batch.flatMap((item) => {
+        const inCloud = found.get(item.name);
+        const change = changeFor(inCloud, item);
+        return change ? { ...change, name: item.name, systemFields: inCloud?.systemFields } : [];
+      });
+      if (records.length === 0) return { value: true, errors: [] };
+      const reply = await cloudKit.saveRecords(records);
+      return triesLeft > 1 && failedWith(reply, CK_ERROR.serverRecordChanged)
+        ? attempt(batch, triesLeft - 1)
+        : reply;
+    }
+    await inBatches(items, (batch) => attempt(batch, TRIES_ON_CONFLICT));
   }
 
-  async function fetchFiles(parcels: Parcel[]): Promise<void> {
-    const inCloud = await lookUp(parcels, true);
-    for (const parcel of parcels) {
-      const record = inCloud.get(keyOf(parcel));
-      const held = record && readEntry(unpack(record));
-      if (!held || fileOf(held) !== fileOf(parcel)) throw busy();
-    }
+  /** For each file, the name of the record that holds it, if any does. */
+  async function holdersOf(files: SyncFile[]): Promise<(string | undefined)[]> {
+    const found = await lookUp(
+      files.flatMap(({ path, owner }) =>
+        checksumIn(path) ? fileRecordName(path) : [fileRecordName(path), owner],
+      ),
+    );
+    return files.map(({ path, owner }) => {
+      if (found.get(fileRecordName(path))?.body === HELD) return fileRecordName(path);
+      return attachedTo(found.get(owner)) === path ? owner : undefined;
+    });
   }
 
   /** Only a pull from the very start makes the zone. If it goes later, its owner erased it, and is asked first. */
@@ -93,27 +124,49 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
     return cloudKit.fetchChanges(null);
   }
 
-  async function changesSince(since: string | null): Promise<Pulled> {
+  async function pull(since: string | null): Promise<Pulled> {
     // A record that changes during the pull comes again on a later page.
-    const entries = new Map<string, UncheckedEntry>();
+    const records = new Map<string, SyncRecord>();
     for (let token = since; ;) {
       const reply = await (token === null ? firstPage() : cloudKit.fetchChanges(token));
-      if (since !== null && failedWith(reply, CK_ERROR.changeTokenExpired)) return changesSince(null);
+      if (since !== null && failedWith(reply, CK_ERROR.changeTokenExpired)) return pull(null);
       const page = valueOf(reply);
-      for (const record of page.records) entries.set(record.name, unpack(record));
+      for (const { name, body } of page.records)
+        if (!name.startsWith(FILE_PREFIX)) records.set(name, { name, body });
       token = page.token;
       if (!page.moreComing)
-        return { entries: [...entries.values()], cursor: token, complete: since === null, fetchFiles };
+        return { records: [...records.values()], cursor: token, complete: since === null };
     }
   }
 
   return {
+    pull,
+    push: (records) => save(records, combinedWith),
     async status() {
       const status = valueOf(await cloudKit.accountStatus());
       if (status === CK_ACCOUNT.available) return { account: valueOf(await cloudKit.userName()) };
       throw new SyncPause(status === CK_ACCOUNT.couldNotDetermine ? 'unreachable' : 'signedOut');
     },
-    push: async (parcels) => void (await inBatches(parcels, save)),
-    pull: changesSince,
+    async missingFiles(files) {
+      const holders = await holdersOf(files);
+      return files.filter((_, index) => !holders[index]);
+    },
+    upload: (files) =>
+      save(
+        files.map(({ path, uri }) => ({ name: fileRecordName(path), uri })),
+        (inCloud, { uri }) => (inCloud?.body === HELD ? null : { body: HELD, keepFile: false, fileUri: uri }),
+      ),
+    async download(files) {
+      const holders = await holdersOf(files);
+      await fetchAll(
+        holders.flatMap((name, index) => (name ? { name, fileUri: files[index].uri } : [])),
+        true,
+      );
+    },
+    removeFiles: (paths) =>
+      save(
+        paths.map((path) => ({ name: fileRecordName(path) })),
+        (inCloud) => (inCloud?.body === HELD ? { body: REMOVED, keepFile: false } : null),
+      ),
   };
 }

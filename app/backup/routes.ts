@@ -1,3 +1,0 @@
-import { BackupScreen } from './backup-screen';
-
-export const keepingRoutes = { Backup: BackupScreen };

@@ -1,0 +1,74 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { distance, partOf, startingAt, type Point, type Quad, type Size } from '../base/geometry';
+import { probe } from './resample';
+import { sizeOf, type SkiaScope } from './skia';
+
+/** Places along a side at which it is examined. */
+const STATIONS = 48;
+/** The spacing of the samples across a side, as a share of the sheet. */
+const STEP = 0.001;
+const STEPS_OUTSIDE = 4;
+/** The widest sliver that is cut away. Beyond it, too much art would go along. */
+const MAX_SLIVER_STEPS = 15;
+const STEPS_INSIDE = 28;
+/** The colour distance at which table and sheet can be told apart. */
+const MIN_CONTRAST = 30;
+/** The sheet's shadow leaves the table at least this share of its light. */
+const SHADOW = 0.45;
+/** The lens and the resampling filter smear an edge over about this many pixels. */
+const BLUR_PIXELS = 2;
+
+/** How many steps the table, lit or in the sheet's shadow, reaches into the outline at one station. */
+function sliverAt(samples: Uint8Array, station: number): number {
+  'worklet';
+  const at = (step: number): number => 4 * ((step + STEPS_OUTSIDE) * STATIONS + station);
+  const table = at(-STEPS_OUTSIDE);
+  const levelOf = (sample: number): number => samples[sample] + samples[sample + 1] + samples[sample + 2] + 1;
+  const fromTable = (sample: number, light: number): number =>
+    Math.hypot(...[0, 1, 2].map((channel) => samples[sample + channel] - light * samples[table + channel]));
+  const contrast = fromTable(at(STEPS_INSIDE - 1), 1);
+  if (samples[table + 3] < 255 || contrast < MIN_CONTRAST) return 0;
+
+  const isTable = (sample: number): boolean =>
+    fromTable(sample, Math.min(1, Math.max(SHADOW, levelOf(sample) / levelOf(table)))) < 0.3 * contrast;
+  let depth = 0;
+  while (depth < STEPS_INSIDE && isTable(at(depth))) depth++;
+  // A "shadow" with no end is a sheet of the table's hue.
+  return depth === STEPS_INSIDE ? 0 : Math.min(depth, MAX_SLIVER_STEPS);
+}
+
+function liesOnFrame(a: Point, b: Point, { width, height }: Size): boolean {
+  'worklet';
+  const [left, right] = [Math.min(a.x, b.x), Math.max(a.x, b.x)];
+  const [top, bottom] = [Math.min(a.y, b.y), Math.max(a.y, b.y)];
+  return right < 0.5 || bottom < 0.5 || left > width - 0.5 || top > height - 0.5;
+}
+
+/** The share of the sheet to cut from the side between its first two corners. */
+function trimOf(scope: SkiaScope, photo: SkImage, corners: Quad): number {
+  'worklet';
+  const [a, b, c, d] = corners;
+  if (liesOnFrame(a, b, sizeOf(photo))) return 0;
+  const band = partOf(corners, {
+    left: 0.02,
+    right: 0.98,
+    top: -STEPS_OUTSIDE * STEP,
+    bottom: STEPS_INSIDE * STEP,
+  });
+  const { data } = probe(scope, photo, band, { width: STATIONS, height: STEPS_OUTSIDE + STEPS_INSIDE });
+  const slivers = Array.from({ length: STATIONS }, (_, station) => sliverAt(data, station));
+  // The deepest few are tears, or strokes that run off the sheet.
+  const sliver = slivers.sort((one, other) => other - one)[3];
+  const blur = BLUR_PIXELS / Math.min(distance(a, d), distance(b, c));
+  return (sliver + 1) * STEP + Math.min(blur, 0.01);
+}
+
+/** The corners (in pixels), drawn in just enough that no sliver of table is left along any side. */
+export function insideRim(scope: SkiaScope, photo: SkImage, corners: Quad): Quad {
+  'worklet';
+  const [top, right, bottom, left] = corners.map((_, side) =>
+    trimOf(scope, photo, startingAt(corners, side)),
+  );
+  return partOf(corners, { left, top, right: 1 - right, bottom: 1 - bottom });
+}
