@@ -1,7 +1,7 @@
 import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { JPEG_QUALITY } from '@/core/pixels/jobs';
+import { JPEG_QUALITY } from '@/core/pixels/picture-jobs';
 import type { Decoder } from '@/core/services';
 
 import { files, takeBytes } from './files';

@@ -1,6 +1,9 @@
 import pick from 'lodash/pick';
 import { z } from 'zod';
 
+import { bendsSchema } from './bends';
+import { colourChoiceSchema, lightHintSchema } from './colour';
+import { cutOutSchema } from './cut-out';
 import { WHOLE_PHOTO } from './geometry';
 
 const point = z.object({ x: z.number(), y: z.number() });
@@ -11,12 +14,15 @@ export const quadSchema = z.tuple([point, point, point, point]);
 /** Which part of the photo is the piece. These fields make sense only together. */
 export const cropSchema = z.object({
   cropQuad: quadSchema.default(WHOLE_PHOTO),
+  bends: bendsSchema.nullable().default(null),
+  cutOut: cutOutSchema.nullable().default(null),
 });
 
 /** How a picture is made from its photo. Every default leaves the photo untouched. */
 export const lookSchema = cropSchema.extend({
   rotation: z.literal([0, 90, 180, 270]).default(0),
-  colour: z.enum(['auto', 'white', 'coloured', 'asShot']).default('asShot'),
+  colour: colourChoiceSchema.default('asShot'),
+  lightHint: lightHintSchema.nullable().default(null),
 });
 
 /** The uncropped photo, which never changes. Several pieces may share one. */
@@ -33,7 +39,6 @@ export const recipeSchema = photoSchema.extend(lookSchema.shape);
 export type Crop = z.infer<typeof cropSchema>;
 export type Look = z.infer<typeof lookSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
-export type ColourChoice = Look['colour'];
 
 export const UNTOUCHED: Look = lookSchema.parse({});
 

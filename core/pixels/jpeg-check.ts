@@ -64,7 +64,7 @@ function skipUnits(bytes: Uint8Array, from: number, units: number, blocks: Plan[
   let invented = 0;
   for (let block = 0; block < units * blocks.length; block++) {
     const [dc, ac] = blocks[block % blocks.length];
-    if (!dc || !ac || invented > bits) return -1;
+    if (!dc || !ac || invented > Math.max(0, bits)) return -1;
     for (let place = 0; place < 64;) {
       for (; bits < 16; bits += 8) {
         const byte = bytes[at];
@@ -81,6 +81,8 @@ function skipUnits(bytes: Uint8Array, from: number, units: number, blocks: Plan[
       if (place > 64) return -1;
     }
   }
+  // The last value may reach into bytes that haven't been fetched.
+  for (; bits < 0 && invented === 0; bits += 8) at += bytes[at] === 0xff ? 2 : 1;
   return invented > bits ? -1 : at;
 }
 
@@ -108,5 +110,5 @@ export function jpegCondition(bytes: Uint8Array): Condition {
     at = skipUnits(bytes, at, Math.min(interval, units - done), blocks);
     if (at < 0) return 'damaged';
   }
-  return end - at <= MOST_PADDING ? 'whole' : 'damaged';
+  return at <= end && end - at <= MOST_PADDING ? 'whole' : 'damaged';
 }

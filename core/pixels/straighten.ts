@@ -11,7 +11,7 @@ import {
   type Size,
 } from '../base/geometry';
 import type { Look } from '../base/recipe';
-import { blankSheet, CELLS, surveyPaper, whiteningDodge } from './paper';
+import { blankSheet, CELLS, surveyPaper, whiteningDodge } from './light/paper';
 import { sheetSize } from './proportions';
 import { cornersOf, reachesOutside, sketch, stretchBrush, warp } from './resample';
 import { insideRim } from './rim';

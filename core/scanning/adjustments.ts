@@ -1,6 +1,7 @@
+import type { ColourChoice } from '../base/colour';
 import { UserError } from '../base/errors';
 import { isConvex, isWholePhoto, turned, type Quad, type Rotation } from '../base/geometry';
-import type { ColourChoice, Look, Recipe } from '../base/recipe';
+import type { Look, Recipe } from '../base/recipe';
 import type { Draft } from '../storage/local-records';
 import type { Storage } from '../storage/storage';
 import type { Transaction } from '../storage/transaction';

@@ -1,5 +1,5 @@
 import { distance } from '../base/geometry';
-import type { Sighting } from '../pixels/jobs';
+import type { Sighting } from '../pixels/viewfinder-jobs';
 import { looksAlike } from './likeness';
 
 /** `none`: no sheet in view. `taken`: the sheet in view is the one that was shot last. */

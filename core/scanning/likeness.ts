@@ -1,7 +1,7 @@
 import mean from 'lodash/mean';
 import range from 'lodash/range';
 
-import type { Sighting } from '../pixels/jobs';
+import type { Sighting } from '../pixels/viewfinder-jobs';
 
 /** The level to which each channel's mean is brought, which evens out exposure and white balance. */
 const LEVEL = 200;

@@ -1,5 +1,5 @@
 import { turnedSize, type Quad, type Rotation, type Size } from '../base/geometry';
-import type { Sighting } from '../pixels/jobs';
+import type { Sighting } from '../pixels/viewfinder-jobs';
 import type { CoreServices } from '../services';
 import { turnQuad } from './corners';
 import { looksAlike } from './likeness';

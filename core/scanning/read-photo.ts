@@ -2,8 +2,8 @@ import { isOutOfSpace, UserError } from '../base/errors';
 import type { MadeOn } from '../base/made-on';
 import type { Finding } from '../pixels/finder/find-sheet';
 import { identify, otherKindOf, type PictureFile } from '../pixels/formats';
-import { ORIGINAL_LONG_SIDE } from '../pixels/jobs';
 import { isPlainJpeg, readTakenOn } from '../pixels/metadata';
+import { ORIGINAL_LONG_SIDE } from '../pixels/picture-jobs';
 import { UNDECODABLE, type Jpeg } from '../pixels/skia';
 import type { CoreServices } from '../services';
 

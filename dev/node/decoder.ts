@@ -1,8 +1,8 @@
 import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
 
 import { capped, type Size } from '@/core/base/geometry';
-import { JPEG_QUALITY } from '@/core/pixels/jobs';
 import { jpegFrame } from '@/core/pixels/jpeg';
+import { JPEG_QUALITY } from '@/core/pixels/picture-jobs';
 import { open, withScope } from '@/core/pixels/skia';
 import type { Decoder, FileStore } from '@/core/services';
 

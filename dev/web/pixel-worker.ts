@@ -2,7 +2,8 @@ import { expose } from 'comlink';
 import once from 'lodash/once';
 
 import { capped } from '@/core/base/geometry';
-import { JPEG_QUALITY, runPixelJob, type PixelRunner } from '@/core/pixels/jobs';
+import { runPixelJob, type PixelRunner } from '@/core/pixels/jobs';
+import { JPEG_QUALITY } from '@/core/pixels/picture-jobs';
 import type { Decoder } from '@/core/services';
 
 import { loadSkia } from '../load-skia';

@@ -105,12 +105,14 @@ test('a note is replaced only after a question and once the new one is saved, an
   await expect(duration(page)).toBeVisible();
   const [{ filePath }] = await notes(page);
   expect(filePath).not.toBe(old.filePath);
-  expect(await noteFiles(page)).toEqual([filePath.replace('voice/', '')]);
+  // The old one waits in Recently Deleted.
+  expect(await noteFiles(page)).toHaveLength(2);
 
   await button(page, 'Delete voice note').click();
   await button(sheet(page), 'Delete').click();
   await expect(button(page, 'Record a voice note')).toBeVisible();
-  await expect.poll(() => noteFiles(page)).toEqual([]);
+  await button(page, 'Undo').click();
+  await expect(duration(page)).toBeVisible();
 });
 
 const LEAVING = {

@@ -1,3 +1,6 @@
+import sortBy from 'lodash/sortBy';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+
 import type { CloudError, CloudKit, CloudRecord, Reply } from '@/core/sync/cloudkit/native';
 
 import { filesOnDisk, type DeviceFiles } from './memory-sync-store';
@@ -9,6 +12,9 @@ interface ServerRecord {
 }
 
 type Zone = Map<string, ServerRecord>;
+
+type Change = [name: string, record: ServerRecord];
+const tagOf = ([, { changeTag }]: Change): number => changeTag;
 
 export interface Server {
   /** Null when signed out. */
@@ -64,6 +70,13 @@ export function createCloudKitStandIn(files: DeviceFiles = filesOnDisk): {
       return zone ? work(zone) : refusal(26);
     });
 
+  let sorted = { state: '', history: [] as Change[] };
+  function historyOf(zone: Zone): Change[] {
+    const state = `${server.user} ${server.clock} ${zone.size}`;
+    if (sorted.state !== state) sorted = { state, history: sortBy([...zone], tagOf) };
+    return sorted.history;
+  }
+
   const cloudKit: CloudKit = {
     accountStatus: async () => ({ value: server.user ? 1 : 3, errors: [] }),
     userName: () => serve(async () => ({ value: String(server.user), errors: [] })),
@@ -75,9 +88,10 @@ export function createCloudKitStandIn(files: DeviceFiles = filesOnDisk): {
     fetchChanges: (token) =>
       inZone(0, async (zone) => {
         if (token !== null && Number(token) < server.oldestToken) return refusal(21);
-        const changed = [...zone].filter(([, { changeTag }]) => changeTag > Number(token));
-        const page = changed.sort(([, a], [, b]) => a.changeTag - b.changeTag).slice(0, server.pageSize);
-        const moreComing = page.length < changed.length;
+        const history = historyOf(zone);
+        const first = sortedLastIndexBy(history, ['', { body: '', changeTag: Number(token) }], tagOf);
+        const page = history.slice(first, first + server.pageSize);
+        const moreComing = first + page.length < history.length;
         const next = moreComing ? page[page.length - 1][1].changeTag : server.clock;
         // A page is a dictionary, so it comes in no useful order.
         const records = page.reverse().map(([name, record]) => described(name, record));

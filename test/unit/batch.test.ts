@@ -245,3 +245,16 @@ describe('saving', () => {
     );
   });
 });
+
+test('each large batch brings the suggestion to back up, though an earlier one was put off', async () => {
+  const { pegline } = await openLibrary();
+  for (const [size, suggestion] of [
+    [9, 'answered'],
+    [10, 'due'],
+  ]) {
+    await pegline.settings.update({ backupSuggestion: 'answered' });
+    await fillBatch(pegline, size);
+    await saveBatch(pegline, DETAILS);
+    expect(pegline.settings.getState().backupSuggestion).toBe(suggestion);
+  }
+});

@@ -1,4 +1,4 @@
-import type { Pixels } from './skia';
+import type { Pixels } from '../skia';
 
 /** The sheet is surveyed as this many cells each way. */
 export const CELLS = 64;
