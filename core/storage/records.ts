@@ -79,6 +79,7 @@ export const syncedSchemas = {
   exhibitions: synced.extend({
     name: z.string(),
     slideSeconds: z.int(),
+    playVoiceNotes: z.boolean().default(false),
     showCaptions: z.boolean(),
     createdAt: instant,
   }),
