@@ -14,8 +14,10 @@ import { WEIGHTS } from './weights';
 export type { Effort };
 
 export interface Finding {
-  /** The sheet's corners as fractions of the photo, which may lie outside it. Null keeps the whole frame. */
+  /** The largest piece's corners as fractions of the photo, which may lie outside it. Null keeps the whole frame. */
   quad: Quad | null;
+  /** Every separate piece, in reading order. `quad` is one of them. Empty when there is no sheet. */
+  pieces: Quad[];
   /** The user should check this answer. */
   doubtful: boolean;
 }
@@ -27,12 +29,12 @@ const SMALLEST_SIDE = 24;
 const SURE = 0.8;
 const NOTHING_TO_CROP = 0.99;
 
-/** Finds the sheet in a photo. docs/edge-finder.md describes the stages. */
-export function findSheet(pixels: Pixels, effort: Effort): Finding {
+/** Finds the sheets in a photo. `previous` is the last live frame's pieces. docs/edge-finder.md describes the stages. */
+export function findSheet(pixels: Pixels, effort: Effort, previous: Quad[] = []): Finding {
   'worklet';
   const settings = EFFORTS[effort];
   const small = makeSmallPhoto(pixels, settings.smallSide);
-  if (Math.min(small.width, small.height) < SMALLEST_SIDE) return { quad: null, doubtful: false };
+  if (Math.min(small.width, small.height) < SMALLEST_SIDE) return { quad: null, pieces: [], doubtful: false };
 
   const evidence = gatherEvidence(small, settings.lines);
   const describe = createDescriber(evidence);
@@ -46,5 +48,6 @@ export function findSheet(pixels: Pixels, effort: Effort): Finding {
   const isFrame = choice.picks.map((pick, side) => evidence.axes[side % 2].lines[pick].isFrame);
   const traced = traceOutline(pixels, choice.quad, isFrame);
   const quad = [traced, choice.quad].find(isConvex);
-  return { quad: quad && areaInView(quad) < NOTHING_TO_CROP ? quad : null, doubtful: choice.right < SURE };
+  const pieces = quad && areaInView(quad) < NOTHING_TO_CROP ? [quad] : [];
+  return { quad: pieces[0] ?? null, pieces, doubtful: choice.right < SURE };
 }
