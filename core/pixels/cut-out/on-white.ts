@@ -1,0 +1,53 @@
+import type { SkImage, SkPath } from '@shopify/react-native-skia';
+
+import { ringsOf, svgShape, type CutOut } from '../../base/cut-out';
+import { project, WHOLE_PHOTO, type Quad, type Size } from '../../base/geometry';
+import { quadToSize } from '../resample';
+import { BLEND, brushOf, FILTER, MIPMAP, paint, sizeOf, TILE, type SkiaScope } from '../skia';
+
+/** The white round a craft, and the softness of its edge, as shares of its long side. */
+const ROOM = 0.06;
+const SOFTNESS = 0.0009;
+const LEAST_SOFTNESS = 0.6;
+const LEAST_ROOM = 4;
+const NORMAL_BLUR = 0;
+
+export function pathOf({ skia, own }: SkiaScope, svg: string): SkPath {
+  'worklet';
+  const path = skia.Path.MakeFromSVGString(svg);
+  if (!path) throw new Error('The outline can’t be drawn.');
+  return own(path);
+}
+
+/** The upright rectangle that holds a craft and a little room, in whole pixels. It may reach outside the photo. */
+export function roomAround(cutOut: CutOut, photo: Size): Quad {
+  'worklet';
+  const points = ringsOf(cutOut, photo).flat();
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [left, top, right, bottom] = [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
+  const room = Math.max(LEAST_ROOM, ROOM * Math.max(right - left, bottom - top));
+  return WHOLE_PHOTO.map(({ x, y }) => ({
+    x: Math.round(x ? right + room : left - room),
+    y: Math.round(y ? bottom + room : top - room),
+  })) as Quad;
+}
+
+/** Leaves only the craft, on white. The picture shows what lies between `corners` on a photo of the size `photo`. */
+export function onWhite(
+  scope: SkiaScope,
+  picture: SkImage,
+  { cutOut, corners, photo }: { cutOut: CutOut; corners: Quad; photo: Size },
+): SkImage {
+  'worklet';
+  const size = sizeOf(picture);
+  const toPicture = quadToSize(corners, size);
+  const rings = ringsOf(cutOut, photo).map((ring) => ring.map((point) => project(toPicture, point)));
+  const shader = picture.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.nearest, MIPMAP.none);
+  const brush = brushOf(scope, shader, BLEND.over);
+  const softness = Math.max(LEAST_SOFTNESS, SOFTNESS * Math.max(size.width, size.height));
+  brush.setMaskFilter(scope.own(scope.skia.MaskFilter.MakeBlur(NORMAL_BLUR, softness, true)));
+  return paint(scope, size, (canvas) => {
+    canvas.clear(Float32Array.of(1, 1, 1, 1));
+    canvas.drawPath(pathOf(scope, svgShape(rings)), brush);
+  });
+}
