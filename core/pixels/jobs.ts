@@ -1,4 +1,6 @@
+import { CUT_OUT_JOBS } from './cut-out/jobs';
 import { jpegCondition, type Condition } from './jpeg-check';
+import { LIGHT_JOBS } from './light/jobs';
 import { PICTURE_JOBS } from './picture-jobs';
 import type { SkiaApi } from './skia';
 import { VIEWFINDER_JOBS } from './viewfinder-jobs';
@@ -13,7 +15,14 @@ function checkJpeg(_: SkiaApi, { bytes }: { bytes: Uint8Array }): Condition {
  * All heavy pixel work. A job takes and returns plain data, and everything it calls is a worklet, so a runner
  * can carry it to another thread.
  */
-export const PIXEL_JOBS = { ...PICTURE_JOBS, ...VIEWFINDER_JOBS, checkJpeg, drawVoiceCard };
+export const PIXEL_JOBS = {
+  ...PICTURE_JOBS,
+  ...VIEWFINDER_JOBS,
+  ...LIGHT_JOBS,
+  ...CUT_OUT_JOBS,
+  checkJpeg,
+  drawVoiceCard,
+};
 
 export type JobName = keyof typeof PIXEL_JOBS;
 export type JobInput<Name extends JobName> = Parameters<(typeof PIXEL_JOBS)[Name]>[1];

@@ -9,11 +9,13 @@ import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import { expect, test } from 'vitest';
 
+import { UNTOUCHED } from '@/core/base/recipe';
 import { PIXEL_JOBS, runPixelJob } from '@/core/pixels/jobs';
 import { UNDECODABLE } from '@/core/pixels/skia';
 import { photographOnTable } from '@/dev/art/table-photo';
 import { nodeSkia } from '@/dev/node/pixels';
 
+import { cutOutCases } from '../support/cut-out-cases';
 import { cardInP3 } from '../support/photo-files';
 import { jpegOf } from '../support/pictures';
 
@@ -77,6 +79,9 @@ const CASES = {
     { original: photo, cropQuad: scene.corners, rotation: 90, colour: 'auto' },
     { original: photo, cropQuad: outOfFrame, rotation: 0, colour: 'asShot' },
   ],
+  previewColours: [{ ...UNTOUCHED, original: photo, cropQuad: scene.corners, rotation: 90 }],
+  looksDim: [{ thumb: photo }],
+  ...cutOutCases(photo),
   checkJpeg: [{ bytes: photo }],
   drawVoiceCard: [null],
   resize: [{ picture: photo, longSide: 100 }],
