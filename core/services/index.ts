@@ -63,6 +63,8 @@ export interface CoreServices {
   files: FileStore;
   keyValues: KeyValueStore;
   newId(): string;
+  /** Tells this phone from any other, and is in no backup. Null if the system can't say just now. */
+  phoneId?(): Promise<string | null>;
   now(): number;
   sha256(bytes: Uint8Array): Promise<ArrayBuffer>;
   decoder: Decoder;

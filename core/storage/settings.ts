@@ -15,12 +15,16 @@ const paperForLocale = (locale: string): PaperSize => (LETTER_REGIONS.test(local
 /** A value that is missing or unreadable falls back alone, so a new setting needs no migration. */
 const schema = z.object({
   deviceId: z.string().catch(''),
+  /** The phone that `deviceId` was made on. */
+  phoneId: z.string().nullable().catch(null),
   onboarded: z.boolean().catch(false),
   defaultPaper: paperSchema.catch(() => paperForLocale(new Intl.DateTimeFormat().resolvedOptions().locale)),
   /** The last entitlement that the store confirmed. */
   entitlement: entitlementSchema.catch(FREE),
   /** The child that the last batch was saved for. */
   lastChildId: z.string().nullable().catch(null),
+  /** The Library's sort, as last chosen. */
+  librarySort: z.string().catch(''),
   autoShutter: z.boolean().catch(false),
   syncEnabled: z.boolean().catch(false),
   lastSyncAt: z.number().nullable().catch(null),
@@ -42,7 +46,8 @@ export interface Settings extends Pick<
   update(patch: Partial<SettingValues>): Promise<void>;
 }
 
-export async function openSettings({ keyValues, newId }: CoreServices): Promise<Settings> {
+export async function openSettings(services: CoreServices): Promise<Settings> {
+  const { keyValues, newId } = services;
   // Settings that were cut off start afresh.
   const stored = schema.parse({ ...attempt<object>(JSON.parse, (await keyValues.getItem(KEY)) ?? '{}') });
   const { setState, ...values } = createStore<SettingValues>(() => stored);
@@ -52,6 +57,11 @@ export async function openSettings({ keyValues, newId }: CoreServices): Promise<
       await keyValues.setItem(KEY, JSON.stringify({ ...values.getState(), ...patch }));
       setState(patch);
     });
-  if (!stored.deviceId) await update({ deviceId: newId() });
+
+  // A phone that is set up from another's backup keeps its settings, but must not pass for that phone.
+  const phoneId = (await services.phoneId?.()) ?? stored.phoneId;
+  const isCopy = stored.phoneId !== null && stored.phoneId !== phoneId;
+  if (!stored.deviceId || isCopy) await update({ deviceId: newId(), phoneId, waitingRecording: null });
+  else if (phoneId !== stored.phoneId) await update({ phoneId });
   return { ...values, update };
 }
