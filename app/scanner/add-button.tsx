@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -9,12 +8,12 @@ import { useAction } from '@/components/use-action';
 import { SHADOW } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 
-import { useImport, useRecoveredImport } from './use-import';
+import { useAdd } from './use-add';
+import { useRecoveredImport } from './use-import';
 
 export function AddButton(): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const importPhotos = useImport();
+  const addBy = useAdd();
   const { run } = useAction();
   useRecoveredImport();
   const angle = useSharedValue(0);
@@ -38,8 +37,7 @@ export function AddButton(): ReactNode {
       },
     ]);
     angle.set(withTiming(0));
-    if (way === 'import') await importPhotos();
-    else if (way) navigation.navigate('Scanner', { mode: way });
+    if (way) addBy(way);
   };
 
   return (

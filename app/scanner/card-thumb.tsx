@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -5,7 +6,7 @@ import { useStore } from 'zustand';
 import { ArtPicture } from '@/components/art/art-picture';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { needsCheck } from '@/core/scanning/adjustments';
+import { MARK_NAMES, marksOf } from '@/core/scanning/marks';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles, useColors } from '@/hooks/theme';
 
@@ -21,13 +22,12 @@ export function CardThumb({ id, number, side, onPress }: Props): ReactNode {
   const styles = useStyles();
   const { accent } = useColors();
   const failed = useStore(usePegline().intake.problems, (problems) => id in problems);
-  const { pictured, doubtful } = useRecords(({ drafts, pictures }) => {
-    const draft = drafts.get(id);
-    return { pictured: pictures.has(id), doubtful: !!draft && needsCheck(draft) };
-  });
+  const pictured = useRecords(({ pictures }) => pictures.has(id));
+  const marks = useRecords((records) => marksOf(records, id));
+  const remarks = failed ? ['Not ready'] : marks.map((mark) => MARK_NAMES[mark]);
   return (
     <Touchable
-      aria-label={`Piece ${number}${failed ? ', not ready' : doubtful ? ', check edges' : ''}`}
+      aria-label={[`Piece ${number}`, ...remarks.map(lowerFirst)].join(', ')}
       onPress={onPress}
       style={[styles.mount, { width: side, height: side }]}
     >
@@ -36,7 +36,7 @@ export function CardThumb({ id, number, side, onPress }: Props): ReactNode {
       ) : (
         !failed && <ActivityIndicator aria-hidden color={accent} />
       )}
-      {(doubtful || failed) && (
+      {remarks.length > 0 && (
         <View style={styles.flag}>
           <Icon name="alert" size={14} color="onAccent" />
         </View>

@@ -9,22 +9,28 @@ import type { PickedPhoto } from '@/hooks/capture-services';
 import { usePegline } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 
-/** Review opens with the first photo, and the others join it there. */
-function importPhotos(pegline: Pegline, photos: PickedPhoto[], openReview: () => void): Promise<void> {
-  return addPhotos(
+/** In a retake the first photo takes the card's place. Any others join the batch. */
+async function importPhotos(
+  pegline: Pegline,
+  photos: PickedPhoto[],
+  openReview: () => void,
+  replaces?: string,
+): Promise<void> {
+  if (photos.length === 0) return;
+  await addPhotos(
     pegline,
-    photos.map((photo) => ({ ...photo, source: 'import' })),
-    once(openReview),
+    photos.map((photo, index) => ({ ...photo, source: 'import', ...(index === 0 && { replaces }) })),
   );
+  openReview();
 }
 
 /** Opens the system's photo picker, and takes what was picked to Review. */
-export function useImport(openReview?: () => void): () => Promise<void> {
+export function useImport(openReview?: () => void, replaces?: string): () => Promise<void> {
   const pegline = usePegline();
   const { pickPhotos } = useServices();
   const navigation = useNavigation();
   return async () =>
-    importPhotos(pegline, await pickPhotos(), openReview ?? (() => navigation.navigate('Review')));
+    importPhotos(pegline, await pickPhotos(), openReview ?? (() => navigation.navigate('Review')), replaces);
 }
 
 /** At launch, finishes an import during which Android closed the app. */

@@ -13,6 +13,8 @@ import {
   type MadeOn,
   type Precision,
 } from '@/core/base/made-on';
+import { childOf } from '@/core/library/captions';
+import { useRecords } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 
 import { ButtonRow } from '../ui/button';
@@ -23,11 +25,18 @@ import { Sheet } from '../ui/sheet';
 import { Stepper } from '../ui/stepper';
 import { Text } from '../ui/text';
 import { PickerChip, type PickerProps } from './picker-chip';
+import { AgeChips, YearChips } from './year-chips';
 
 const PRECISIONS: Record<Precision, string> = { day: 'Day', month: 'Month', year: 'Year' };
-const RECENT_YEARS = 8;
 
-function DateSheet({ current, close }: { current: MadeOn; close: Close<MadeOn> }): ReactNode {
+interface SheetProps {
+  current: MadeOn;
+  childId: string | null;
+  close: Close<MadeOn>;
+}
+
+function DateSheet({ current, childId, close }: SheetProps): ReactNode {
+  const child = useRecords((records) => childOf(records, { childId }));
   const { DayPicker, now } = useServices();
   const [today] = useState(() => new Date(now()));
   const [precision, setPrecision] = useState(precisionOf(current));
@@ -48,6 +57,7 @@ function DateSheet({ current, close }: { current: MadeOn; close: Close<MadeOn> }
         />
       }
     >
+      {child && <AgeChips child={child} madeOn={current} onChoose={close} />}
       <Text variant="small" color="secondary">
         Not sure of the day? A month or a year will do.
       </Text>
@@ -65,17 +75,7 @@ function DateSheet({ current, close }: { current: MadeOn; close: Close<MadeOn> }
         />
       )}
       {precision === 'year' && (
-        <Chips>
-          {range(today.getFullYear(), today.getFullYear() - RECENT_YEARS).map((year) => (
-            <Chip
-              key={year}
-              role="radio"
-              label={String(year)}
-              selected={year === date.getFullYear()}
-              onPress={() => change(setYear(date, year))}
-            />
-          ))}
-        </Chips>
+        <YearChips year={date.getFullYear()} onChoose={(year) => change(setYear(date, year))} />
       )}
       {precision === 'month' && (
         <Chips>
@@ -94,16 +94,21 @@ function DateSheet({ current, close }: { current: MadeOn; close: Close<MadeOn> }
   );
 }
 
-export const pickDate = (current: MadeOn): Promise<MadeOn | undefined> =>
-  present<MadeOn>((close) => <DateSheet current={current} close={close} />);
+/** With a child, the date can also be given as that child's age. */
+export const pickDate = (current: MadeOn, childId: string | null = null): Promise<MadeOn | undefined> =>
+  present<MadeOn>((close) => <DateSheet current={current} childId={childId} close={close} />);
 
-export function DatePicker({ value, onChange }: PickerProps<MadeOn>): ReactNode {
+export function DatePicker({
+  value,
+  childId,
+  onChange,
+}: PickerProps<MadeOn> & { childId?: string | null }): ReactNode {
   return (
     <PickerChip
       name="Date made"
       label={formatMadeOn(value)}
       icon="calendar-outline"
-      pick={() => pickDate(value)}
+      pick={() => pickDate(value, childId)}
       onChange={onChange}
     />
   );

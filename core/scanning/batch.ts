@@ -1,30 +1,25 @@
-import partition from 'lodash/partition';
+import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 
-import { isOutOfSpace, NoSpaceError, UserError } from '../base/errors';
-import type { MadeOn } from '../base/made-on';
+import { isOutOfSpace } from '../base/errors';
 import { recipeIn } from '../base/recipe';
-import { listed, quoted } from '../base/words';
 import { throwIfCancelled, type WorkOptions } from '../base/work';
 import { existingId } from '../library/artworks';
 import { ALBUM, appendItems } from '../library/collections';
+import { shareLight } from '../pictures/colour-batch';
 import { derived } from '../storage/derived';
-import type { Draft } from '../storage/local-records';
+import type { Card, Draft } from '../storage/local-records';
 import type { Storage } from '../storage/storage';
 import type { Transaction } from '../storage/transaction';
-import { binnedIds, removeCards } from './bin';
-import type { IncomingPhoto, Scanning } from './intake';
+import { emptyBin, removeCards } from './bin';
+import { isDraft } from './cards';
+import { forgetChoicesIfEmpty, type BatchDetails } from './choices';
+import type { Scanning } from './intake';
+import { labelsOf } from './labels';
+import type { IncomingPhoto } from './shots';
 
 /** After a batch of this many the paper is likely to go, so the Library suggests a backup. */
 const LARGE_BATCH = 10;
-
-export interface BatchDetails {
-  childId: string | null;
-  albumId: string | null;
-  madeOn: MadeOn;
-  /** `madeOn` is then only for photos that carry no date. */
-  ownDates?: boolean;
-}
 
 /** Everything in Review, in the order that it was taken. */
 export const listCards = derived(['shots', 'drafts'], ({ shots, drafts }) => {
@@ -36,59 +31,56 @@ export const listCards = derived(['shots', 'drafts'], ({ shots, drafts }) => {
 export const listCardIds = derived(['shots', 'drafts'], (records) => listCards(records).map(({ id }) => id));
 
 /** The cards that are ready to be edited. */
-export const listDrafts = derived(['shots', 'drafts'], (records) =>
-  listCards(records).filter((card) => 'cropQuad' in card),
-);
+export const listDrafts = derived(['shots', 'drafts'], (records) => listCards(records).filter(isDraft));
 
-/** Takes in every photo that it can, in order, and then fails with the names of those it couldn't. */
-export async function addPhotos(
-  { intake }: Scanning,
-  photos: IncomingPhoto[],
-  onAdded?: () => void,
-): Promise<void> {
-  const missed: { name: string; error: unknown }[] = [];
-  for (const photo of photos)
-    await intake.add(photo).then(onAdded, (error: unknown) => missed.push({ name: photo.name, error }));
-  if (missed.length === 0) return;
-  const names = listed(
-    missed.map(({ name }) => quoted(name)),
-    3,
-  );
-  const advice = missed.some(({ error }) => isOutOfSpace(error))
-    ? new NoSpaceError().message
-    : 'Please try again.';
-  throw new UserError(`${names} couldn’t be added. ${advice}`);
-}
+/** Resolves once the batch holds a card for every photo. Review names any that then can't be fetched or read. */
+export const addPhotos = ({ intake }: Scanning, photos: IncomingPhoto[]): Promise<void> =>
+  intake.addPicked(photos);
 
 export function discardCards({ store }: Storage, ids: string[]): Promise<void> {
   return store.write((tx) => removeCards(tx, ids));
 }
 
 export function discardBatch({ store }: Storage): Promise<void> {
-  return store.write((tx) => removeCards(tx, [...tx.before.shots.keys(), ...tx.before.drafts.keys()]));
+  return store.write((tx) => {
+    removeCards(tx, [...tx.before.shots.keys(), ...tx.before.drafts.keys()]);
+    forgetChoicesIfEmpty(tx);
+  });
 }
 
 /** The artwork takes over the draft's id, original and picture, so no file moves. */
 function keepDraft(tx: Transaction, draft: Draft, details: BatchDetails, createdAt: number): string {
-  const { id, source, takenOn } = draft;
-  tx.remove('drafts', id);
-  return tx.put('artworks', id, {
+  const labels = labelsOf(draft, details);
+  tx.remove('drafts', draft.id);
+  return tx.put('artworks', draft.id, {
     ...recipeIn(draft),
-    source,
-    childId: existingId(tx, 'children', details.childId),
-    madeOn: (details.ownDates && takenOn) || details.madeOn,
+    ...labels,
+    childId: existingId(tx, 'children', labels.childId),
+    source: draft.source,
     createdAt,
   }).id;
 }
 
-function keepDrafts(tx: Transaction, ids: string[], details: BatchDetails): string[] {
-  const kept = ids
-    .flatMap((id) => tx.get('drafts', id) ?? [])
-    .filter(({ binned }) => !binned)
+function keepDrafts(tx: Transaction, ids: Set<string>, details: BatchDetails): string[] {
+  const kept = listDrafts(tx.before)
+    .filter(({ id }) => ids.has(id))
     // A millisecond apart, so that `createdAt` holds the capture order.
     .map((draft, index) => keepDraft(tx, draft, details, tx.now + index));
   if (details.albumId) appendItems(tx, ALBUM, details.albumId, kept);
+  emptyBin(tx);
+  forgetChoicesIfEmpty(tx);
   return kept;
+}
+
+/** Makes a card ready to be saved, and returns the ids of its pieces: a shot may turn out to hold several. */
+async function finishCard({ store, intake, pictureMaker }: Scanning, card: Card): Promise<string[]> {
+  await intake.finish(card.id);
+  const photo = store.getState().drafts.get(card.id)?.originalPath;
+  const pieces = isDraft(card)
+    ? [card]
+    : listDrafts(store.getState()).filter(({ originalPath }) => originalPath === photo);
+  for (const { id } of pieces) await pictureMaker.finish(id);
+  return pieces.map(({ id }) => id);
 }
 
 /**
@@ -101,27 +93,30 @@ export async function saveBatch(
   details: BatchDetails,
   { signal, onProgress }: WorkOptions = {},
 ): Promise<string[]> {
-  const { store, intake, pictureMaker, settings } = library;
-  const [unreadable, ids] = partition(listCardIds(store.getState()), intake.isHopeless);
-  await store.write((tx) => removeCards(tx, [...unreadable, ...binnedIds(tx.before)]));
+  const { store, intake, settings } = library;
+  const unreadable = listCardIds(store.getState()).filter(intake.isHopeless);
+  await store.write((tx) => {
+    removeCards(tx, unreadable);
+    emptyBin(tx);
+  });
+  const cards = listCards(store.getState());
   await settings.update({
     lastChildId: details.childId,
-    ...(ids.length >= LARGE_BATCH && { backupSuggestion: 'due' }),
+    ...(cards.length >= LARGE_BATCH && { backupSuggestion: 'due' }),
   });
-  const finished: string[] = [];
+  const finished = new Set<string>();
   let failure: unknown;
-  for (const [index, id] of ids.entries()) {
-    onProgress?.(index, ids.length);
+  for (const [index, card] of cards.entries()) {
+    onProgress?.(index, cards.length);
     try {
-      await intake.finish(id);
-      await pictureMaker.finish(id);
-      finished.push(id);
+      for (const id of await finishCard(library, card)) finished.add(id);
     } catch (error) {
-      if (!intake.isHopeless(id)) failure = error;
+      if (!intake.isHopeless(card.id)) failure = error;
     }
     throwIfCancelled(signal);
     if (isOutOfSpace(failure)) break;
   }
+  await shareLight(library).catch(noop);
   const saved = await store.write((tx) => keepDrafts(tx, finished, details));
   if (failure) throw failure;
   return saved;

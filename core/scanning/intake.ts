@@ -1,141 +1,114 @@
-import minBy from 'lodash/minBy';
 import noop from 'lodash/noop';
 import omit from 'lodash/omit';
+import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { messageOf } from '../base/errors';
-import { WHOLE_PHOTO } from '../base/geometry';
 import { createQueue } from '../base/queue';
 import { createWorker } from '../base/worker';
+import { shareLight } from '../pictures/colour-batch';
 import type { WithPictures } from '../pictures/picture-maker';
 import type { Shot } from '../storage/local-records';
-import type { Source } from '../storage/records';
 import type { Storage } from '../storage/storage';
-import { binnedIds, removeCards } from './bin';
-import { forgetChoices } from './choices';
+import { disposableIds, removeCards } from './bin';
+import { renewChoices } from './choices';
+import { createOlderCopyFinder } from './duplicates';
+import { makeDrafts } from './make-drafts';
 import { readPhoto, UnreadablePhotoError } from './read-photo';
-
-export interface IncomingPhoto {
-  uri: string;
-  name: string;
-  source: Source;
-  precropped?: boolean;
-  /** The draft whose place it takes. */
-  replaces?: string;
-}
+import { addPickedShots, addShot, fetchPicked, type IncomingPhoto } from './shots';
 
 /** Takes photos in at once, and turns them into drafts in the background, one at a time. */
 export interface Intake {
-  /** Resolves, with the shot's id, as soon as the photo is safe on disk. */
+  /** Resolves as soon as the photo is safe on disk, with the id that its first card keeps. */
   add(photo: IncomingPhoto): Promise<string>;
-  /** Turns a shot into a draft ahead of the others, even if that has failed before. */
+  /** Resolves as soon as every photo has a card. Their files are fetched next, after a kill too. */
+  addPicked(photos: IncomingPhoto[]): Promise<void>;
+  /** Turns a shot into drafts ahead of the others, even if that has failed before. */
   finish(id: string): Promise<void>;
   /** Why a shot could not become a draft, by its id. */
   problems: StoreApi<Record<string, string>>;
-  /** True of an imported file that is known to be no picture. A photo from the camera is never given up on. */
+  /** True of an imported file that can never be a picture. A photo from the camera is never given up on. */
   isHopeless(id: string): boolean;
-  /** Resolves once every shot has become a draft or a problem. */
+  /** Resolves once every shot has become drafts or a problem. */
   settled(): Promise<void>;
 }
 
 export type Scanning = WithPictures & { intake: Intake };
 
-async function makeDraft({ services, store, fileKeeper }: Storage, shot: Shot): Promise<void> {
-  const { id, position, source, name, rawPath, precropped, replaces } = shot;
-  const { original, finding, takenOn } = await readPhoto(services, { path: rawPath, name });
-  const foundQuad = precropped ? null : finding.quad;
-  await fileKeeper.withNewFiles(async (newFiles) => {
-    const originalPath = await newFiles.write('originals', 'jpg', original.bytes);
-    const kept = await store.write((tx) => {
-      const current = tx.get('shots', id);
-      if (!current) return null;
-      const { autoCrop, rotation, colour } = current;
-      removeCards(tx, replaces ? [id, replaces] : [id]);
-      return tx.put('drafts', id, {
-        position,
-        source,
-        originalPath,
-        originalWidth: original.width,
-        originalHeight: original.height,
-        cropQuad: (autoCrop && foundQuad) || WHOLE_PHOTO,
-        rotation,
-        colour,
-        foundQuad,
-        doubtful: !precropped && finding.doubtful,
-        takenOn: source === 'import' ? takenOn : null,
-        binned: false,
-      });
-    });
-    if (!kept) await fileKeeper.discard([originalPath]);
-  });
-}
-
 export function createIntake(storage: Storage): Intake {
-  const { services, store, fileKeeper } = storage;
+  const { services, store } = storage;
   const problems = createStore<Record<string, string>>(() => ({}));
   const hopeless = new Set<string>();
   const attempts = new Map<string, Promise<void>>();
   const enqueue = createQueue();
-  const binnedLastTime = binnedIds(store.getState());
+  const findOlderCopy = createOlderCopyFinder(storage);
+  const binnedLastTime = disposableIds([...store.getState().drafts.values()]);
 
-  async function attempt(id: string): Promise<void> {
-    const shot = store.getState().shots.get(id);
-    if (!shot) return;
-    if (id in problems.getState()) problems.setState(omit(problems.getState(), id), true);
-    try {
-      await makeDraft(storage, shot);
-    } catch (error) {
-      // A shot discarded meanwhile took its file along.
-      if (!store.getState().shots.has(id)) return;
-      if (error instanceof UnreadablePhotoError && shot.source === 'import') hopeless.add(id);
-      problems.setState({ [id]: messageOf(error) });
-      throw error;
-    }
+  const tidyUpLastRun = once(() =>
+    store
+      .write((tx) => {
+        removeCards(tx, binnedLastTime);
+        renewChoices(storage, tx);
+      })
+      .catch(noop),
+  );
+
+  async function read(shot: Shot): Promise<void> {
+    await fetchPicked(storage, shot);
+    const photo = await readPhoto(services, { path: shot.rawPath, name: shot.name });
+    const sameAsOriginal = shot.source === 'import' ? await findOlderCopy(photo.original) : null;
+    await makeDrafts(storage, shot.id, { ...photo, sameAsOriginal });
   }
+
+  /** Does the work in its turn, and notes a failure as the shot's problem. */
+  const attempt = (id: string, work: (shot: Shot) => Promise<unknown>): Promise<void> =>
+    enqueue(async () => {
+      const shot = store.getState().shots.get(id);
+      if (!shot) return;
+      if (id in problems.getState()) problems.setState(omit(problems.getState(), id), true);
+      await work(shot).catch((error: unknown) => {
+        // A shot discarded meanwhile took its file along.
+        if (!store.getState().shots.has(id)) return;
+        if (error instanceof UnreadablePhotoError && shot.source === 'import') hopeless.add(id);
+        problems.setState({ [id]: messageOf(error) });
+        throw error;
+      });
+    });
 
   const finish: Intake['finish'] = async (id) => {
     if (!store.getState().shots.has(id)) return;
     if (!attempts.has(id))
       attempts.set(
         id,
-        enqueue(() => attempt(id)).finally(() => attempts.delete(id)),
+        attempt(id, read).finally(() => attempts.delete(id)),
       );
     await attempts.get(id);
   };
 
   const settled = createWorker(async () => {
-    if (binnedLastTime.length > 0)
-      await store.write((tx) => removeCards(tx, binnedLastTime.splice(0))).catch(noop);
-    const waiting = [...store.getState().shots.values()].filter(({ id }) => !(id in problems.getState()));
-    const next = minBy(waiting, 'position');
-    if (next) await finish(next.id).catch(noop);
-    return !!next;
+    await tidyUpLastRun();
+    const shots = sortBy([...store.getState().shots.values()], 'position');
+    const waiting = shots.filter(({ id }) => !(id in problems.getState()));
+    // The system may clear the picker's copies at any time, so all are fetched before any is read.
+    const unfetched = waiting.find(({ pickedUri }) => pickedUri);
+    if (unfetched) await attempt(unfetched.id, (shot) => fetchPicked(storage, shot)).catch(noop);
+    else if (waiting.length > 0) await finish(waiting[0].id).catch(noop);
+    return waiting.length > 0;
   });
 
-  const add: Intake['add'] = ({ uri, name, source, precropped = false, replaces }) =>
-    fileKeeper.withNewFiles(async (newFiles) => {
-      const id = services.newId();
-      const rawPath = await newFiles.adopt('inbox', 'photo', uri);
-      await store.write((tx) => {
-        const cards = [...tx.all('shots'), ...tx.all('drafts')];
-        if (cards.every((card) => 'binned' in card && card.binned)) forgetChoices(tx);
-        const replaced = replaces ? tx.get('drafts', replaces) : undefined;
-        const position = replaced?.position ?? Math.max(0, ...cards.map((card) => card.position + 1));
-        tx.put('shots', id, {
-          position,
-          source,
-          name,
-          rawPath,
-          precropped,
-          replaces: replaced?.id ?? null,
-          autoCrop: source === 'scan',
-          rotation: 0,
-          colour: replaced?.colour ?? 'asShot',
-        });
-      });
-      void settled();
-      return id;
-    });
+  const thenWork = <Result>(adding: Promise<Result>): Promise<Result> => adding.finally(() => void settled());
 
-  return { add, finish, problems, settled, isHopeless: (id) => hopeless.has(id) };
+  store.subscribe(({ pictures, drafts }, before) => {
+    if (pictures !== before.pictures && drafts.size > 0) shareLight(storage).catch(noop);
+  });
+
+  return {
+    add: (photo) => thenWork(addShot(storage, photo)),
+    addPicked: (photos) => thenWork(addPickedShots(storage, photos)),
+    finish,
+    problems,
+    settled,
+    isHopeless: (id) => hopeless.has(id) && store.getState().shots.has(id),
+  };
 }

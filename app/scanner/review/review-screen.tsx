@@ -8,30 +8,26 @@ import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { GAP } from '@/constants/theme';
-import { toMadeOn } from '@/core/base/made-on';
 import { counted } from '@/core/base/words';
 import { listCardIds } from '@/core/scanning/batch';
-import { choicesOf } from '@/core/scanning/choices';
-import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
+import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { useLeaveQuestion } from '../use-leave-question';
 import { BatchDetailChips } from './batch-details';
 import { BatchMenu } from './batch-menu';
-import { CheckEdgesRow, CropAllRow, ProblemNotice } from './batch-notices';
 import { CardList } from './card-list';
+import { BatchMarks } from './marks';
+import { ProblemNotices } from './problem-notices';
+import { TidyAllRow } from './tidy-all-row';
 import { useSave } from './use-save';
 
 export function ReviewScreen(): ReactNode {
   const navigation = useNavigation();
-  const { intake, services } = usePegline();
+  const { intake } = usePegline();
   const problems = useStore(intake.problems);
   const everyId = useRecords(listCardIds);
   const [failed, ids] = partition(everyId, (id) => id in problems);
-  const lastChildId = useSetting('lastChildId');
-  const choices = useRecords((records) => choicesOf(records, lastChildId));
-  const [today] = useState(() => toMadeOn(services.now()));
-  const details = { ...choices, madeOn: choices.madeOn ?? today };
-  const { save, busy, done } = useSave(details);
+  const { save, busy, done } = useSave();
   const [view, setView] = useState({ overview: false, startAt: 0 });
   useLeaveQuestion({ ask: everyId.length > 0 });
 
@@ -91,10 +87,10 @@ export function ReviewScreen(): ReactNode {
           onOpen={(startAt) => setView({ overview: false, startAt })}
           header={
             <>
-              <BatchDetailChips {...details} />
-              <ProblemNotice ids={failed} />
-              {ids.length > 1 && <CropAllRow />}
-              {ids.length > 1 && <CheckEdgesRow />}
+              <BatchDetailChips ids={ids} />
+              <ProblemNotices ids={failed} />
+              {ids.length > 1 && <TidyAllRow ids={ids} />}
+              {ids.length > 1 && <BatchMarks />}
             </>
           }
         />

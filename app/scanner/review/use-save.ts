@@ -7,7 +7,8 @@ import { toast } from '@/components/ui/toast';
 import { useAction } from '@/components/use-action';
 import { counted } from '@/core/base/words';
 import { createTask } from '@/core/base/work';
-import { listCards, saveBatch, type BatchDetails } from '@/core/scanning/batch';
+import { listCards, saveBatch } from '@/core/scanning/batch';
+import { choicesOf } from '@/core/scanning/choices';
 import { usePegline } from '@/hooks/pegline';
 import { useStayAwake } from '@/hooks/stay-awake';
 
@@ -19,7 +20,7 @@ interface Saving {
 }
 
 /** Saves the batch and goes to the Library. Leaving Review meanwhile stops it, and the batch stays as it was. */
-export function useSave(details: BatchDetails): Saving {
+export function useSave(): Saving {
   const navigation = useNavigation();
   const pegline = usePegline();
   const { run, busy } = useAction();
@@ -29,6 +30,8 @@ export function useSave(details: BatchDetails): Saving {
   useEffect(() => saving.cancel, [saving]);
 
   const save = async (): Promise<void> => {
+    // Read in the store's own queue, behind a choice that was made a moment ago.
+    const details = await pegline.store.write((tx) => choicesOf(pegline, tx.before));
     const saved = await saving.run((options) => saveBatch(pegline, details, options));
     if (saved.length > 0) toast(`${counted(saved.length, 'piece')} saved`);
     // A file that has only now turned out unreadable is still to be named here.

@@ -1,0 +1,80 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Dot } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { bylineOf, childOf } from '@/core/library/captions';
+import { listCardIds } from '@/core/scanning/batch';
+import type { Artwork } from '@/core/storage/records';
+import { usePegline, useRecords } from '@/hooks/pegline';
+import { themedStyles } from '@/hooks/theme';
+
+import { useLabels } from '../labels/use-labels';
+
+/** A card's number, title, child and date. A tap goes to label it, and the cards after it. */
+export function CardHeading({ id, number }: { id: string; number: number }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { store, intake } = usePegline();
+  const labels = useLabels(id);
+  const child = useRecords((records) => labels && childOf(records, labels));
+  if (!labels) return null;
+
+  const title = labels.title || 'Add a title';
+  const byline = bylineOf(labels as Artwork, child);
+  const label = (): void => {
+    const ids = listCardIds(store.getState()).filter((each) => !(each in intake.problems.getState()));
+    navigation.dispatch(CommonActions.navigate('Label', { ids, startAt: id }));
+  };
+  return (
+    <Touchable aria-label={`Label: ${title}, ${byline}`} onPress={label} style={styles.heading}>
+      <View style={styles.number}>
+        <Text variant="smallLabel" color="secondary">
+          {number}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <Text variant="cardTitle" color={labels.title ? 'title' : 'secondary'} numberOfLines={1}>
+          {title}
+        </Text>
+        <View style={styles.byline}>
+          {child && <Dot colour={child.colour} size={8} />}
+          <Text
+            variant="meta"
+            color="secondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.words}
+          >
+            {byline}
+          </Text>
+        </View>
+      </View>
+      <Icon name="create-outline" size={20} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 8,
+    paddingLeft: 4,
+    paddingRight: 10,
+  },
+  number: {
+    minWidth: 32,
+    paddingVertical: 6,
+    paddingHorizontal: 6,
+    alignItems: 'center',
+    borderRadius: 32,
+    backgroundColor: colors.inset,
+  },
+  words: { flex: 1 },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+}));
