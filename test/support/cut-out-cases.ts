@@ -1,3 +1,5 @@
+import { partOf, WHOLE_PHOTO } from '@/core/base/geometry';
+
 /** A triangle with a hole in it. */
 export const SOME_CUT_OUT = {
   rings: [
@@ -6,5 +8,25 @@ export const SOME_CUT_OUT = {
   ],
 };
 
+const PART = partOf(WHOLE_PHOTO, { left: 0.02, top: 0.02, right: 0.4, bottom: 0.3 });
+
 /** Inputs that take each cut-out job through all that it calls. */
-export const cutOutCases = (photo: Uint8Array) => ({ findCraft: [{ photo }] });
+export const cutOutCases = (photo: Uint8Array) => ({
+  findCraft: [{ photo }, { photo, sheet: PART }, { photo, crop: PART }],
+  findTapped: [true, false].map((keep) => ({
+    photo,
+    kept: SOME_CUT_OUT,
+    point: { x: 0.5, y: keep ? 0.97 : 0.7 },
+    keep,
+  })),
+  applyMarks: [
+    {
+      shape: { width: 200, height: 150 },
+      start: SOME_CUT_OUT,
+      marks: [
+        { keep: true, area: SOME_CUT_OUT },
+        { keep: false, points: PART, width: 0.05 },
+      ],
+    },
+  ],
+});

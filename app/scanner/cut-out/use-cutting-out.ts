@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { toast } from '@/components/ui/toast';
+import { useAction, useReportError } from '@/components/use-action';
+import type { Recipe } from '@/core/base/recipe';
+import type { FoundCraft } from '@/core/pixels/cut-out/jobs';
+import { startCuttingOut, type CuttingOut } from '@/core/scanning/cutting-out';
+import { useAnnouncement } from '@/hooks/announcement';
+import { usePegline } from '@/hooks/pegline';
+
+export const CANT_CUT_OUT =
+  'The craft’s edge isn’t clear, so the photo is kept as it is. Tap or brush over the craft, or try a plainer table.';
+
+interface Editing {
+  cutting: CuttingOut;
+  found: FoundCraft | null;
+  busy: boolean;
+  canUndo: boolean;
+  /** Searches for the craft, and says so if a cut-out stays because none was found. */
+  auto(): void;
+  /** Reports a change's failure. */
+  run(change: Promise<unknown>): Promise<void>;
+  leave(how: () => Promise<void>): void;
+}
+
+/** A piece that isn't cut out yet is searched at once. */
+export function useCuttingOut(piece: Recipe & { id: string }, onClose: () => void): Editing {
+  const pegline = usePegline();
+  const reportError = useReportError();
+  const leaving = useAction();
+  const [cutting] = useState(() => startCuttingOut(pegline, piece));
+  const { steps, found, waiting } = useStore(cutting.state);
+  useAnnouncement(found && !found.cutOut && !piece.cutOut ? CANT_CUT_OUT : undefined);
+
+  const run = async (change: Promise<unknown>): Promise<void> => void (await change.catch(reportError));
+  const search = async (): Promise<void> => {
+    if (!(await cutting.auto()) && piece.cutOut)
+      toast('The craft’s edge isn’t clear, so your cut-out is kept as it is.', { tone: 'info' });
+  };
+  const auto = (): void => void run(search());
+  const onOpen = useEffectEvent(() => {
+    if (!piece.cutOut) auto();
+  });
+  useEffect(() => onOpen(), []);
+
+  return {
+    cutting,
+    found,
+    busy: waiting > 0,
+    canUndo: steps.length > 1,
+    auto,
+    run,
+    leave: (how) => leaving.run(() => how().then(onClose)),
+  };
+}
