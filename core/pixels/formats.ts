@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 
 import type { Size } from '../base/geometry';
 import { isWholeJpeg, jpegFrame } from './jpeg';
+import { pngChunks } from './png';
 
 /** What a file's structure tells without decoding it. */
 interface Outline extends Size {
@@ -29,13 +30,8 @@ function outlineJpeg(_: DataView, bytes: Uint8Array): Outline {
 }
 
 function outlinePng(view: DataView, bytes: Uint8Array): Outline {
-  let chunk = 8;
-  while (textAt(bytes, chunk + 4, 4) !== 'IEND') {
-    // A download that stopped can leave zeros where the rest was to go.
-    if (view.getUint32(chunk + 4) === 0) return CUT_OFF;
-    chunk += 12 + view.getUint32(chunk);
-  }
-  return { width: view.getUint32(16), height: view.getUint32(20), whole: true };
+  const whole = textAt(bytes, bytes.length - 8, 4) === 'IEND' || pngChunks(bytes) !== null;
+  return { width: view.getUint32(16), height: view.getUint32(20), whole };
 }
 
 function outlineWebp(view: DataView, bytes: Uint8Array): Outline {

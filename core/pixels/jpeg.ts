@@ -13,7 +13,7 @@ export interface JpegFrame extends Size {
 }
 
 const BASELINE_FRAME = 0xc0;
-const FRAMES = [0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf];
+export const FRAMES = [0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf];
 const START_OF_IMAGE = 0xd8;
 export const END_OF_IMAGE = 0xd9;
 export const START_OF_SCAN = 0xda;
@@ -21,8 +21,13 @@ const FIRST_METADATA = 0xe0;
 /** Says whether the channels are RGB or YCbCr, so it is part of the picture. */
 const ADOBE_TRANSFORM = 0xee;
 
+export function wordAt(bytes: Uint8Array, at: number): number {
+  'worklet';
+  return (bytes[at] << 8) | bytes[at + 1];
+}
+
 /** Where the next marker starts, or -1. Stuffed bytes, padding and restart markers are passed over. */
-function nextMarker(bytes: Uint8Array, from: number): number {
+export function nextMarker(bytes: Uint8Array, from: number): number {
   'worklet';
   for (let at = bytes.indexOf(0xff, from); at >= 0; at = bytes.indexOf(0xff, at + 1)) {
     const code = bytes[at + 1];
@@ -40,7 +45,7 @@ export function segmentsBefore(bytes: Uint8Array, last: number): Segment[] | nul
   while (start >= 0) {
     const marker = bytes[start + 1];
     if (marker === last) return segments;
-    const end = nextMarker(bytes, start + 2 + ((bytes[start + 2] << 8) | bytes[start + 3]));
+    const end = nextMarker(bytes, start + 2 + wordAt(bytes, start + 2));
     segments.push({ marker, start, end });
     start = end;
   }
@@ -54,8 +59,8 @@ export function jpegFrame(bytes: Uint8Array): JpegFrame | null {
   if (!frame) return null;
   const { marker, start } = frame;
   return {
-    height: (bytes[start + 5] << 8) | bytes[start + 6],
-    width: (bytes[start + 7] << 8) | bytes[start + 8],
+    height: wordAt(bytes, start + 5),
+    width: wordAt(bytes, start + 7),
     ordinary: marker === BASELINE_FRAME && bytes[start + 9] === 3,
   };
 }
@@ -82,4 +87,12 @@ export function withoutMetadata(bytes: Uint8Array): Uint8Array | null {
   }
   bare.set([0xff, END_OF_IMAGE], at);
   return bare;
+}
+
+/** The file up to `end`, closed with the marker that some cameras leave out. */
+export function endedAt(bytes: Uint8Array, end: number): Uint8Array {
+  const ended = new Uint8Array(end + 2);
+  ended.set(bytes.subarray(0, end));
+  ended.set([0xff, END_OF_IMAGE], end);
+  return ended;
 }

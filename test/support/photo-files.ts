@@ -1,3 +1,5 @@
+import { crc32 } from 'node:zlib';
+
 import { expect } from 'vitest';
 
 import { colourAt, decodePixels, drawn, expectColour } from './pictures';
@@ -127,4 +129,22 @@ export function heicShell({ width, height } = CARD) {
     box('meta', u32(0), box('iprp', sizes)),
     box('mdat', Buffer.alloc(999, 7)),
   );
+}
+
+export function withChunk(png: Uint8Array, type: string, body: Uint8Array) {
+  const afterHeader = 33;
+  const chunk = joined(u32(body.length), type, body, u32(crc32(joined(type, body))));
+  return joined(png.subarray(0, afterHeader), chunk, png.subarray(afterHeader));
+}
+
+/** Inputs that take each import job through all that it calls. */
+export function importCases() {
+  const png = new Uint8Array(withChunk(card().encodeSync('png'), 'eXIf', joined('MM\0*', u32(8, 0, 0))));
+  return {
+    inspectPhoto: [
+      { bytes: new Uint8Array(cardStoredAs(1).subarray(0, -2)), format: 'JPEG' },
+      { bytes: png, format: 'PNG' },
+    ],
+    reshapePhoto: [{ photo: png, orientation: 6, tallness: 2 }],
+  };
 }
