@@ -3,14 +3,15 @@ import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 
 import { toMadeOn } from '@/core/base/made-on';
-import { cropKeyOf } from '@/core/base/recipe';
+import { cropKeyOf, UNTOUCHED, type Recipe } from '@/core/base/recipe';
 import { CRAYONS } from '@/core/library/children';
 import { ALBUM, appendItems } from '@/core/library/collections';
 import { isPro } from '@/core/pro/limits';
 import type { Storage } from '@/core/storage/storage';
 import type { Transaction } from '@/core/storage/transaction';
 
-import { drawingSize, subjectOf, SUBJECTS, type SampleKind } from './art/catalogue';
+import { drawingSize, originalSize, subjectOf, SUBJECTS, type SampleKind } from './art/catalogue';
+import { laySheet, trueCrop } from './art/curl';
 
 export type SampleSource = (kind: SampleKind, seed: number) => Promise<Uint8Array>;
 
@@ -23,6 +24,11 @@ export interface SampleOptions {
   favourites?: boolean;
   /** Stores every picture at a thumbnail's size, so that thousands fit. */
   small?: boolean;
+  /**
+   * Each piece is a real scan: a recipe on an uncropped photo of curled paper in kitchen light. Its drawing shows
+   * until the picture maker has followed the recipe. Otherwise the drawing is the original, which is far quicker.
+   */
+  scanned?: boolean;
 }
 
 const CHILDREN = [
@@ -67,6 +73,16 @@ function addAlbums(tx: Transaction, count: number, artworkIds: string[]): void {
   }
 }
 
+function scanOf(seed: number): Partial<Recipe> {
+  const photo = originalSize(seed);
+  return {
+    originalWidth: photo.width,
+    originalHeight: photo.height,
+    ...trueCrop(laySheet(seed, photo)),
+    colour: 'auto',
+  };
+}
+
 /** Fills a library with generated drawings made over four years. Returns their ids, newest first. */
 export function loadSampleLibrary(
   storage: Storage,
@@ -79,16 +95,21 @@ export function loadSampleLibrary(
     albums = 3,
     favourites = true,
     small = false,
+    scanned = false,
   } = options;
   const drawing = memoize((seed: number) =>
-    Promise.all([source(small ? 'thumb' : 'drawing', seed), source('thumb', seed)]),
+    Promise.all([
+      source(small ? 'thumb' : 'drawing', seed),
+      source('thumb', seed),
+      scanned ? source('original', seed) : null,
+    ]),
   );
 
   return storage.fileKeeper.withNewFiles(async (newFiles) => {
     const writeFiles = async (index: number): Promise<string[]> => {
-      const [picture, thumb] = await drawing(index % DISTINCT_DRAWINGS);
+      const [picture, thumb, original] = await drawing(index % DISTINCT_DRAWINGS);
       return Promise.all([
-        newFiles.write('originals', 'jpg', picture),
+        newFiles.write('originals', 'jpg', original ?? picture),
         newFiles.write('pictures', 'jpg', picture),
         newFiles.write('thumbs', 'jpg', thumb),
       ]);
@@ -101,10 +122,16 @@ export function loadSampleLibrary(
       const ids = written.map(([originalPath, imagePath, thumbPath], index) => {
         const { title, note, tags } = subjectOf(index);
         const { width, height } = drawingSize(index, small ? 400 : undefined);
-        const artwork = tx.put('artworks', storage.services.newId(), {
+        const drawn = {
+          ...UNTOUCHED,
           originalPath,
           originalWidth: width,
           originalHeight: height,
+          standIn: false,
+        };
+        const artwork = tx.put('artworks', storage.services.newId(), {
+          ...drawn,
+          ...(scanned && scanOf(index % DISTINCT_DRAWINGS)),
           childId: childIds[index % childIds.length] ?? null,
           title: index < SUBJECTS.length ? title : `${title} ${Math.floor(index / SUBJECTS.length) + 1}`,
           note: index < SUBJECTS.length ? note : '',
@@ -120,7 +147,7 @@ export function loadSampleLibrary(
           width,
           height,
           rotation: 0,
-          cropKey: cropKeyOf(artwork),
+          cropKey: cropKeyOf(drawn),
         }).id;
       });
       addAlbums(tx, albums, ids);

@@ -1,7 +1,10 @@
-import type { Size } from '@/core/base/geometry';
+import { turnedSize, type Size } from '@/core/base/geometry';
 
-/** A drawing alone, its thumbnail, or a photo of it on a table. */
-export const SAMPLE_KINDS = ['drawing', 'thumb', 'photo'] as const;
+/**
+ * A drawing alone and its thumbnail; the sample camera's photo of it and its live view; and a closer photo, as a
+ * sample piece's original.
+ */
+export const SAMPLE_KINDS = ['drawing', 'thumb', 'photo', 'view', 'original'] as const;
 export type SampleKind = (typeof SAMPLE_KINDS)[number];
 
 export const SUBJECTS = [
@@ -60,3 +63,7 @@ export function drawingSize(seed: number, longSide: number = 1600): Size {
     ? { width: shortSide, height: longSide }
     : { width: longSide, height: shortSide };
 }
+
+/** The phone is turned to suit the sheet. */
+export const originalSize = (seed: number): Size =>
+  turnedSize({ width: 1680, height: 2240 }, subjectOf(seed).tall ? 0 : 90);

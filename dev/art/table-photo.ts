@@ -22,7 +22,7 @@ export interface TablePhoto {
   drawing: Canvas;
 }
 
-function paintWood(context: SKRSContext2D, { width, height }: Size, random: Random): void {
+export function paintWood(context: SKRSContext2D, { width, height }: Size, random: Random): void {
   context.fillStyle = random.pick(['#A9784B', '#8A5A38', '#B98D5F', '#6F4A31']);
   context.fillRect(0, 0, width, height);
   for (const line of range(420)) {

@@ -12,6 +12,7 @@ import { text } from 'node:stream/consumers';
 
 import { SAMPLE_KINDS, type SampleKind } from '../art/catalogue';
 import { sampleJpeg } from '../art/samples';
+import { tableSceneSchema } from '../art/table-scene';
 import { createChromiumPrinter } from '../node/printer';
 
 const SAMPLE = new RegExp(`^/dev/samples/(${SAMPLE_KINDS.join('|')})/(\\d{1,4})\\.jpg$`);
@@ -33,7 +34,10 @@ export async function startServer(port: number, app: RequestListener): Promise<S
     const { pathname, searchParams } = new URL(request.url ?? '/', 'http://localhost');
     const sample = SAMPLE.exec(pathname);
     if (!isOwnRequest(request)) return response.writeHead(403).end('This server answers only its own pages.');
-    if (sample) return send('image/jpeg', await sampleJpeg(sample[1] as SampleKind, Number(sample[2])));
+    if (sample) {
+      const scene = tableSceneSchema.parse(JSON.parse(searchParams.get('scene') ?? '{}'));
+      return send('image/jpeg', await sampleJpeg(sample[1] as SampleKind, Number(sample[2]), scene));
+    }
     if (pathname === '/dev/skia/canvaskit.wasm') {
       return send(
         'application/wasm',

@@ -6,6 +6,7 @@ import { useIsPro, usePegline } from '@/hooks/pegline';
 
 import type { StoreState } from '../local-billing';
 import { loadSampleLibrary, type SampleOptions, type SampleSource } from '../sample-library';
+import { sampleTable, type SampleTable } from './sample-table';
 import { billing } from './services';
 
 /** What the panel, the browser tests and the benchmarks can do from outside the app. */
@@ -13,6 +14,7 @@ export interface Dev {
   pegline: Pegline;
   setStore(state: Partial<StoreState>): Promise<void>;
   loadSamples(options?: SampleOptions): Promise<string[]>;
+  table: SampleTable;
 }
 
 declare global {
@@ -32,6 +34,7 @@ export function DevTools(): null {
       pegline,
       setStore: (state) => billing.set(state).then(() => refreshEntitlement(pegline)),
       loadSamples: (options) => loadSampleLibrary(pegline, fromServer, options),
+      table: sampleTable,
     };
     window.parent.postMessage({ isPro }, location.origin);
   }, [pegline, isPro]);

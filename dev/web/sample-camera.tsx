@@ -1,37 +1,25 @@
-import { Image } from 'expo-image';
 import { useImperativeHandle, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
 
 import type { Camera, CameraProps } from '@/hooks/capture-services';
 
-const usePile = create(() => ({ top: 0 }));
-const photoOf = (sheet: number): string => `${location.origin}/dev/samples/photo/${sheet}.jpg`;
+import { tableState, takePhoto, viewAddress } from './sample-table';
+
+const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;
 
 function SampleView({ ref, onReady }: CameraProps): ReactNode {
-  const { top } = usePile();
+  const address = useStore(tableState, viewAddress);
   useImperativeHandle(ref, () => ({
-    async capture() {
-      const sheet = usePile.getState().top;
-      usePile.setState({ top: sheet + 1 });
-      return photoOf(sheet);
-    },
+    capture: async () => takePhoto(),
     async sample() {
-      const response = await fetch(photoOf(usePile.getState().top));
+      const response = await fetch(viewAddress(tableState.getState()));
       return { photo: new Uint8Array(await response.arrayBuffer()), turn: 0 };
     },
   }));
-  return (
-    <Image
-      source={photoOf(top)}
-      accessibilityLabel="Camera view"
-      onLoad={onReady}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <img src={address} alt="Camera view" onLoad={onReady} style={FILL} />;
 }
 
-/** A camera for machines that have none. It looks at a pile of generated drawings, one for each shot. */
+/** A camera for machines that have none. It looks at generated pieces on a kitchen table. */
 export const sampleCamera: Camera = {
   requestAccess: async () => true,
   hasAccess: async () => true,

@@ -36,7 +36,11 @@
         border: 1px solid #a68566;
         border-radius: 16px;
       }
-      button {
+      form:not([hidden]) {
+        display: contents;
+      }
+      button,
+      select {
         padding: 8px;
         font: inherit;
       }
@@ -49,6 +53,22 @@
       <label><input id="pro" type="checkbox" /> Pro</label>
       <label><input id="webcam" type="checkbox" /> Use the webcam</label>
       <button id="samples">Load sample art</button>
+      <form id="table">
+        <strong>Under the camera</strong>
+        <select name="kind" aria-label="What is on the table">
+          <option value="drawing">Crayon and paint</option>
+          <option value="pencil">Pencil drawings</option>
+          <option value="several">Several small pieces</option>
+          <option value="craft">A craft</option>
+          <option value="nothing">Nothing</option>
+        </select>
+        <button type="button" name="next">Lay down the next</button>
+        <label><input name="helper" type="checkbox" /> …after every shot</label>
+        <label><input name="hand" type="checkbox" /> A hand on the corner</label>
+        <label><input name="shadow" type="checkbox" /> A shadow</label>
+        <label><input name="glare" type="checkbox" /> Glare</label>
+        <label><input name="shaken" type="checkbox" /> A shaky phone</label>
+      </form>
     </fieldset>
     <script src="/panel.js"></script>
   </body>
