@@ -12,7 +12,10 @@ import { isPurged, TABLES, type Row, type Rows, type Table } from './tables';
 import { Transaction } from './transaction';
 
 export interface WriteOptions {
-  /** Shows the change before SQLite has it, and takes it back if the write fails. */
+  /**
+   * Shows the change before SQLite has it, and takes it back if the write fails. Such writes come as fast as
+   * keystrokes, so those that wait for the disk together share one commit.
+   */
   showAtOnce?: boolean;
 }
 
@@ -31,6 +34,17 @@ interface Dependencies {
   fileKeeper: FileKeeper;
   deviceId: string;
   now(): number;
+}
+
+interface Write {
+  edit(tx: Transaction): unknown;
+  fail(error: unknown): void;
+}
+
+/** Writes that share a commit. */
+interface Turn {
+  writes: Write[];
+  committed: Promise<void>;
 }
 
 type RowMaps = Record<Table, Map<string, Row>>;
@@ -70,7 +84,11 @@ export async function openStore({ database, fileKeeper, deviceId, now }: Depende
   const rows = maps as Rows;
   const { setState, ...live } = createStore<Snapshot>(() => snapshotOf(rows));
   const enqueue = createQueue();
-  const begin = (): Transaction => new Transaction({ snapshot: live.getState(), rows, now: now(), deviceId });
+  const begin = (earlier?: Transaction): Transaction =>
+    new Transaction(
+      { snapshot: earlier ? after(earlier) : live.getState(), rows, now: now(), deviceId },
+      earlier?.changes,
+    );
 
   const fileCounts = once(() => {
     const counts: FileCounts = new Map();
@@ -100,7 +118,10 @@ export async function openStore({ database, fileKeeper, deviceId, now }: Depende
     if (tx.changes.leftovers) await persist(database, maps, tx.changes).catch(noop);
   }
 
+  const after = (tx: Transaction): Snapshot => snapshotAfter(tx.before, rows, tx.changes, tx.row);
+
   async function commit(tx: Transaction, showAtOnce: boolean): Promise<void> {
+    const before = live.getState();
     const counts = countsAfter(tx.changes);
     const released = [...counts.keys()].filter((path) => counts.get(path) === 0);
     for (const path of counts.keys()) tx.remove('leftovers', path);
@@ -110,13 +131,13 @@ export async function openStore({ database, fileKeeper, deviceId, now }: Depende
       tx.remove('checksums', path);
     }
 
-    const next = snapshotAfter(tx.before, rows, tx.changes, tx.row);
-    const isNews = Object.entries(next).some(([table, map]) => map !== tx.before[table as keyof Snapshot]);
+    const next = after(tx);
+    const isNews = Object.entries(next).some(([table, map]) => map !== before[table as keyof Snapshot]);
     if (showAtOnce && isNews) setState(next, true);
     try {
       await persist(database, maps, tx.changes);
     } catch (error) {
-      setState(tx.before, true);
+      setState(before, true);
       throw error;
     }
     for (const [path, records] of counts) fileCounts().set(path, records);
@@ -127,16 +148,44 @@ export async function openStore({ database, fileKeeper, deviceId, now }: Depende
       await eraseLog(database);
   }
 
+  /** An edit that throws fails alone. */
+  async function commitTogether(writes: Write[], showAtOnce: boolean): Promise<void> {
+    let all: Transaction | undefined;
+    for (const { edit, fail } of writes) {
+      const tx = begin(all);
+      try {
+        edit(tx);
+        all = tx;
+      } catch (error) {
+        fail(error);
+      }
+    }
+    if (all && entriesOf(all.changes).length > 0) await commit(all, showAtOnce);
+  }
+
+  /** The last in the queue, while further quick writes may still join it. */
+  let open: Turn | null = null;
+
+  function takeTurn(showAtOnce: boolean): Turn {
+    const writes: Write[] = [];
+    const committed = enqueue(() => {
+      if (open?.writes === writes) open = null;
+      return commitTogether(writes, showAtOnce);
+    });
+    open = showAtOnce ? { writes, committed } : null;
+    return { writes, committed };
+  }
+
   return {
     ...live,
     rows,
     names: (path) => !!fileCounts().get(path),
-    write: (edit, { showAtOnce = false } = {}) =>
-      enqueue(async () => {
-        const tx = begin();
-        const result = edit(tx);
-        if (entriesOf(tx.changes).length > 0) await commit(tx, showAtOnce);
-        return result;
+    write: <Result>(edit: (tx: Transaction) => Result, { showAtOnce = false }: WriteOptions = {}) =>
+      new Promise<Result>((resolve, fail) => {
+        let result: Result;
+        const { writes, committed } = (showAtOnce && open) || takeTurn(showAtOnce);
+        writes.push({ edit: (tx) => (result = edit(tx)), fail });
+        committed.then(() => resolve(result), fail);
       }),
   };
 }

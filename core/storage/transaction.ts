@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 
 import type { Synced, SyncedTable, Tombstone } from './records';
@@ -34,12 +35,17 @@ const differing = (patch: object, record: object): object =>
 
 /** Collects the changes of one write. Its reads see them. */
 export class Transaction {
-  readonly changes: Changes = {};
+  readonly changes: Changes;
   /** The library as it was when the transaction began. */
   readonly before: Snapshot;
   readonly now: number;
 
-  constructor(private readonly base: Base) {
+  /** `earlier` are changes that it builds on, and that are committed with it. */
+  constructor(
+    private readonly base: Base,
+    earlier: Changes = {},
+  ) {
+    this.changes = mapValues(earlier, (rows) => new Map<string, unknown>(rows)) as Changes;
     this.before = base.snapshot;
     this.now = base.now;
   }

@@ -1,5 +1,6 @@
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, test } from 'vitest';
 
@@ -53,6 +54,31 @@ test('an edit that was shown at once is taken back when it can’t be stored', a
   disk.arm(0);
   await expect(editArtworks(pegline, ids, { title: 'New' })).rejects.toThrow('ENOSPC');
   expect(titles).toEqual(['New', 'Our house']);
+});
+
+test('keystrokes that wait for a slow disk share one commit, and a refused one fails alone', async () => {
+  let commits = 0;
+  const { pegline, ids, reopen } = await openLibrary({
+    samples: { pieces: 1 },
+    wrap: ({ openDatabase }) => ({
+      openDatabase: () =>
+        openDatabase().then((database) => ({
+          ...database,
+          exec: (sql) => sleep(sql === 'COMMIT' && ++commits ? 20 : 0).then(() => database.exec(sql)),
+        })),
+    }),
+  });
+  commits = 0;
+  const first = editArtworks(pegline, ids, { title: 'O' });
+  await sleep(1);
+  const edits = [{ title: 'Ow' }, { note: 'Hoot' }, { title: 'x'.repeat(81) }, { title: 'Owl' }];
+  const outcomes = await Promise.allSettled([
+    first,
+    ...edits.map((edit) => editArtworks(pegline, ids, edit)),
+  ]);
+  expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual([true, true, true, false, true]);
+  expect(commits).toBe(2);
+  expect((await reopen()).records().artworks.get(ids[0])).toMatchObject({ title: 'Owl', note: 'Hoot' });
 });
 
 test('an edit stamps later than the version it replaces, even when the clock goes back', async () => {
