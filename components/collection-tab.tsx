@@ -29,7 +29,7 @@ export function CollectionTab({ noun, count, invitation, onCreate, children }: P
       actions={!isEmpty && <IconButton {...create} ground="inset" />}
     >
       {isEmpty ? (
-        <EmptyState title={`No ${noun}s yet`} message={invitation}>
+        <EmptyState scene={noun} title={`No ${noun}s yet`} message={invitation}>
           <Button {...create} />
         </EmptyState>
       ) : (

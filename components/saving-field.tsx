@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
 import { messageOf } from '@/core/base/errors';
 
-import { Field } from './ui/field';
+import { Field, type FieldProps } from './ui/field';
+import { useTellUnsaved } from './use-unsaved-guard';
 
-interface Props extends Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur'> {
-  label: string;
+interface Props extends Omit<FieldProps, 'value' | 'error' | 'onChangeText' | 'onBlur'> {
   /** The stored text. Give the field a `key` if it can come to show another record. */
   value: string;
   rule: z.ZodType<string, string>;
@@ -40,12 +39,7 @@ export function SavingField({ value, rule, onSave, onUnsaved, ...input }: Props)
     if (saves === 0) follow(value);
   }, [value, saves]);
 
-  const tell = useEffectEvent((unsaved: boolean) => onUnsaved?.(unsaved));
-  useEffect(() => {
-    if (!invalid) return;
-    tell(true);
-    return () => tell(false);
-  }, [invalid]);
+  useTellUnsaved(invalid, onUnsaved);
 
   const save = async (): Promise<void> => {
     setSaves((count) => count + 1);

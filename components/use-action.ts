@@ -5,7 +5,7 @@ import { messageOf } from '@/core/base/errors';
 import { CancelledError } from '@/core/base/work';
 import { LimitError } from '@/core/pro/limits';
 
-import { dismissOverlays } from './ui/overlays';
+import { setOverlaysAside } from './ui/overlays';
 import { toast } from './ui/toast';
 
 /** Tells the user why something failed: a free limit opens Upgrade, anything else is a message. */
@@ -13,7 +13,7 @@ export function useReportError(): (error: unknown) => void {
   const navigation = useNavigation();
   return (error) => {
     if (error instanceof LimitError) {
-      dismissOverlays();
+      setOverlaysAside(true);
       navigation.navigate('Upgrade', { limit: error.limit });
     } else if (!(error instanceof CancelledError)) {
       toast(messageOf(error), { tone: 'error' });

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { confirm } from './ui/dialogs';
 
@@ -9,6 +9,16 @@ interface UnsavedGuard {
   hasUnsaved: boolean;
   /** Asks, if need be, before some other way of leaving the fields. */
   mayLeave(): Promise<boolean>;
+}
+
+/** A field's side of the guard: reports for as long as it holds unsaved text. */
+export function useTellUnsaved(isUnsaved: boolean, onUnsaved: UnsavedGuard['onUnsaved'] | undefined): void {
+  const tell = useEffectEvent((unsaved: boolean) => onUnsaved?.(unsaved));
+  useEffect(() => {
+    if (!isUnsaved) return;
+    tell(true);
+    return () => tell(false);
+  }, [isUnsaved]);
 }
 
 /** Asks before leaving a screen whose fields hold unsaved text. */

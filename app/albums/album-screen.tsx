@@ -17,6 +17,7 @@ import { useUndo } from '@/components/use-undo';
 import { GAP } from '@/constants/theme';
 import { counted } from '@/core/base/words';
 import { albumPieceIds, setAlbumCover } from '@/core/library/albums';
+import { browse, EVERYTHING } from '@/core/library/browse';
 import { childOf } from '@/core/library/captions';
 import { addPieces, ALBUM, deleteCollection, movePiece, removePieces } from '@/core/library/collections';
 import type { Album } from '@/core/storage/records';
@@ -24,7 +25,7 @@ import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { useMakeBook } from '../books/use-make-book';
 import { Leave } from '../library/leave';
-import { SelectionButtons, SelectionTools, tickedAmong } from '../library/selection-tools';
+import { SelectionButtons, SelectionTools } from '../library/selection-tools';
 import { SortableGrid } from './sortable-grid';
 
 interface AlbumProps {
@@ -87,6 +88,7 @@ function ArrangeTools({
   const move = (label: string, icon: ToolProps['icon'], to: number): ToolProps => ({
     label,
     icon,
+    instant: true,
     disabled: from < 0 || to === from || !(to in ids),
     onPress: () => movePiece(pegline, ALBUM, album.id, ticked[0], to).catch(reportError),
   });
@@ -122,14 +124,24 @@ function OpenAlbum({ album, ids }: AlbumProps): ReactNode {
   const { run } = useAction();
   const child = useRecords((records) => childOf(records, album));
   const selection = useSelection();
-  const ticked = tickedAmong(ids, selection);
+  const ticked = ids.filter((id) => selection.ids.has(id));
   const selecting = selection.active && ids.length > 0;
 
-  const add = (): void =>
-    run(async () => {
-      const picked = await pickArtworks({ title: 'Add artwork', exclude: ids });
-      if (picked) await addPieces(pegline, ALBUM, album.id, picked);
-    });
+  const add = async (): Promise<void> => {
+    const picked = await pickArtworks({ title: 'Add artwork', exclude: ids });
+    if (picked) await addPieces(pegline, ALBUM, album.id, picked);
+  };
+  const addYear = async (): Promise<void> => {
+    const query = { ...EVERYTHING, sort: 'madeOldest', childId: album.childId ?? undefined } as const;
+    const years = browse(query)(pegline.store.getState()).map(({ title = '', ids: value }) => ({
+      value,
+      label: title,
+      detail: counted(value.length, 'piece'),
+    }));
+    if (years.length === 0) return add();
+    const picked = await choose(child ? `Which year of ${child.name}’s?` : 'Which year?', years.reverse());
+    if (picked) await addPieces(pegline, ALBUM, album.id, picked);
+  };
   const footer = selecting ? (
     <>
       <ArrangeTools album={album} ids={ids} ticked={ticked} onRemoved={selection.end} />
@@ -143,7 +155,7 @@ function OpenAlbum({ album, ids }: AlbumProps): ReactNode {
         </Text>
       )}
       <View style={styles.buttons}>
-        <Button label="Add artwork" kind="quiet" onPress={add} style={styles.button} />
+        <Button label="Add artwork" kind="quiet" onPress={() => run(add)} style={styles.button} />
         <Button
           label="Make a book"
           onPress={() => run(() => makeBook(album.name, ids))}
@@ -172,8 +184,13 @@ function OpenAlbum({ album, ids }: AlbumProps): ReactNode {
       footer={ids.length > 0 && footer}
     >
       {ids.length === 0 ? (
-        <EmptyState title="Nothing here yet" message="Choose pieces from your Library to fill this album.">
-          <Button label="Add artwork" icon="add" onPress={add} />
+        <EmptyState
+          scene="album"
+          title="Nothing here yet"
+          message="Choose pieces from your Library to fill this album."
+        >
+          <Button label="Add artwork" icon="add" onPress={() => run(add)} />
+          <Button label="Add a whole year" kind="plain" onPress={() => run(addYear)} />
         </EmptyState>
       ) : (
         <SortableGrid

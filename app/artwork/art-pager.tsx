@@ -9,9 +9,9 @@ import { Turning } from '@/components/art/turning';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { TOUCH } from '@/constants/theme';
-import { fitInside, turnedSize, type Size } from '@/core/base/geometry';
+import { fitInside, type Size } from '@/core/base/geometry';
 import { childOf, describeArtwork } from '@/core/library/captions';
-import { pendingTurn } from '@/core/pictures/picture-maker';
+import { shownSize } from '@/core/pictures/shapes';
 import type { Artwork } from '@/core/storage/records';
 import { useRecords } from '@/hooks/pegline';
 
@@ -41,8 +41,9 @@ export function ArtPager({ artwork, ids, stage, margin, onTurnTo, onTap, corner 
   const { width } = stage;
   const box = { width: width - 2 * margin, height: stage.height - 2 * margin };
   const picture = useRecords(({ pictures }) => pictures.get(artwork.id));
+  const size = useRecords((records) => shownSize(records, artwork.id));
   const child = useRecords((records) => childOf(records, artwork));
-  const shown = picture ? fitInside(turnedSize(picture, pendingTurn(artwork, picture)), box) : box;
+  const shown = fitInside(size ?? box, box);
   const zoom = useZoom(`${artwork.id} ${artwork.rotation} ${picture?.cropKey}`, shown, stage);
 
   // Pages lie side by side from the one first opened, so none has to move when the current one changes.
@@ -119,6 +120,7 @@ export function ArtPager({ artwork, ids, stage, margin, onTurnTo, onTap, corner 
         />
         <View style={styles.paging}>
           <IconButton
+            instant
             icon="chevron-back"
             label="Previous piece"
             disabled={index === 0}
@@ -128,6 +130,7 @@ export function ArtPager({ artwork, ids, stage, margin, onTurnTo, onTap, corner 
             {(index + 1).toLocaleString('en')} of {ids.length.toLocaleString('en')}
           </Text>
           <IconButton
+            instant
             icon="chevron-forward"
             label="Next piece"
             disabled={index === last}

@@ -1,24 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContentWidth } from '@/components/art/grid-geometry';
 import { IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { useUnsavedGuard } from '@/components/use-unsaved-guard';
-import { COLUMN_WIDTH, GUTTER, RADIUS } from '@/constants/theme';
+import { COLUMN_WIDTH, GAP, GUTTER } from '@/constants/theme';
 import { albumPieceIds } from '@/core/library/albums';
 import { browse, EVERYTHING, idsIn, type Query } from '@/core/library/browse';
-import { bylineOf, childOf } from '@/core/library/captions';
 import type { Artwork } from '@/core/storage/records';
 import type { Snapshot } from '@/core/storage/snapshot';
 import { usePegline, useRecords } from '@/hooks/pegline';
-import { themedStyles } from '@/hooks/theme';
 
 import { Leave } from '../library/leave';
 import { ArtPager } from './art-pager';
 import { ArtworkFields } from './artwork-fields';
-import { ArtworkTools } from './artwork-tools';
+import { ArtworkLabel } from './artwork-label';
+import { ArtworkTools, DeleteButton } from './artwork-tools';
 import { showFullScreen } from './full-screen';
 
 /** Swiping follows the album, or the Library's query, that the piece was opened from. */
@@ -36,10 +35,8 @@ interface DetailProps {
 }
 
 function Detail({ artwork, ids, onShow }: DetailProps): ReactNode {
-  const styles = useStyles();
-  const child = useRecords((records) => childOf(records, artwork));
-  const width = Math.min(useContentWidth(), COLUMN_WIDTH - 2 * GUTTER);
-  const height = Math.min(width * 1.1, useWindowDimensions().height * 0.45);
+  const width = Math.min(useContentWidth() + 2 * GUTTER, COLUMN_WIDTH);
+  const height = Math.min(width * 1.15, useWindowDimensions().height * 0.5);
 
   const { hasUnsaved, mayLeave, onUnsaved } = useUnsavedGuard();
   const turnTo = async (id: string): Promise<boolean> => {
@@ -51,19 +48,20 @@ function Detail({ artwork, ids, onShow }: DetailProps): ReactNode {
     void showFullScreen({ firstId: artwork.id, ids: hasUnsaved ? [artwork.id] : ids, onShow });
 
   return (
-    <Screen title={artwork.title || 'Untitled'} subtitle={bylineOf(artwork, child)}>
-      <View style={styles.mount}>
+    <Screen title={artwork.title || 'Untitled'} untitled actions={<DeleteButton id={artwork.id} />}>
+      <View style={styles.wall}>
         <ArtPager
           artwork={artwork}
           ids={ids}
           stage={{ width, height }}
-          margin={14}
+          margin={12}
           onTurnTo={turnTo}
           onTap={enlarge}
           corner={<IconButton icon="expand-outline" label="Full screen" onPress={enlarge} />}
         />
       </View>
-      <ArtworkTools id={artwork.id} />
+      <ArtworkLabel key={`label ${artwork.id}`} artwork={artwork} onUnsaved={onUnsaved} />
+      <ArtworkTools artwork={artwork} />
       <ArtworkFields key={artwork.id} artwork={artwork} onUnsaved={onUnsaved} />
     </Screen>
   );
@@ -74,12 +72,16 @@ export function ArtworkScreen({ route: { params } }: StaticScreenProps<Params>):
   const [id, setId] = useState(params.id);
   // Fixed on opening, so that an edit never moves a piece away while it is being looked at.
   const [opened] = useState(() => neighbours(store.getState(), params));
-  const pictures = useRecords((records) => records.pictures);
-  const artwork = useRecords(({ artworks }) => artworks.get(id));
-  const ids = opened.filter((each) => each === id || pictures.has(each));
-  return artwork ? <Detail artwork={artwork} ids={ids} onShow={setId} /> : <Leave />;
+  const artworks = useRecords((records) => records.artworks);
+  const isLeft = (each: string): boolean => artworks.has(each);
+  // A deleted piece gives way to the next, and is shown again if that is undone.
+  const place = opened.indexOf(id);
+  const artwork = artworks.get(
+    opened.slice(place).find(isLeft) ?? opened.slice(0, place).findLast(isLeft) ?? '',
+  );
+  return artwork ? <Detail artwork={artwork} ids={opened.filter(isLeft)} onShow={setId} /> : <Leave />;
 }
 
-const useStyles = themedStyles((colors) => ({
-  mount: { borderRadius: RADIUS.card, backgroundColor: colors.inset, overflow: 'hidden' },
-}));
+const styles = StyleSheet.create({
+  wall: { marginHorizontal: -GUTTER, marginTop: -8, marginBottom: -GAP },
+});

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SavingField } from '@/components/saving-field';
 import { Chip, Chips } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { toast } from '@/components/ui/toast';
 import { useReportError } from '@/components/use-action';
+import { useTellUnsaved } from '@/components/use-unsaved-guard';
+import { messageOf } from '@/core/base/errors';
 import { distinctTags, editArtworks } from '@/core/library/artworks';
-import { splitTags, suggestTags, typedTagsRule } from '@/core/library/tags';
+import { isSoundTag, splitTags, suggestTags, TAG_HINT } from '@/core/library/tags';
 import type { Artwork } from '@/core/storage/records';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
@@ -19,38 +22,52 @@ export function TagEditor({ artwork, onUnsaved }: Props): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
   const [draft, setDraft] = useState<{ text: string; entered: string[] } | null>(null);
+  const [failure, setFailure] = useState<string>();
   const { text, entered } = draft ?? { text: '', entered: artwork.tags };
   const typed = splitTags(text);
   const suggestions = useRecords((records) => suggestTags(records, typed.at(-1) ?? '', artwork.tags));
+  const error = typed.every(isSoundTag) ? failure : TAG_HINT;
+  useTellUnsaved(!!error, onUnsaved);
 
-  const save = (tags: string[], inField: string): Promise<void> => {
+  const store = (tags: string[]): Promise<void> => editArtworks(pegline, [artwork.id], { tags });
+  const change = (tags: string[], inField: string): void => {
     // Held until it is stored, so that a quick second change builds on this one.
-    const next = { text: inField, entered: tags };
-    const letGo = (): void => setDraft((current) => (current === next && !inField ? null : current));
+    const next = { text: inField, entered: distinctTags(tags) };
     setDraft(next);
-    return editArtworks(pegline, [artwork.id], { tags: [...tags, ...splitTags(inField)] }).finally(letGo);
+    setFailure(undefined);
+    store([...tags, ...splitTags(inField).filter(isSoundTag)]).then(
+      () => setDraft((current) => (current === next && !inField ? null : current)),
+      (cause: unknown) => setFailure(messageOf(cause)),
+    );
   };
   const enter = (tags: string[]): void =>
-    void save(distinctTags([...entered, ...tags]), '').catch(reportError);
-  const remove = (tag: string): void =>
-    void save(
+    change([...entered, ...tags.filter(isSoundTag)], tags.filter((tag) => !isSoundTag(tag)).join(', '));
+  const remove = (tag: string): void => {
+    change(
       entered.filter((other) => other !== tag),
       text,
-    ).catch(reportError);
+    );
+    const onPress = (): void => {
+      setDraft((current) => current && { ...current, entered: distinctTags([...current.entered, tag]) });
+      store([...(pegline.store.getState().artworks.get(artwork.id)?.tags ?? []), tag]).catch(reportError);
+    };
+    toast('Tag removed', { action: { label: 'Undo', onPress } });
+  };
 
   return (
     <View style={styles.editor}>
-      <SavingField
+      <Field
         label="Tags"
-        placeholder="Add a tag"
+        placeholder="Add tags, with commas between"
         autoCapitalize="none"
         enterKeyHint="done"
         submitBehavior={text ? 'submit' : 'blurAndSubmit'}
+        blurOnSubmit={!text}
         value={text}
-        rule={typedTagsRule}
-        onSave={(inField) => save(entered, inField)}
+        error={error}
+        onChangeText={(inField) => change(entered, inField)}
         onSubmitEditing={() => enter(typed)}
-        onUnsaved={onUnsaved}
+        onBlur={() => failure && change(entered, text)}
       />
       <Chips>
         {entered.map((tag) => (

@@ -52,6 +52,7 @@ export function RecentlyDeletedScreen(): ReactNode {
     return (
       <Screen fill title="Recently Deleted">
         <EmptyState
+          scene="bareLine"
           title="Nothing deleted"
           message={`Whatever you delete waits here for ${DAYS_KEPT} days, in case you change your mind.`}
         />

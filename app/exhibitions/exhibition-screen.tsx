@@ -30,7 +30,7 @@ import { usePegline } from '@/hooks/pegline';
 import { useExhibition } from './use-exhibition';
 
 function ShowOptions({
-  exhibition: { id, slideSeconds, showCaptions },
+  exhibition: { id, slideSeconds, showCaptions, playVoiceNotes },
 }: {
   exhibition: Exhibition;
 }): ReactNode {
@@ -60,6 +60,14 @@ function ShowOptions({
         detail="Title, child and date"
         checked={showCaptions}
         onPress={() => update({ showCaptions: !showCaptions })}
+      />
+      <Row
+        role="switch"
+        icon="volume-high-outline"
+        label="Play voice notes"
+        detail="Each slide waits for its story"
+        checked={playVoiceNotes}
+        onPress={() => update({ playVoiceNotes: !playVoiceNotes })}
       />
       <View style={styles.listHeading}>
         <Text role="heading" variant="label" color="title">
@@ -134,6 +142,7 @@ function Editor({ exhibition, ids }: { exhibition: Exhibition; ids: string[] }):
     >
       {empty ? (
         <EmptyState
+          scene="exhibition"
           title="The walls are bare"
           message="Add a few pieces from your Library, and the show can open."
         />

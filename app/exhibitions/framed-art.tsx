@@ -3,22 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArtPicture } from '@/components/art/art-picture';
 import { PALETTES, SHADOW } from '@/constants/theme';
-import { fitInside, turned, turnedSize, type Size } from '@/core/base/geometry';
+import { fitInside, type Size } from '@/core/base/geometry';
+import { shownSize } from '@/core/pictures/shapes';
 import { useRecords } from '@/hooks/pegline';
 
 interface Props {
   id: string;
   /** The most room that the frame may take. */
   room: Size;
-  full?: boolean;
 }
 
 /** A piece, whole, in a mat and a thin wooden frame of its own shape. */
-export function FramedArt({ id, room, full }: Props): ReactNode {
-  const shape = useRecords(({ pictures, artworks }) => {
-    const picture = pictures.get(id);
-    return picture && turnedSize(picture, turned(artworks.get(id)?.rotation ?? 0, -picture.rotation));
-  });
+export function FramedArt({ id, room }: Props): ReactNode {
+  const shape = useRecords((records) => shownSize(records, id));
   if (!shape) return null;
 
   const side = Math.min(room.width, room.height);
@@ -28,7 +25,7 @@ export function FramedArt({ id, room, full }: Props): ReactNode {
   const box = fitInside(shape, { width: room.width - edges, height: room.height - edges });
   return (
     <View style={[styles.frame, { borderWidth: wood, padding: mat }]}>
-      <ArtPicture id={id} box={box} full={full} />
+      <ArtPicture id={id} box={box} />
     </View>
   );
 }

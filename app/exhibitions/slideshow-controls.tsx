@@ -9,19 +9,20 @@ import { GAP, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 
 import { Fade } from './fade';
+import { useHanging } from './hanging';
 import type { Slideshow } from './use-slideshow';
 
 interface Props {
-  name: string;
-  /** "3 of 12". */
-  place: string;
+  /** "3 of 12". The title slide has none. */
+  place?: string;
   show: Slideshow;
   onExit(): void;
 }
 
-export function SlideshowControls({ name, place, show, onExit }: Props): ReactNode {
+export function SlideshowControls({ place, show, onExit }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { sideways } = useHanging();
   const turn = (steps: number): void => {
     show.turn(steps);
     show.showControls(true);
@@ -37,23 +38,22 @@ export function SlideshowControls({ name, place, show, onExit }: Props): ReactNo
     >
       <View style={styles.header}>
         <IconButton icon="close" ground="inset" label="Exit slideshow" onPress={onExit} />
-        <View style={styles.words}>
-          <Text role="heading" variant="cardTitle" numberOfLines={1}>
-            {name}
-          </Text>
-          <Text variant="meta" color="secondary">
-            {show.paused ? `Paused · ${place}` : place}
-          </Text>
-        </View>
+        {!!place && (
+          <View style={styles.words}>
+            <Text variant="meta" color="secondary">
+              {show.paused ? `Paused · ${place}` : place}
+            </Text>
+          </View>
+        )}
       </View>
-      <View style={styles.transport}>
-        <IconButton icon="play-skip-back" label="Previous piece" onPress={() => turn(-1)} />
+      <View testID="transport" style={[styles.transport, sideways && styles.inCorner]}>
+        <IconButton instant icon="play-skip-back" label="Previous piece" onPress={() => turn(-1)} />
         <RoundButton
           icon={show.paused ? 'play' : 'pause'}
           label={show.paused ? 'Resume' : 'Pause'}
           onPress={show.togglePause}
         />
-        <IconButton icon="play-skip-forward" label="Next piece" onPress={() => turn(1)} />
+        <IconButton instant icon="play-skip-forward" label="Next piece" onPress={() => turn(1)} />
       </View>
     </Fade>
   );
@@ -62,10 +62,11 @@ export function SlideshowControls({ name, place, show, onExit }: Props): ReactNo
 const useStyles = themedStyles((colors) => ({
   layer: { justifyContent: 'space-between' },
   header: { flexDirection: 'row', alignItems: 'center', gap: GAP, padding: 16 },
-  // On a ground of their own, since on a phone held sideways they can lie over the art.
+  inCorner: { alignSelf: 'flex-end', marginRight: GAP },
+  // On a ground of their own, since they can lie over the art.
   words: {
     flexShrink: 1,
-    paddingVertical: 4,
+    paddingVertical: 8,
     paddingHorizontal: 16,
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,

@@ -3,12 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { PALETTES } from '@/constants/theme';
-import type { Size } from '@/core/base/geometry';
 import { slideAt, slidesAround } from '@/core/exhibitions/slides';
 import { childOf, describeArtwork } from '@/core/library/captions';
 import type { Exhibition } from '@/core/storage/records';
@@ -16,33 +14,22 @@ import { useRecords } from '@/hooks/pegline';
 import { ForcedScheme } from '@/hooks/theme';
 
 import { Slide } from './slide';
+import { SlideVoice } from './slide-voice';
 import { SlideshowControls } from './slideshow-controls';
 import { Spotlight } from './spotlight';
+import { TitleSlide } from './title-slide';
 import { useExhibition } from './use-exhibition';
 import { useSlideshow } from './use-slideshow';
 
 const FADE_MS = { byItself: 1000, byHand: 280 };
 const SWIPE_DISTANCE = 40;
-/** Left free above and below the art. A phone on its side can't spare it, and there the controls overlap. */
-const CONTROLS_HEIGHT = 96;
-
-/** The middle of the wall, clear of notches and controls. */
-function useHangingRoom(): Size {
-  const { width, height } = useSafeAreaFrame();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const clear = height - 2 * Math.max(top, bottom);
-  return {
-    width: 0.92 * (width - 2 * Math.max(left, right)),
-    height: clear < 5 * CONTROLS_HEIGHT ? 0.92 * clear : clear - 2 * CONTROLS_HEIGHT,
-  };
-}
 
 function Gallery({ exhibition, ids }: { exhibition: Exhibition; ids: string[] }): ReactNode {
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const room = useHangingRoom();
-  const show = useSlideshow(exhibition.slideSeconds);
-  const current = slideAt(show.step, ids.length);
+  const show = useSlideshow(exhibition, ids);
+  const current = show.step === null ? -1 : slideAt(show.step, ids.length);
+  const fadeMs = show.byHand ? FADE_MS.byHand : FADE_MS.byItself;
   const description = useRecords((records) => {
     const artwork = records.artworks.get(ids[current]);
     return artwork && describeArtwork(artwork, childOf(records, artwork));
@@ -69,7 +56,7 @@ function Gallery({ exhibition, ids }: { exhibition: Exhibition; ids: string[] })
           testID="gallery-wall"
           accessible
           role="img"
-          aria-label={description}
+          aria-label={description ?? exhibition.name}
           accessibilityHint="Double-tap to pause and show the controls"
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={show.togglePause}
@@ -77,21 +64,23 @@ function Gallery({ exhibition, ids }: { exhibition: Exhibition; ids: string[] })
           onAccessibilityEscape={navigation.goBack}
           style={StyleSheet.absoluteFill}
         >
-          {slidesAround(show.step, ids.length).map((index) => (
+          <TitleSlide name={exhibition.name} ids={ids} shown={current < 0} fadeMs={fadeMs} />
+          {slidesAround(show.step ?? 0, ids.length).map((index) => (
             <Slide
               key={ids[index]}
               id={ids[index]}
-              room={room}
               shown={index === current}
               captioned={exhibition.showCaptions}
-              fadeMs={show.byHand ? FADE_MS.byHand : FADE_MS.byItself}
+              fadeMs={fadeMs}
             />
           ))}
         </View>
       </GestureDetector>
+      {show.note && (
+        <SlideVoice key={show.step} note={show.note} playing={show.playing} onEnd={show.onNoteEnd} />
+      )}
       <SlideshowControls
-        name={exhibition.name}
-        place={`${current + 1} of ${ids.length}`}
+        place={current < 0 ? undefined : `${current + 1} of ${ids.length}`}
         show={show}
         onExit={navigation.goBack}
       />

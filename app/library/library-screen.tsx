@@ -18,7 +18,8 @@ import { useRecords } from '@/hooks/pegline';
 import { BackupSuggestion } from '../backup/backup-suggestion';
 import { LostFilesNotice, RecoveryNotice } from '../backup/recovery-notice';
 import { ResumeNotice } from '../scanner/resume-notice';
-import { SelectionButtons, SelectionTools, tickedAmong } from './selection-tools';
+import { useAdd } from '../scanner/use-add';
+import { SelectionButtons, SelectionTools } from './selection-tools';
 
 function Notices(): ReactNode {
   return (
@@ -34,7 +35,7 @@ function Notices(): ReactNode {
 }
 
 function EmptyLibrary(): ReactNode {
-  const navigation = useNavigation();
+  const add = useAdd();
   return (
     <Screen tab fill title="Library">
       <Notices />
@@ -42,11 +43,7 @@ function EmptyLibrary(): ReactNode {
         title="No artwork yet"
         message="Scan a drawing, and Pegline crops and straightens it for you."
       >
-        <Button
-          label="Scan"
-          icon="scan-outline"
-          onPress={() => navigation.navigate('Scanner', { mode: 'single' })}
-        />
+        <Button label="Scan" icon="scan-outline" onPress={() => add('single')} />
       </EmptyState>
     </Screen>
   );
@@ -68,7 +65,8 @@ function FullLibrary({ total }: { total: number }): ReactNode {
   const navigation = useNavigation();
   const { query, sections, ids, gridRef, change, clear } = useBrowser();
   const selection = useSelection();
-  const ticked = tickedAmong(ids, selection);
+  const ticked = useRecords(({ artworks }) => [...selection.ids].filter((id) => artworks.has(id)));
+  const hidden = ticked.length && ticked.length - ids.filter((id) => selection.ids.has(id)).length;
   useScrollToTop(gridRef);
   // An old search would make what was just saved look lost.
   useNewArrivals(clear);
@@ -84,18 +82,19 @@ function FullLibrary({ total }: { total: number }): ReactNode {
   };
 
   const count = `${ids.length < total ? `${ids.length.toLocaleString('en')} of ` : ''}${counted(total, 'piece')}`;
+  const selected = `${ticked.length.toLocaleString('en')} selected${hidden ? `, ${hidden.toLocaleString('en')} hidden` : ''}`;
   return (
     <Screen
       tab
       fill
       title="Library"
-      subtitle={selection.active ? `${ticked.length.toLocaleString('en')} selected` : count}
+      subtitle={selection.active ? selected : count}
       actions={<SelectionButtons selection={selection} shown={ids} />}
     >
       <SearchBar query={query} onChange={change} />
       {selection.active ? (
         <View style={styles.tools}>
-          <SelectionTools ids={ticked} onDeleted={selection.end} />
+          <SelectionTools ids={ticked} hidden={hidden} onDeleted={selection.end} />
         </View>
       ) : (
         <FilterBar query={query} onChange={change} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { openAlbumForm } from '@/components/pickers/album-form';
 import { Button } from '@/components/ui/button';
@@ -8,7 +8,8 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import type { ToolProps } from '@/components/ui/tools';
 import { useAction, useReportError } from '@/components/use-action';
-import { counted } from '@/core/base/words';
+import { useUndo } from '@/components/use-undo';
+import { counted, quoted } from '@/core/base/words';
 import { listAlbums } from '@/core/library/albums';
 import { editArtworks } from '@/core/library/artworks';
 import { addPieces, ALBUM, removePieces } from '@/core/library/collections';
@@ -21,17 +22,28 @@ import { usePegline, useRecords } from '@/hooks/pegline';
 function AlbumRow({ album, ids }: { album: Album; ids: string[] }): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
-  const held = useRecords(
-    ({ albumItems }) => ids.filter((id) => albumItems.has(itemId(album.id, id))).length,
-  );
-  const all = held === ids.length;
+  const offerUndo = useUndo();
+  const outside = useRecords(({ albumItems }) => ids.filter((id) => !albumItems.has(itemId(album.id, id))));
+  // Unticking takes back only what ticking put in.
+  const [added, setAdded] = useState(ids);
+  const held = ids.length - outside.length;
+  const all = outside.length === 0;
+  const toggle = async (): Promise<void> => {
+    if (all)
+      return offerUndo(
+        `Removed from ${quoted(album.name)}`,
+        await removePieces(pegline, ALBUM, album.id, added),
+      );
+    setAdded(outside);
+    await addPieces(pegline, ALBUM, album.id, outside);
+  };
   return (
     <Row
       role="checkbox"
       label={album.name}
       detail={held > 0 && !all ? `Has ${held} of these` : undefined}
       checked={all}
-      onPress={() => (all ? removePieces : addPieces)(pegline, ALBUM, album.id, ids).catch(reportError)}
+      onPress={() => toggle().catch(reportError)}
     />
   );
 }
@@ -58,10 +70,10 @@ function AlbumsSheet({ ids, close }: { ids: string[]; close(): void }): ReactNod
 export const editAlbumsOf = (ids: string[]): Promise<unknown> =>
   present((close) => <AlbumsSheet ids={ids} close={close} />);
 
-export const confirmDeletion = ({ store }: Pegline, ids: string[]): Promise<boolean> =>
+export const confirmDeletion = ({ store }: Pegline, ids: string[], hidden: number = 0): Promise<boolean> =>
   confirm({
     title: `Delete ${ids.length === 1 ? 'this piece' : counted(ids.length, 'piece')}?`,
-    message: describeLoss(store.getState(), ids),
+    message: `${hidden > 0 ? `${counted(hidden, 'is', 'are')} hidden by your search or filters. ` : ''}${describeLoss(store.getState(), ids)}`,
     confirmLabel: 'Delete',
     danger: true,
   });

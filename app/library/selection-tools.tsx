@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SelectAll, type SelectionMode } from '@/components/art/selection';
+import { chooseColour } from '@/components/colour/colour-sheet';
 import { pickChild } from '@/components/pickers/child-picker';
 import { pickDate } from '@/components/pickers/date-picker';
 import { IconButton } from '@/components/ui/button';
@@ -16,10 +17,6 @@ import { deleteArtworks, editArtworks, type ArtworkEdit } from '@/core/library/a
 import { usePegline } from '@/hooks/pegline';
 
 import { confirmDeletion, editAlbumsOf, useFavouriteTool } from './piece-actions';
-
-/** The ticked pieces among those shown. Nothing is ever done to a piece that a search has hidden. */
-export const tickedAmong = (shown: string[], { ids }: SelectionMode): string[] =>
-  ids.size === 0 ? [] : shown.filter((id) => ids.has(id));
 
 function EndOnBack({ selection }: { selection: SelectionMode }): null {
   useSystemBack(selection.end);
@@ -47,12 +44,21 @@ export function SelectionButtons({
   );
 }
 
+interface Props {
+  ids: string[];
+  /** How many of them the search or a filter keeps out of sight. */
+  hidden?: number;
+  onDeleted(): void;
+}
+
 /** What can be done to many pieces at once. They stay selected, so that several things can be set in a row. */
-export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted(): void }): ReactNode {
+export function SelectionTools({ ids, hidden, onDeleted }: Props): ReactNode {
   const pegline = usePegline();
+  const navigation = useNavigation();
   // One each, so that a tap on Date isn't dropped while the child is still being saved.
   const settingChild = useAction();
   const settingDate = useAction();
+  const more = useAction();
   const deleting = useAction();
   const favourite = useFavouriteTool(ids);
 
@@ -65,15 +71,33 @@ export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted():
     if (childId !== undefined) await edit('Child', { childId });
   };
   const setDate = async (): Promise<void> => {
-    const first = pegline.store.getState().artworks.get(ids[0]);
-    const madeOn = first && (await pickDate(first.madeOn));
+    const [first, ...others] = ids.flatMap((id) => pegline.store.getState().artworks.get(id) ?? []);
+    const childId = others.every((other) => other.childId === first.childId) ? first.childId : null;
+    const madeOn = await pickDate(first.madeOn, childId);
     if (madeOn) await edit('Date', { madeOn });
   };
   const offerUndo = useUndo();
   const remove = async (): Promise<void> => {
-    if (!(await confirmDeletion(pegline, ids))) return;
+    if (!(await confirmDeletion(pegline, ids, hidden))) return;
     offerUndo(`${counted(ids.length, 'piece')} deleted`, await deleteArtworks(pegline, ids));
     onDeleted();
+  };
+  const offerMore = async (): Promise<void> => {
+    const command = await choose<() => unknown>(counted(ids.length, 'piece'), [
+      {
+        value: () => navigation.navigate('Label', { ids }),
+        label: 'Label',
+        detail: 'Title, child and date, one after another',
+        icon: 'pricetag-outline',
+      },
+      {
+        value: () => chooseColour(ids),
+        label: 'Colour',
+        detail: 'Take out the light, or keep it as shot',
+        icon: 'color-wand-outline',
+      },
+    ]);
+    await command?.();
   };
 
   const tools: ToolProps[] = [
@@ -81,6 +105,7 @@ export function SelectionTools({ ids, onDeleted }: { ids: string[]; onDeleted():
     { label: 'Child', icon: 'person-outline', onPress: () => settingChild.run(setChild) },
     { label: 'Date', icon: 'calendar-outline', onPress: () => settingDate.run(setDate) },
     { label: 'Album', icon: 'albums-outline', onPress: () => editAlbumsOf(ids) },
+    { label: 'More', icon: 'ellipsis-horizontal', onPress: () => more.run(offerMore) },
     { label: 'Delete', icon: 'trash-outline', onPress: () => deleting.run(remove) },
   ];
   return <Toolbar tools={tools.map((tool) => ({ ...tool, disabled: ids.length === 0 }))} />;

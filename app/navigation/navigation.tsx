@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { OverlayHost } from '@/components/ui/overlays';
+import { TapGuard } from '@/components/ui/tap-guard';
 import { ToastHost } from '@/components/ui/toast';
 import { useColors, useScheme } from '@/hooks/theme';
 
@@ -20,6 +21,7 @@ const RootStack = createNativeStackNavigator({
     <>
       <OverlayHost>{children}</OverlayHost>
       <ToastHost />
+      <TapGuard />
       <DeepLinks />
     </>
   ),

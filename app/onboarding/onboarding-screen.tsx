@@ -6,8 +6,8 @@ import { ChildFields, useChildForm } from '@/components/pickers/child-form';
 import { Appear } from '@/components/ui/appear';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Illustration } from '@/components/ui/illustrations';
 import { useSystemBack } from '@/components/ui/overlays';
-import { PegLine } from '@/components/ui/peg-line';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/components/use-action';
@@ -52,7 +52,7 @@ function Step({ title, message, footer, children }: StepProps): ReactNode {
         contentContainerStyle={[styles.column, styles.content]}
       >
         <View style={styles.welcome}>
-          <PegLine width={272} />
+          <Illustration width={272} />
           <Text role="heading" variant="tabTitle" centred>
             {title}
           </Text>

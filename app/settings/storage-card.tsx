@@ -1,12 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import sum from 'lodash/sum';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Dot } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { formatBytes, measureStorage, type StorageUsed } from '@/core/storage/storage-used';
-import { usePegline } from '@/hooks/pegline';
+import { usePegline, useSetting } from '@/hooks/pegline';
 import { themedStyles, useColors } from '@/hooks/theme';
 
 import { Panel } from './panel';
@@ -23,12 +23,11 @@ export function StorageCard(): ReactNode {
   const colors = useColors();
   const pegline = usePegline();
   const [used, setUsed] = useState<StorageUsed | 'Measuring…' | 'Couldn’t be measured'>('Measuring…');
-  useFocusEffect(
-    useCallback(
-      () => void measureStorage(pegline).then(setUsed, () => setUsed('Couldn’t be measured')),
-      [pegline],
-    ),
-  );
+  const focused = useIsFocused();
+  const lastSyncAt = useSetting('lastSyncAt');
+  useEffect(() => {
+    if (focused) measureStorage(pegline).then(setUsed, () => setUsed('Couldn’t be measured'));
+  }, [pegline, focused, lastSyncAt]);
   const sizes = typeof used === 'string' ? null : used;
   const total = sum(KINDS.map(({ kind }) => sizes?.[kind] ?? 0));
 

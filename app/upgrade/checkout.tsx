@@ -46,7 +46,11 @@ export function Checkout(): ReactNode {
           toast(WAYS[chosen].done);
           if (navigation.isFocused()) navigation.goBack();
         },
-        (error: unknown) => setProblem(messageOf(error)),
+        (error: unknown) => {
+          // The store may answer long after the user has gone on to another screen.
+          if (navigation.isFocused()) setProblem(messageOf(error));
+          else toast(messageOf(error), { tone: 'error' });
+        },
       );
     });
 

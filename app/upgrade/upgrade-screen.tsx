@@ -1,9 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Illustration } from '@/components/ui/illustrations';
 import { Notice } from '@/components/ui/notice';
-import { PegLine } from '@/components/ui/peg-line';
+import { setOverlaysAside } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { LIMIT_MESSAGES, type Limit } from '@/core/pro/limits';
@@ -16,13 +17,14 @@ export function UpgradeScreen({ route }: StaticScreenProps<{ limit?: Limit }>): 
   const isPro = useIsPro();
   const { limit } = route.params;
   const { height, fontScale } = useWindowDimensions();
+  useEffect(() => () => setOverlaysAside(false), []);
   // On a short screen or with large text, what Pro gives matters more than the picture.
   const roomy = height / fontScale > 760;
   return (
     <Screen title={isPro ? 'Your plan' : 'Upgrade'} footer={!isPro && <Checkout />}>
       {limit && !isPro && <Notice icon="lock-closed-outline" message={LIMIT_MESSAGES[limit]} />}
       <View style={styles.hero}>
-        {roomy && <PegLine width={220} />}
+        {roomy && <Illustration width={220} />}
         <Text role="heading" variant="tabTitle" centred>
           Pegline Pro
         </Text>

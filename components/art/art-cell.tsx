@@ -12,9 +12,11 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { haptic, Touchable } from '../ui/touchable';
 import { ArtMount } from './art-mount';
+import { ArtPicture } from './art-picture';
 
 /** How long a finger rests on a piece before it counts as holding it. */
 export const HOLD_MS = 350;
+const SELECTED_MARGIN = 8;
 
 export interface CellHandlers {
   onPress(id: string): void;
@@ -23,13 +25,24 @@ export interface CellHandlers {
 
 interface Props extends CellHandlers {
   id: string;
-  side: number;
+  width: number;
+  height: number;
+  /** On a square mount, and not straight on the wall. */
+  mounted: boolean;
   /** Set, true or false, while pieces are being selected. */
   selected?: boolean;
 }
 
 /** Each cell watches its own piece, so an edit redraws no other. */
-export const ArtCell = memo(function ArtCell({ id, side, selected, onPress, onHold }: Props): ReactNode {
+export const ArtCell = memo(function ArtCell({
+  id,
+  width,
+  height,
+  mounted,
+  selected,
+  onPress,
+  onHold,
+}: Props): ReactNode {
   const styles = useStyles();
   const { artwork, child } = useRecords((records) => {
     const piece = records.artworks.get(id);
@@ -40,6 +53,7 @@ export const ArtCell = memo(function ArtCell({ id, side, selected, onPress, onHo
     haptic('commit');
     onHold?.(id);
   };
+  const inset = selected ? 2 * SELECTED_MARGIN : 0;
 
   return (
     <Touchable
@@ -50,9 +64,14 @@ export const ArtCell = memo(function ArtCell({ id, side, selected, onPress, onHo
       onPress={() => onPress(id)}
       onLongPress={onHold && hold}
       delayLongPress={HOLD_MS}
-      style={{ width: side }}
+      style={{ width }}
     >
-      <ArtMount id={id} side={side} highlighted={selected}>
+      <View style={[styles.place, selected && !mounted && styles.chosen, { height }]}>
+        {mounted ? (
+          <ArtMount id={id} side={width} highlighted={selected} />
+        ) : (
+          <ArtPicture id={id} box={{ width: width - inset, height: height - inset }} />
+        )}
         {artwork.favourite && (
           <View style={[styles.badge, styles.heart]}>
             <Icon name="heart" size={14} color="danger" />
@@ -63,7 +82,7 @@ export const ArtCell = memo(function ArtCell({ id, side, selected, onPress, onHo
             {selected && <Icon name="checkmark" size={16} color="onAccent" />}
           </View>
         )}
-      </ArtMount>
+      </View>
       <View style={styles.caption}>
         {child && <Dot colour={child.colour} size={7} />}
         <Text variant="meta" color="secondary" numberOfLines={1} selectable={false} style={styles.date}>
@@ -75,6 +94,8 @@ export const ArtCell = memo(function ArtCell({ id, side, selected, onPress, onHo
 });
 
 const useStyles = themedStyles((colors) => ({
+  place: { alignItems: 'center', justifyContent: 'center' },
+  chosen: { borderRadius: SELECTED_MARGIN, backgroundColor: colors.rose },
   badge: {
     position: 'absolute',
     right: 5,
@@ -88,6 +109,6 @@ const useStyles = themedStyles((colors) => ({
   heart: { bottom: 5, boxShadow: SHADOW.paper },
   tick: { top: 5, borderWidth: 1.5, borderColor: colors.outline },
   ticked: { borderColor: colors.card, backgroundColor: colors.accent },
-  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5, marginTop: 4 },
+  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5, marginTop: 3 },
   date: { flexShrink: 1, fontSize: 12 },
 }));

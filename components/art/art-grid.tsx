@@ -8,32 +8,11 @@ import type { Section } from '@/core/library/browse';
 import { Dot } from '../ui/chip';
 import { Text } from '../ui/text';
 import { ArtCell, type CellHandlers } from './art-cell';
-import { CELL_GAP, useGridGeometry, type GridGeometry } from './grid-geometry';
+import { CELL_GAP, useGridGeometry, WALL_GUTTER } from './grid-geometry';
+import { useGridLines, type Line } from './grid-lines';
 import { SelectAll, type Selection } from './selection';
 
-/** A section's heading, or the row of its pieces that begins at `start`. */
-interface Line {
-  section: Section;
-  start?: number;
-  offset: number;
-  length: number;
-}
-
 export type GridHandle = FlatList<Line>;
-
-function linesOf(sections: Section[], { columns, rowHeight, headingHeight }: GridGeometry): Line[] {
-  const lines: Line[] = [];
-  let offset = 0;
-  const add = (section: Section, length: number, start?: number): void => {
-    lines.push({ section, start, offset, length });
-    offset += length;
-  };
-  for (const section of sections) {
-    if (section.title) add(section, headingHeight);
-    for (let start = 0; start < section.ids.length; start += columns) add(section, rowHeight, start);
-  }
-  return lines;
-}
 
 function Heading({ line: { section, length }, selection }: { line: Line; selection?: Selection }): ReactNode {
   return (
@@ -58,7 +37,7 @@ interface Props extends CellHandlers, Pick<FlatListProps<Line>, 'ListHeaderCompo
   sections: Section[];
   /** Given while pieces are being selected: a tap then ticks a piece, in place of `onPress`. */
   selection?: Selection;
-  /** Puts a view round each cell, given its place in its section. */
+  /** Puts a view round each cell, given its place in its section. The cells are then squares, which can swap. */
   wrapCell?: (cell: ReactElement, index: number) => ReactNode;
 }
 
@@ -67,28 +46,31 @@ interface Props extends CellHandlers, Pick<FlatListProps<Line>, 'ListHeaderCompo
  * measured: a list that measures finds every row empty while its screen is hidden, and mounts them all.
  */
 export function ArtGrid({ sections, selection, onPress, onHold, wrapCell, ...list }: Props): ReactNode {
-  const geometry = useGridGeometry();
-  const { columns, side, rowHeight } = geometry;
+  const { rowHeight, usualHeight } = useGridGeometry();
+  const squares = !!wrapCell;
   const { height } = useWindowDimensions();
-  const lines = linesOf(sections, geometry);
-  const renderLine = ({ item, item: { section, start } }: { item: Line }): ReactElement =>
-    start === undefined ? (
-      <Heading line={item} selection={selection} />
-    ) : (
-      <View style={[styles.row, { minHeight: rowHeight }]}>
-        {section.ids.slice(start, start + columns).map((id, column) => {
+  const lines = useGridLines(sections, squares);
+  const renderLine = ({ item, item: { section, row, length } }: { item: Line }): ReactElement =>
+    row ? (
+      <View style={[styles.row, squares && styles.inGutters, { minHeight: length }]}>
+        {row.widths.map((width, column) => {
+          const id = section.ids[row.start + column];
           const cell = (
             <ArtCell
               id={id}
-              side={side}
+              width={width}
+              height={row.height}
+              mounted={squares}
               selected={selection?.ids.has(id)}
               onPress={selection?.toggle ?? onPress}
               onHold={onHold}
             />
           );
-          return <Fragment key={column}>{wrapCell?.(cell, start + column) ?? cell}</Fragment>;
+          return <Fragment key={column}>{wrapCell?.(cell, row.start + column) ?? cell}</Fragment>;
         })}
       </View>
+    ) : (
+      <Heading line={item} selection={selection} />
     );
 
   return (
@@ -99,7 +81,7 @@ export function ArtGrid({ sections, selection, onPress, onHold, wrapCell, ...lis
       renderItem={renderLine}
       keyExtractor={(_, index) => String(index)}
       getItemLayout={(_, index) => ({ ...lines[index], index })}
-      initialNumToRender={Math.floor(height / rowHeight)}
+      initialNumToRender={Math.floor(height / (squares ? rowHeight : usualHeight))}
       windowSize={4}
       removeClippedSubviews={false}
       scrollEventThrottle={16}
@@ -112,7 +94,8 @@ export function ArtGrid({ sections, selection, onPress, onHold, wrapCell, ...lis
 
 const styles = StyleSheet.create({
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
-  row: { flexDirection: 'row', gap: CELL_GAP, paddingHorizontal: GUTTER },
+  row: { flexDirection: 'row', gap: CELL_GAP, paddingHorizontal: WALL_GUTTER },
+  inGutters: { paddingHorizontal: GUTTER },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

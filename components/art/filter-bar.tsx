@@ -1,8 +1,10 @@
+import union from 'lodash/union';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GAP, GUTTER } from '@/constants/theme';
 import { listAlbums } from '@/core/library/albums';
+import { listYears } from '@/core/library/browse';
 import { listChildren } from '@/core/library/children';
 import { useRecords } from '@/hooks/pegline';
 
@@ -22,7 +24,7 @@ interface Choice {
 interface FilterChipProps {
   label: string;
   allLabel: string;
-  noneLabel: string;
+  noneLabel?: string;
   records: Choice[];
   value: Filter;
   onChange(value: Filter): void;
@@ -30,7 +32,7 @@ interface FilterChipProps {
 
 function FilterChip({ label, allLabel, noneLabel, records, value, onChange }: FilterChipProps): ReactNode {
   const all: Choice = { id: undefined, name: allLabel };
-  const choices: Choice[] = [all, ...records, { id: null, name: noneLabel }];
+  const choices: Choice[] = [all, ...records, ...(noneLabel ? [{ id: null, name: noneLabel }] : [])];
   const current = choices.find(({ id }) => id === value) ?? all;
   const pick = async (): Promise<void> => {
     const options = choices.map((choice) => ({
@@ -54,9 +56,14 @@ function FilterChip({ label, allLabel, noneLabel, records, value, onChange }: Fi
   );
 }
 
-export function FilterBar({ query: { childId, albumId, favourites }, onChange }: QueryProps): ReactNode {
+export function FilterBar({
+  query: { childId, albumId, year, favourites },
+  onChange,
+}: QueryProps): ReactNode {
   const children = useRecords(listChildren);
   const albums = useRecords(listAlbums);
+  // The chosen year stays on offer, though its last piece be given another.
+  const years = union(useRecords(listYears), year === undefined ? [] : [year]).map(String);
   return (
     <ScrollView
       horizontal
@@ -74,6 +81,13 @@ export function FilterBar({ query: { childId, albumId, favourites }, onChange }:
         onChange={(id) => onChange({ childId: id })}
       />
       <FilterChip
+        label="Year"
+        allLabel="All years"
+        records={years.map((id) => ({ id, name: id }))}
+        value={year?.toString()}
+        onChange={(id) => onChange({ year: id ? Number(id) : undefined })}
+      />
+      <FilterChip
         label="Album"
         allLabel="All albums"
         noneLabel="No album"
@@ -83,7 +97,7 @@ export function FilterBar({ query: { childId, albumId, favourites }, onChange }:
       />
       <Chip
         role="checkbox"
-        label="Favourites"
+        spokenLabel="Favourites"
         icon={favourites ? 'heart' : 'heart-outline'}
         selected={favourites}
         onPress={() => onChange({ favourites: !favourites })}
@@ -94,5 +108,5 @@ export function FilterBar({ query: { childId, albumId, favourites }, onChange }:
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: GAP },
+  chips: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: GAP },
 });

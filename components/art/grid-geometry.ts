@@ -5,7 +5,9 @@ import { GUTTER, TOUCH, TYPE } from '@/constants/theme';
 
 export const CELL_GAP = 8;
 /** The space above and below a cell's caption, together. */
-const CAPTION_SPACE = 14;
+const CAPTION_SPACE = 10;
+/** The wall's art reaches nearer to the screen's edges than text does. */
+export const WALL_GUTTER = 12;
 
 export interface GridGeometry {
   columns: number;
@@ -13,6 +15,10 @@ export interface GridGeometry {
   side: number;
   rowHeight: number;
   headingHeight: number;
+  captionHeight: number;
+  wallWidth: number;
+  /** The height that the wall's rows come nearest to. */
+  usualHeight: number;
 }
 
 /** The width between a screen's gutters. */
@@ -27,10 +33,15 @@ export function useGridGeometry(): GridGeometry {
   const room = useContentWidth() + CELL_GAP;
   const columns = Math.max(textScale > 1.25 ? 2 : 3, Math.floor(room / 150));
   const side = room / columns - CELL_GAP;
+  const captionHeight = TYPE.meta.lineHeight * textScale + CAPTION_SPACE;
+  const wallWidth = room - CELL_GAP + 2 * (GUTTER - WALL_GUTTER);
   return {
+    captionHeight,
+    wallWidth,
+    usualHeight: (120 + wallWidth / 7) * Math.max(1, textScale * 0.8),
     columns,
     side,
-    rowHeight: Math.ceil(side + TYPE.meta.lineHeight * textScale + CAPTION_SPACE),
+    rowHeight: Math.ceil(side + captionHeight),
     headingHeight: Math.max(TOUCH, Math.ceil(TYPE.cardTitle.lineHeight * textScale)),
   };
 }

@@ -89,6 +89,7 @@ interface IconButtonProps {
   color?: ColorName;
   /** Sets the icon on a disc of this colour. */
   ground?: ColorName;
+  instant?: boolean;
   disabled?: boolean;
 }
 
@@ -98,12 +99,14 @@ export function IconButton({
   onPress,
   color = 'title',
   ground,
+  instant,
   disabled,
 }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
+      instant={instant}
       onPress={onPress}
       disabled={disabled}
       style={[styles.disc, ground && { backgroundColor: colors[ground] }, disabled && styles.dimmed]}

@@ -14,7 +14,7 @@ export function Dot({ colour, size = 12 }: { colour: string; size?: number }): R
 }
 
 interface ChipProps {
-  label: string;
+  label?: string;
   onPress(): void;
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
@@ -46,9 +46,11 @@ export function Chip({
       style={[styles.chip, selected && styles.selected]}
     >
       {dot ? <Dot colour={dot} /> : icon && <Icon name={icon} size={18} color={ink} />}
-      <Text variant="smallLabel" color={ink} numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
+      {!!label && (
+        <Text variant="smallLabel" color={ink} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size={16} color={ink} />}
     </Touchable>
   );
@@ -64,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH,
     maxWidth: '100%',
     paddingVertical: 10,
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     borderRadius: RADIUS.chip,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -3,21 +3,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_CLEARANCE, GAP, GUTTER } from '@/constants/theme';
 
-import { PegLine } from './peg-line';
+import { Illustration, type Scene } from './illustrations';
 import { Text } from './text';
 
 interface Props {
   title: string;
   message: string;
+  scene?: Scene;
   /** The button that leads on. */
   children?: ReactNode;
 }
 
 /** Fills its parent: use it in a `<Screen fill>`. */
-export function EmptyState({ title, message, children }: Props): ReactNode {
+export function EmptyState({ title, message, scene, children }: Props): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
-      <PegLine />
+      <Illustration scene={scene} />
       <Text role="heading" variant="sheetTitle" centred style={styles.apart}>
         {title}
       </Text>

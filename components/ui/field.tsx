@@ -2,35 +2,60 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { RADIUS, TYPE } from '@/constants/theme';
+import { RADIUS, TOUCH, TYPE } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/announcement';
 import { themedStyles, useColors } from '@/hooks/theme';
 
 import { Text } from './text';
 
-interface FieldProps extends TextInputProps {
+export interface FieldProps extends TextInputProps {
   label: string;
   error?: string;
+  /** Reads as text of this kind, with no box or visible label, and grows to show all of it. */
+  inPlace?: keyof typeof TYPE;
 }
 
-export function Field({ label, error, ...input }: FieldProps): ReactNode {
+export function Field({ label, error, inPlace, ...input }: FieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   useAnnouncement(error);
+  const asText = inPlace && {
+    ...TYPE[inPlace],
+    paddingHorizontal: 0,
+    paddingVertical: (TOUCH - TYPE[inPlace].lineHeight) / 2,
+    color: colors['fontFamily' in TYPE[inPlace] ? 'title' : 'text'],
+  };
   return (
     <View style={styles.field}>
-      <Text variant="smallLabel" color="secondary" aria-hidden>
-        {label}
-      </Text>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.secondary}
-        selectionColor={colors.rose}
-        cursorColor={colors.accent}
-        maxFontSizeMultiplier={2}
-        {...input}
-        style={[styles.input, input.multiline && styles.tall, !!error && styles.wrong]}
-      />
+      {!inPlace && (
+        <Text variant="smallLabel" color="secondary" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View>
+        {/* An unseen copy of the text gives the field its height. */}
+        {asText && (
+          <Text
+            aria-hidden
+            maxFontSizeMultiplier={2}
+            style={[asText, styles.unseen]}
+          >{`${input.value || input.placeholder}\u200B`}</Text>
+        )}
+        <TextInput
+          scrollEnabled={!inPlace}
+          aria-label={label}
+          placeholderTextColor={colors.secondary}
+          selectionColor={colors.rose}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={2}
+          {...input}
+          style={
+            asText
+              ? [asText, styles.over]
+              : [styles.input, input.multiline && styles.tall, !!error && styles.wrong]
+          }
+        />
+      </View>
       {!!error && (
         <Text role="alert" variant="small" color="danger">
           {error}
@@ -79,6 +104,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  over: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden', textAlignVertical: 'top' },
+  unseen: { opacity: 0 },
   tall: { minHeight: 104, textAlignVertical: 'top' },
   wrong: { borderColor: colors.danger },
 }));

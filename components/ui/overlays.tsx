@@ -1,5 +1,5 @@
 import uniqueId from 'lodash/uniqueId';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
@@ -9,6 +9,7 @@ interface Overlay {
   key: string;
   content: ReactNode;
   close(): void;
+  isAside?: boolean;
 }
 
 /** Closes an overlay with its answer, or with none if the user backed out. */
@@ -37,19 +38,28 @@ export function dismissOverlays(): void {
   for (const overlay of useOverlays.getState()) overlay.close();
 }
 
+/** Hides the open sheets, with all that is typed in them, while another screen is visited; or shows them again. */
+export function setOverlaysAside(isAside: boolean): void {
+  if (isAside) Keyboard.dismiss();
+  useOverlays.setState((overlays) => overlays.map((overlay) => ({ ...overlay, isAside })), true);
+}
+
+const IsAside = createContext(false);
+
 /** Sends Android's Back to `onBack` while the component is mounted. The latest to mount gets it. */
 export function useSystemBack(onBack: () => void): void {
   const { interceptBack } = useServices();
   const handle = useEffectEvent(onBack);
-  useEffect(() => interceptBack(() => handle()), [interceptBack]);
+  const isAside = useContext(IsAside);
+  useEffect(() => (isAside ? undefined : interceptBack(() => handle())), [interceptBack, isAside]);
 }
 
-function Layer({ covered, ...props }: ViewProps & { covered: boolean }): ReactNode {
+function Layer({ covered, style, ...props }: ViewProps & { covered: boolean }): ReactNode {
   return (
     <View
       {...props}
       collapsable={false}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, style]}
       accessibilityElementsHidden={covered}
       importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
     />
@@ -60,12 +70,16 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const overlays = useOverlays();
   return (
     <>
-      <Layer covered={overlays.length > 0}>{children}</Layer>
-      {overlays.map(({ key, content }, index) => (
-        <Layer key={key} covered={index < overlays.length - 1}>
-          {content}
+      <Layer covered={overlays.some(({ isAside }) => !isAside)}>{children}</Layer>
+      {overlays.map(({ key, content, isAside = false }, index) => (
+        <Layer key={key} covered={index < overlays.length - 1} style={isAside && styles.aside}>
+          <IsAside value={isAside}>{content}</IsAside>
         </Layer>
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: { display: 'none' },
+});

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ADD_BUTTON_CLEARANCE, COLUMN_WIDTH, GAP, GUTTER } from '@/constants/theme';
+import { ADD_BUTTON_CLEARANCE, COLUMN_WIDTH, GAP, GUTTER, TOUCH } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme';
 
 import { Appear } from './appear';
@@ -13,6 +13,8 @@ import { Text } from './text';
 interface Props {
   title: string;
   subtitle?: string;
+  /** The content shows the title itself, so the header only names the screen to a screen reader. */
+  untitled?: boolean;
   /** A tab has a larger title and no Back button. */
   tab?: boolean;
   /** Buttons at the end of the header. */
@@ -24,7 +26,16 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, tab, actions, footer, fill, children }: Props): ReactNode {
+export function Screen({
+  title,
+  subtitle,
+  untitled,
+  tab,
+  actions,
+  footer,
+  fill,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -39,12 +50,16 @@ export function Screen({ title, subtitle, tab, actions, footer, fill, children }
   return (
     <KeyboardAvoidingView enabled={!listMakesRoom} behavior="padding" style={styles.page}>
       <Appear duration={400} style={[styles.grow, safeArea]}>
-        <View style={[styles.header, !tab && styles.pushed, !fill && styles.column]}>
+        <View style={[styles.header, !tab && styles.pushed, untitled && styles.low, !fill && styles.column]}>
           {!tab && <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
           <View style={styles.grow}>
-            <Text role="heading" variant={tab ? 'tabTitle' : 'screenTitle'} numberOfLines={2}>
-              {title}
-            </Text>
+            {untitled ? (
+              <View accessible role="heading" aria-label={title} style={styles.blank} />
+            ) : (
+              <Text role="heading" variant={tab ? 'tabTitle' : 'screenTitle'} numberOfLines={2}>
+                {title}
+              </Text>
+            )}
             {!!subtitle && (
               <Text variant="small" color="secondary">
                 {subtitle}
@@ -83,6 +98,8 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: GAP,
   },
   pushed: { paddingLeft: 8, paddingRight: 16 },
+  low: { paddingTop: 8, paddingBottom: 0, paddingRight: 8 },
+  blank: { height: TOUCH },
   content: { flexGrow: 1, gap: GAP, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
   clearOfAdd: { paddingBottom: ADD_BUTTON_CLEARANCE },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: GAP },

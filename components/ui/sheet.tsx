@@ -8,6 +8,7 @@ import { themedStyles } from '@/hooks/theme';
 import { Appear } from './appear';
 import { IconButton } from './button';
 import { useSystemBack } from './overlays';
+import { takeTap } from './tap-guard';
 import { Text } from './text';
 
 interface Props {
@@ -31,7 +32,12 @@ export function Sheet({ title, onClose, dialog, footer, children }: Props): Reac
       style={[styles.stage, dialog && styles.middle, { paddingTop: insets.top + GUTTER }]}
     >
       <Appear style={[StyleSheet.absoluteFill, styles.scrim]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => takeTap(event) && close()}
+          style={StyleSheet.absoluteFill}
+        />
       </Appear>
       <Appear
         role="dialog"

@@ -22,6 +22,7 @@ export function Stepper({ value, min, max, text, lessLabel, moreLabel, onChange 
   return (
     <View style={styles.stepper}>
       <IconButton
+        instant
         icon="remove"
         ground="inset"
         label={lessLabel}
@@ -32,6 +33,7 @@ export function Stepper({ value, min, max, text, lessLabel, moreLabel, onChange 
         {text ?? value}
       </Text>
       <IconButton
+        instant
         icon="add"
         ground="inset"
         label={moreLabel}

@@ -19,6 +19,8 @@ export interface ToolProps {
   role?: 'switch' | 'radio';
   /** With a colour of its own, the icon shows for itself that the tool is in effect. */
   color?: ColorName;
+  /** It may be tapped in quick succession. */
+  instant?: boolean;
   busy?: boolean;
   disabled?: boolean;
   onPress(): void;

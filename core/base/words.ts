@@ -23,3 +23,5 @@ export function listed(parts: string[], most: number = Infinity): string {
 }
 
 export const quoted = (text: string): string => `“${text}”`;
+
+export const singleSpaced = (text: string): string => text.trim().replace(/\s+/g, ' ');

@@ -16,6 +16,7 @@ export const exhibitionRule = z.object({
   name: textRule(60, 'Enter a name.'),
   slideSeconds: z.int(SECONDS_HINT).min(SLIDE_SECONDS.min, SECONDS_HINT).max(SLIDE_SECONDS.max, SECONDS_HINT),
   showCaptions: z.boolean(),
+  playVoiceNotes: z.boolean().optional(),
 });
 
 export type ExhibitionEdit = Partial<z.infer<typeof exhibitionRule>>;

@@ -1,12 +1,13 @@
 import sortBy from 'lodash/sortBy';
 
 import { textRule } from '../base/rules';
+import { singleSpaced } from '../base/words';
 import type { Transaction } from '../storage/transaction';
 
-export const albumNameRule = textRule(60, 'Enter a name.');
+export const albumNameRule = textRule(60, 'Enter a name.').overwrite(singleSpaced);
 
 /** Two album names are the same if their keys are. */
-export const albumNameKey = (name: string): string => name.trim().normalize().toLowerCase();
+export const albumNameKey = (name: string): string => singleSpaced(name).normalize().toLowerCase();
 
 /** "Name (2)", with the name cut short if the whole would be too long. */
 function numbered(name: string, number: number): string {

@@ -13,12 +13,14 @@ import type { Transaction } from '../storage/transaction';
 import { byCapture, ordering } from './ordering';
 import { removeWithUndo, type Removal } from './recently-deleted';
 
+export const LONGEST_TAG = 40;
+
 export const distinctTags = (tags: string[]): string[] => uniqBy(tags, (tag) => tag.toLowerCase());
 
 export const artworkRule = z.object({
   title: textRule(80),
   note: textRule(1000),
-  tags: z.array(textRule(40, 'Enter a tag.')).transform(distinctTags),
+  tags: z.array(textRule(LONGEST_TAG, 'Enter a tag.')).transform(distinctTags),
   madeOn: z.string().refine(isMadeOn, 'Choose a date.'),
   childId: z.string().nullable(),
   favourite: z.boolean(),

@@ -19,6 +19,8 @@ export interface Query {
   childId?: string | null;
   /** Null asks for the pieces in no album. */
   albumId?: string | null;
+  /** The year in which they were made. */
+  year?: number;
   favourites: boolean;
   sort: Sort;
 }
@@ -86,9 +88,17 @@ const SORTS: Record<Sort, [Ordering, Divide]> = {
   album: [inCaptureOrder, byAlbum],
 };
 
+export const isSort = (name: string): name is Sort => name in SORTS;
+
+/** The years in which pieces were made, the latest first. */
+export const listYears = derived(['artworks'], ({ artworks }) =>
+  [...new Set(Array.from(artworks.values(), ({ madeOn }) => yearOf(madeOn)))].sort((a, b) => b - a),
+);
+
 /** A filter whose child or album has been deleted no longer applies. */
-function filtered(tables: Tables, all: Artwork[], { childId, albumId, favourites }: Query): Artwork[] {
+function filtered(tables: Tables, all: Artwork[], { childId, albumId, year, favourites }: Query): Artwork[] {
   let pieces = favourites ? all.filter((piece) => piece.favourite) : all;
+  if (year !== undefined) pieces = pieces.filter(({ madeOn }) => yearOf(madeOn) === year);
   if (childId === null || (childId && tables.children.has(childId))) {
     pieces = pieces.filter((piece) => piece.childId === childId);
   }

@@ -1,9 +1,8 @@
 import orderBy from 'lodash/orderBy';
-import { z } from 'zod';
 
 import { derived } from '../storage/derived';
 import type { Snapshot } from '../storage/snapshot';
-import { artworkRule } from './artworks';
+import { artworkRule, LONGEST_TAG } from './artworks';
 import { fold } from './fold';
 
 const MAX_SUGGESTIONS = 4;
@@ -12,11 +11,9 @@ const MAX_SUGGESTIONS = 4;
 export const splitTags = (text: string): string[] =>
   text.split(/[,，、،]/).flatMap((tag) => tag.trim() || []);
 
-/** The rule for a piece's tags, applied to the text that they are typed as. */
-export const typedTagsRule = z.string().superRefine((text, context) => {
-  const { error } = artworkRule.shape.tags.safeParse(splitTags(text));
-  if (error) context.addIssue(error.issues[0].message);
-});
+export const TAG_HINT = `Keep it to ${LONGEST_TAG} characters. Commas separate tags.`;
+
+export const isSoundTag = (tag: string): boolean => artworkRule.shape.tags.safeParse([tag]).success;
 
 const tagsByUse = derived(['artworks'], ({ artworks }) => {
   const uses = new Map<string, number>();

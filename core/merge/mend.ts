@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
+import { singleSpaced } from '../base/words';
 import { numberTwinAlbums } from '../library/album-names';
 import { fold } from '../library/fold';
 import { isUntouchedRecovery } from '../library/recovered';
@@ -9,7 +10,7 @@ import { filesOf } from '../storage/relations';
 import { isLive } from '../storage/tables';
 import type { Transaction } from '../storage/transaction';
 
-const nameKey = ({ name }: Child): string => fold(name).trim().replace(/\s+/g, ' ');
+const nameKey = ({ name }: Child): string => singleSpaced(fold(name));
 
 const areTwins = (a: Child, b: Child): boolean =>
   nameKey(a) === nameKey(b) && (a.birthYear === null || b.birthYear === null || a.birthYear === b.birthYear);

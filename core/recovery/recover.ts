@@ -5,6 +5,7 @@ import { throwIfCancelled, type WorkOptions } from '../base/work';
 import { recoveredId } from '../library/recovered';
 import { checkOwnCopy, isUsable, type CheckedCopy } from '../merge/copies';
 import { jpegFrame } from '../pixels/jpeg';
+import { nextPosition } from '../scanning/cards';
 import type { Scanning } from '../scanning/intake';
 import { folderOf } from '../storage/relations';
 import type { Storage } from '../storage/storage';
@@ -82,10 +83,7 @@ async function recoverRecording(
 
 function recoverShot({ services, store }: Storage, rawPath: string): Promise<unknown> {
   return store.write((tx) => {
-    const position = Math.max(
-      0,
-      ...[...tx.all('shots'), ...tx.all('drafts')].map((card) => card.position + 1),
-    );
+    const position = nextPosition(tx);
     return tx.put('shots', services.newId(), {
       position,
       source: 'import',

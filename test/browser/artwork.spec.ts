@@ -1,5 +1,6 @@
 import { button, expect, heading, openApp, relaunch, sharedFile, sheet, test } from '../support/browser';
 import { expectTitles, middleOf, pick, piece, stored } from '../support/grid';
+import { decodePixels } from '../support/pictures';
 
 const stage = (page) => page.getByRole('img', { name: /Zoë/ }).last();
 const pictureBox = (page) =>
@@ -152,5 +153,19 @@ test('a piece is shared as a named JPEG, and deleted only after a question', asy
   expect(await stored(page, 'artworks')).toHaveLength(4);
   await button(page, 'Delete').click();
   await button(sheet(page), 'Delete').click();
+  await expect(heading(page, 'Rocket to the moon')).toBeVisible();
+  await button(page, 'Back').click();
   await expectTitles(page, ['Rocket to the moon', 'After the rain', 'The cat next door']);
+});
+
+test('a piece is shared as a card, with its picture above its caption', async ({ page }) => {
+  await openHouse(page);
+  await button(page, 'Card with its caption').click();
+  const { name, bytes } = await sharedFile(page, () => button(page, 'Share card').click());
+  expect(name).toMatch(/^Our house by Zoë .* card\.jpg$/);
+  const { data, width, height } = await decodePixels(bytes);
+  const inkBetween = (top, bottom) =>
+    data.subarray(4 * width * top, 4 * width * bottom).filter((value) => value < 150).length;
+  expect(inkBetween(0, height - 100)).toBeGreaterThan(5000);
+  expect(inkBetween(height - 80, height)).toBeGreaterThan(300);
 });

@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { button, expect, openApp, test } from '../support/browser';
+import { expect, openApp, test } from '../support/browser';
 import { WALKS } from '../support/tour';
+import { visitorOf } from '../support/walks/in-browser';
 
 // With SCREENSHOTS naming a folder, the walks also run at two more sizes and save a picture of each stop.
 const folder = process.env.SCREENSHOTS;
@@ -31,14 +32,11 @@ for (const viewport of SIZES) {
       for (const [name, { start, walk }] of Object.entries(WALKS)) {
         test(`axe finds no serious fault in ${name}`, async ({ page }) => {
           await openApp(page, start);
+          const visitor = visitorOf(page);
           await walk({
-            tap: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),
-            hold: (name) => button(page, name).click({ delay: 1500 }),
-            type: (label, text) => page.getByLabel(label, { exact: true }).last().fill(text),
+            ...visitor,
             async look(stop, text) {
-              await expect(
-                page.getByText(text, { exact: true }).filter({ visible: true }).first(),
-              ).toBeVisible();
+              await visitor.look(stop, text);
               await expect.poll(() => seriousFaults(page), { message: stop }).toEqual([]);
               if (folder)
                 await page.screenshot({ path: `${folder}/${viewport.width}-${colorScheme}/${stop}.png` });

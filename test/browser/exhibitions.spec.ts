@@ -1,6 +1,7 @@
 import { loadExhibition } from '@/dev/node/sample-exhibition';
 
 import { button, expect, heading, openApp, openTab, relaunch, sheet, test } from '../support/browser';
+import { middleOf } from '../support/grid';
 
 /** The exhibition's stored order, as places in `ids`. */
 const storedOrder = (page, ids) =>
@@ -69,19 +70,25 @@ test('an exhibition is made, filled, set up, renamed and deleted', async ({ page
   expect(await page.evaluate(() => window.dev.pegline.store.getState().artworks.size)).toBe(4);
 });
 
-test('pieces are moved by dragging and by their menu, and removed', async ({ page }) => {
+test('pieces are moved by dragging with a finger and by their menu, and removed with an undo', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 1000 });
   const ids = await openWithShow(page, 4);
   await button(page, /^Spring,/).click();
-  const rows = page.getByTestId('piece-row');
+  const [rows, handles] = [page.getByTestId('piece-row'), page.getByTestId('piece-handle')];
+  await handles.first().hover();
   const { width } = await rows.first().boundingBox();
-  const target = await page.getByTestId('piece-handle').nth(2).boundingBox();
-  await page.getByTestId('piece-handle').first().hover();
-  await page.mouse.down();
+  const [[x, from], [, to]] = [await middleOf(handles.first()), await middleOf(handles.nth(2))];
+  const input = await page.context().newCDPSession(page);
+  const finger = (type, y?) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x, y }] : [] });
+  await finger('touchStart', from);
   // A lifted row grows a little.
   await expect.poll(async () => (await rows.first().boundingBox()).width).toBeGreaterThan(width);
-  await page.mouse.move(target.x + 20, target.y + target.height * 0.8, { steps: 30 });
-  await expect.poll(async () => (await rows.nth(2).boundingBox()).y).toBeLessThan(target.y - 40);
-  await page.mouse.up();
+  for (let y = from; y < to + 20; y += 6) await finger('touchMove', y);
+  await expect.poll(async () => (await rows.nth(2).boundingBox()).y).toBeLessThan(to - 70);
+  await finger('touchEnd');
   await expect.poll(() => storedOrder(page, ids)).toEqual([1, 2, 0, 3]);
 
   await rows.last().getByRole('button').click();
@@ -91,6 +98,8 @@ test('pieces are moved by dragging and by their menu, and removed', async ({ pag
   await button(page, /^Remove/).click();
   await expect(rows).toHaveCount(3);
   expect(await storedOrder(page, ids)).toEqual([3, 2, 0]);
+  await button(page, 'Undo').click();
+  await expect.poll(() => storedOrder(page, ids)).toEqual([3, 1, 2, 0]);
 });
 
 test('the slideshow advances on time, loops, pauses, swipes and exits', async ({ page }) => {
@@ -105,6 +114,8 @@ test('the slideshow advances on time, loops, pauses, swipes and exits', async ({
   await page.clock.pauseAt(Date.now() + 600_000);
 
   await button(page, 'Play Spring').click();
+  await expect(page.getByTestId('title-slide')).toContainText(/SpringZoë · \d{4}–\d{4}/);
+  await page.clock.runFor(3000);
   await showing(1);
   await expect.poll(awake).toBe(1);
   await page.clock.runFor(4900);
@@ -140,6 +151,32 @@ test('the slideshow advances on time, loops, pauses, swipes and exits', async ({
   await expect(heading(page, 'Exhibitions')).toBeVisible();
   await expect.poll(awake).toBe(0);
 });
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 844, height: 390 },
+]) {
+  test(`at ${viewport.width} wide a slide reaches the screen’s edges, with no button over its caption`, async ({
+    page,
+  }) => {
+    await openWithShow(page, 2);
+    await button(page, 'Play Spring').click();
+    await button(page, 'Pause').click();
+    await page.setViewportSize(viewport);
+    const slide = page.locator('[data-testid=slide]:not([aria-hidden=true])');
+    for (const place of [1, 2]) {
+      await button(page, 'Next piece').click();
+      await expect(page.getByText(`Paused · ${place} of 2`)).toBeVisible();
+      const [art, caption, transport] = await Promise.all(
+        [slide.locator('img').last(), slide.getByTestId('caption'), page.getByTestId('transport')].map(
+          (part) => part.boundingBox(),
+        ),
+      );
+      expect(caption.y + caption.height).toBeLessThanOrEqual(transport.y);
+      expect(Math.min(art.x, art.y)).toBeLessThan(1);
+    }
+  });
+}
 
 test('a double tap on Create makes one exhibition', async ({ page }) => {
   await openApp(page, { pro: true });

@@ -127,7 +127,7 @@ test('the Library mounts only part of itself, and keeps its place', async ({ pag
   await openApp(page, { samples: { pieces: 120, small: true } });
   const grid = page.getByTestId('art-grid');
   await piece(page, 'Our house').hover();
-  await page.mouse.wheel(0, 2200);
+  await page.mouse.wheel(0, 3800);
   const target = piece(page, 'Our house 5');
   await target.hover();
   const offset = await grid.evaluate((list) => list.scrollTop);
@@ -144,6 +144,20 @@ test('the Library mounts only part of itself, and keeps its place', async ({ pag
 
   await page.getByRole('searchbox').fill('zoe');
   await expect(piece(page, 'Our house')).toBeInViewport();
+});
+
+test('art covers half of the Library’s screen, each piece in its own shape', async ({ page }) => {
+  await openApp(page, { samples: { pieces: 18 } });
+  const covered = () =>
+    page.getByTestId('art-grid').evaluate((grid) => {
+      const boxes = [...grid.querySelectorAll('img')].map((image) => image.getBoundingClientRect());
+      const seen = ({ top, bottom }) =>
+        Math.max(0, Math.min(bottom, grid.getBoundingClientRect().bottom) - top);
+      return boxes.reduce((area, box) => area + box.width * seen(box), 0) / (innerWidth * innerHeight);
+    });
+  await expect.poll(covered).toBeGreaterThan(0.5);
+  const { width, height } = await piece(page, 'Our house').locator('img').boundingBox();
+  expect(width / height).toBeCloseTo(1.4, 1);
 });
 
 test('pieces saved on another screen are not hidden by an old search', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { chromiumOptions } from '@/dev/node/chromium';
+import { loadExhibition } from '@/dev/node/sample-exhibition';
 
 import {
   artCells,
@@ -172,4 +173,36 @@ test.describe('with the microphone refused', () => {
     await expect(button(page, 'Open Settings')).toBeVisible();
     expect(await notes(page)).toEqual([]);
   });
+});
+
+test('a slideshow plays a piece’s voice note, and its slide waits for the end', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      this.addEventListener(
+        'ended',
+        () => (window.endedOn ??= document.body.innerText.match(/\d of 2/)[0]),
+        true,
+      );
+      return play.call(this);
+    };
+  });
+  const ids = await openApp(page, { pro: true, samples: { pieces: 2 } });
+  await artCells(page).first().click();
+  await button(page, 'Record a voice note').click();
+  await expect(page.getByText(/^0:(0[5-9]|[1-5]\d)/)).toBeVisible();
+  await button(page, 'Stop recording').click();
+  await expect(duration(page)).toBeVisible();
+  await loadExhibition(page, 'Stories', ids);
+  await relaunch(page);
+  await openTab(page, 'Exhibitions');
+  await button(page, /^Stories,/).click();
+  for (const seconds of [4, 3]) {
+    await button(page, 'One second less').click();
+    await expect(page.getByText(`${seconds} seconds`)).toBeVisible();
+  }
+  await page.getByRole('switch', { name: 'Play voice notes' }).click();
+  await button(page, 'Play').click();
+  await expect(page.getByText('2 of 2')).toBeAttached();
+  expect(await page.evaluate('window.endedOn')).toBe('1 of 2');
 });

@@ -44,6 +44,8 @@ test.each([
   ['שלום', 'שָׁלוֹם'],
   ['محمد', 'مُحَمَّد'],
   ['ガ', 'ｶﾞ'],
+  ['ねこ', 'ネコ'],
+  ['احمد', 'أَحمد'],
   ['❤\uFE0F', '❤'],
 ])('"%s" finds "%s"', (typed, stored) => expect(fold(stored)).toBe(fold(typed)));
 
@@ -73,6 +75,26 @@ test('signs that mean something to SQL or a pattern are plain text', async () =>
   const { find, edit } = await library();
   await edit(2, { title: `100% "mine" a_b (it's) \\ [x] .*` });
   for (const text of ['%', '_', '"', "'", '(', '\\', '[x', '.*']) expect(find(text)).toEqual([2]);
+});
+
+test('a word is found without the signs typed around it', async () => {
+  const { find, edit } = await library();
+  await edit(2, { title: 'Été', tags: ['crayon'] });
+  for (const text of ['ete, crayon', '#crayon', '“crayon”', 'Zoë’s crayon', "zoe's ete."])
+    expect(find(text)).toEqual([2]);
+});
+
+test('a word is read as a date only when no text matches it', async () => {
+  const { find, edit } = await library();
+  for (const [place, madeOn] of ['2014-03-17', '2014', '2015-03'].entries()) await edit(place, { madeOn });
+  expect([find('2014'), find('March 2015'), find('mar 2014'), find('2014-03')]).toEqual([
+    [0, 1],
+    [2],
+    [0],
+    [0],
+  ]);
+  await edit(5, { note: 'The 2014 holiday' });
+  expect(find('2014')).toEqual([5]);
 });
 
 test('renaming a child or an album changes what a running search finds', async () => {

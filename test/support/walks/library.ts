@@ -21,6 +21,12 @@ export const LIBRARY_WALKS = {
       await look('library', '18 pieces');
       await tap(/^Our house,/);
       await look('artwork', 'Re-crop');
+      await tap('Card with its caption');
+      await look('card', 'Share as a card');
+      await tap('Close');
+      await tap('Colour');
+      await look('colour', 'White paper');
+      await tap('Close');
       await tap('Re-crop');
       await look('recrop', 'Cancel');
       await tap('Cancel');
@@ -72,7 +78,10 @@ export const LIBRARY_WALKS = {
       await tap('Add 6 pieces');
       await look('exhibition', 'Captions');
       await tap('Play');
-      await look('slideshow', /1 of 6/);
+      await tap('Pause');
+      await look('title-slide', 'An exhibition');
+      await tap('Next piece');
+      await look('slideshow', /^Paused · \d of 6/);
       await tap('Exit slideshow');
       await tap('Back');
       await look('exhibitions', 'Sunday at Grandma’s');
