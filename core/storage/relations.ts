@@ -34,6 +34,8 @@ const LINKS: Link[] = [
   { from: 'exhibitionItems', field: 'artworkId', to: 'artworks', whileDeleted: 'hide' },
   { from: 'voiceNotes', field: 'artworkId', to: 'artworks', whileDeleted: 'hide', purgedWithIt: true },
   { from: 'pictures', field: 'id', to: 'artworks', whileDeleted: 'show', purgedWithIt: true },
+  { from: 'shots', field: 'childId', to: 'children', whileDeleted: 'unlink' },
+  { from: 'drafts', field: 'childId', to: 'children', whileDeleted: 'unlink' },
   { from: 'batchChoices', field: 'childId', to: 'children', whileDeleted: 'unlink' },
   { from: 'batchChoices', field: 'albumId', to: 'albums', whileDeleted: 'unlink' },
 ];
