@@ -23,6 +23,7 @@ async function startRuntime(name: Lane): Promise<WorkletRuntime> {
 // Only the first runtime keeps its unpacked worklets between jobs, so the lane with the most jobs goes first.
 const runtimes = once(async (): Promise<Record<Lane, WorkletRuntime>> => ({
   viewfinder: await startRuntime('viewfinder'),
+  previews: await startRuntime('previews'),
   pictures: await startRuntime('pictures'),
 }));
 

@@ -32,6 +32,14 @@ export function turnedSize({ width, height }: Size, rotation: Rotation): Size {
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
+/** Where a point, given in fractions of a picture, lies once that picture is turned. */
+export function turnPoint(point: Point, rotation: Rotation): Point {
+  'worklet';
+  let moved = point;
+  for (let angle = 0; angle < rotation; angle += 90) moved = { x: 1 - moved.y, y: moved.x };
+  return moved;
+}
+
 /** The largest size of that shape inside the box. */
 export function fitInside({ width, height }: Size, box: Size): Size {
   'worklet';
@@ -101,6 +109,11 @@ export function isConvex(quad: Quad): boolean {
     const c = quad[(index + 2) % 4];
     return (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x) > 0;
   });
+}
+
+export function quadArea([a, b, c, d]: Quad): number {
+  'worklet';
+  return ((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 }
 
 export function isWholePhoto(quad: Quad): boolean {

@@ -1,10 +1,11 @@
+import maxBy from 'lodash/maxBy';
 import pick from 'lodash/pick';
 import { z } from 'zod';
 
 import { bendsSchema } from './bends';
 import { colourChoiceSchema, lightHintSchema } from './colour';
 import { cutOutSchema } from './cut-out';
-import { WHOLE_PHOTO } from './geometry';
+import { quadArea, WHOLE_PHOTO } from './geometry';
 
 const point = z.object({ x: z.number(), y: z.number() });
 
@@ -40,6 +41,7 @@ export type Crop = z.infer<typeof cropSchema>;
 export type Look = z.infer<typeof lookSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 
+export const UNCROPPED: Crop = cropSchema.parse({});
 export const UNTOUCHED: Look = lookSchema.parse({});
 
 const LOOK_FIELDS = lookSchema.keyof().options;
@@ -47,6 +49,9 @@ export const RECIPE_FIELDS = recipeSchema.keyof().options;
 
 export const lookOf = (piece: Look): Look => pick(piece, LOOK_FIELDS);
 export const recipeIn = (piece: Recipe): Recipe => pick(piece, RECIPE_FIELDS);
+
+export const largestOf = (crops: Crop[]): Crop | null =>
+  maxBy(crops, ({ cropQuad }) => quadArea(cropQuad)) ?? null;
 
 const cropKeys = new WeakMap<Recipe, string>();
 

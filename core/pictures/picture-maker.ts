@@ -11,6 +11,7 @@ import { checksumIn, checksumOf } from '../storage/checksums';
 import type { Picture } from '../storage/local-records';
 import type { Snapshot } from '../storage/snapshot';
 import type { Storage } from '../storage/storage';
+import { writePicture } from './picture-files';
 
 /** A turn shows at once without its rewrite, so that waits this long for further taps. */
 const TURN_REST_MS = 400;
@@ -34,10 +35,10 @@ export const recipeOf = ({ artworks, drafts }: Snapshot, id: string): Recipe | u
 export const pendingTurn = (recipe: Recipe, picture: Picture): Rotation =>
   turned(recipe.rotation, -picture.rotation);
 
-type Made = Pick<Picture, 'cropKey' | 'rotation'>;
+type Made = Pick<Picture, 'cropKey' | 'rotation' | 'preview'>;
 
 const hasCrop = (recipe: Recipe, picture: Made | undefined): boolean =>
-  picture?.cropKey === cropKeyOf(recipe);
+  picture?.cropKey === cropKeyOf(recipe) && !picture.preview;
 
 const isCurrent = (recipe: Recipe, picture: Made | undefined): boolean =>
   picture?.rotation === recipe.rotation && hasCrop(recipe, picture);
@@ -68,24 +69,21 @@ export function createPictureMaker({ services, store, fileKeeper }: Storage): Pi
   const pictureOf = (id: string): Picture | undefined => store.getState().pictures.get(id);
 
   async function render(id: string, recipe: Recipe): Promise<void> {
-    const { rotation } = recipe;
     const original = await files.read(recipe.originalPath);
     const expected = checksumIn(recipe.originalPath);
     // Half an original must never replace a whole picture.
     if (expected ? expected !== (await checksumOf(services, original)) : !isWholeJpeg(original))
       throw new UserError('The original photo of this piece is damaged.');
-    const { image, thumb } = await pixels.run('render', { original, ...lookOf(recipe) });
-    const made = { width: image.width, height: image.height, rotation, cropKey: cropKeyOf(recipe) };
+    const rendered = await pixels.run('render', { original, ...lookOf(recipe) });
+    const made = { rotation: recipe.rotation, cropKey: cropKeyOf(recipe), preview: false };
 
     const latest = recipeOf(store.getState(), id);
     const overtaken = !latest || (!isCurrent(latest, made) && hasCrop(latest, pictureOf(id)));
     if (overtaken) return;
     await fileKeeper.withNewFiles(async (newFiles) => {
-      const imagePath = await newFiles.write('pictures', 'jpg', image.bytes);
-      const thumbPath = await newFiles.write('thumbs', 'jpg', thumb.bytes);
-      const picture = { ...made, imagePath, thumbPath };
+      const picture = await writePicture(newFiles, recipe, rendered);
       const kept = await store.write((tx) => recipeOf(tx.before, id) && tx.put('pictures', id, picture));
-      if (!kept) await fileKeeper.discard([imagePath, thumbPath]);
+      if (!kept) await fileKeeper.discard([picture.imagePath, picture.thumbPath]);
     });
   }
 

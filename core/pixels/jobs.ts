@@ -1,4 +1,5 @@
 import { CUT_OUT_JOBS } from './cut-out/jobs';
+import { IMPORT_JOBS } from './import-jobs';
 import { jpegCondition, type Condition } from './jpeg-check';
 import { LIGHT_JOBS } from './light/jobs';
 import { PICTURE_JOBS } from './picture-jobs';
@@ -20,6 +21,7 @@ export const PIXEL_JOBS = {
   ...VIEWFINDER_JOBS,
   ...LIGHT_JOBS,
   ...CUT_OUT_JOBS,
+  ...IMPORT_JOBS,
   checkJpeg,
   drawVoiceCard,
 };
@@ -38,10 +40,18 @@ export function runPixelJob<Name extends JobName>(
   return job(skia, input);
 }
 
-/** A runner gives each lane a thread, so that the live outline never waits behind a photo. */
-export type Lane = 'viewfinder' | 'pictures';
+/**
+ * A runner gives each lane a thread. So the live outline never waits behind a photo, and nothing that the user is
+ * waiting to see waits behind a full picture.
+ */
+export type Lane = 'viewfinder' | 'previews' | 'pictures';
 
-export const laneOf = (name: JobName): Lane => (name in VIEWFINDER_JOBS ? 'viewfinder' : 'pictures');
+const FULL_PICTURE_JOBS: JobName[] = ['render', 'resize'];
+
+export function laneOf(name: JobName): Lane {
+  if (name in VIEWFINDER_JOBS) return 'viewfinder';
+  return FULL_PICTURE_JOBS.includes(name) ? 'pictures' : 'previews';
+}
 
 export interface PixelRunner {
   run<Name extends JobName>(name: Name, input: JobInput<Name>): Promise<JobOutput<Name>>;

@@ -1,4 +1,4 @@
-import type { SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 
 import {
   capped,
@@ -55,21 +55,18 @@ export function cornersOf(image: SkImage): Quad {
   return scaleQuad(WHOLE_PHOTO, sizeOf(image));
 }
 
-export function reachesOutside(corners: Quad, { width, height }: Size): boolean {
+/** The image, moved and scaled by a matrix, with a cheap filter that suits any scale. */
+export function quickShader(scope: SkiaScope, image: SkImage, matrix: Matrix): SkShader {
   'worklet';
-  return corners.some(({ x, y }) => x < -0.5 || y < -0.5 || x > width + 0.5 || y > height + 0.5);
+  const placed = scope.own(scope.skia.Matrix(matrix));
+  return image.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.linear, MIPMAP.nearest, placed);
 }
 
 /** Paints the whole image over a picture of that size, quickly. */
 export function stretchBrush(scope: SkiaScope, image: SkImage, size: Size, blend: number): SkPaint {
   'worklet';
   const scales = [size.width / image.width(), 0, 0, 0, size.height / image.height(), 0, 0, 0, 1];
-  const matrix = scope.own(scope.skia.Matrix(scales));
-  return brushOf(
-    scope,
-    image.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.linear, MIPMAP.nearest, matrix),
-    blend,
-  );
+  return brushOf(scope, quickShader(scope, image, scales), blend);
 }
 
 /** A rough copy at another size, for measuring and not for keeping. */
@@ -96,34 +93,47 @@ function doubled({ width, height }: Size): Size {
   return { width: 2 * width, height: 2 * height };
 }
 
-/** One pass, with the cheapest filter that loses nothing visible. */
-function filtered(scope: SkiaScope, image: SkImage, corners: Quad, size: Size): SkImage {
+/** Reads an image through some filter. */
+export type Sampler = (image: SkImage) => SkShader;
+
+export function linearSampler(image: SkImage): SkShader {
+  'worklet';
+  return image.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.linear, MIPMAP.none);
+}
+
+/** The cheapest filter that loses nothing visible. */
+function samplerFor(corners: Quad, size: Size): Sampler {
   'worklet';
   const stride = strideOf(corners, size);
   const pixelForPixel =
     stride === 1 && corners.every(({ x, y }) => Number.isInteger(x) && Number.isInteger(y));
-  const linear =
-    pixelForPixel || (stride <= MAX_LINEAR_STRIDE && size.width * size.height >= OVERSAMPLED_PIXELS);
+  if (pixelForPixel || (stride <= MAX_LINEAR_STRIDE && size.width * size.height >= OVERSAMPLED_PIXELS))
+    return linearSampler;
   // The cubic widens with the stride: from Catmull-Rom, the sharpest, to the B-spline.
   const softness = Math.min(1, Math.max(0, 2.5 * (stride - 1.05)));
-  const shader = linear
-    ? image.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.linear, MIPMAP.none)
-    : image.makeShaderCubic(TILE.clamp, TILE.clamp, softness, (1 - softness) / 2);
-  const brush = brushOf(scope, shader, BLEND.replace);
-  // A soft edge where the image ends would show as a seam once the rest is filled.
-  brush.setAntiAlias(false);
-  return paint(scope, size, (canvas) => {
-    canvas.concat(scope.own(scope.skia.Matrix(quadToSize(corners, size))));
-    if (reachesOutside(corners, sizeOf(image))) canvas.drawRect({ x: 0, y: 0, ...sizeOf(image) }, brush);
-    else canvas.drawPaint(brush);
-  });
+  return (image) => image.makeShaderCubic(TILE.clamp, TILE.clamp, softness, (1 - softness) / 2);
 }
 
-/** What lies between the corners, as a sharp picture of that size. Transparent outside the image. */
+/** A sharp picture of that size, of what lies between the corners. `draw` may be asked for a larger one first. */
+export function resample(
+  scope: SkiaScope,
+  corners: Quad,
+  size: Size,
+  draw: (canvas: SkCanvas, size: Size, sample: Sampler) => void,
+): SkImage {
+  'worklet';
+  const first = strideOf(corners, size) <= MAX_CUBIC_STRIDE ? size : doubled(size);
+  const drawn = paint(scope, first, (canvas) => draw(canvas, first, samplerFor(corners, first)));
+  return first === size ? drawn : stretch(scope, drawn, size);
+}
+
+/** What lies between corners that are inside the image, as a sharp picture of that size. */
 export function warp(scope: SkiaScope, image: SkImage, corners: Quad, size: Size): SkImage {
   'worklet';
-  if (strideOf(corners, size) <= MAX_CUBIC_STRIDE) return filtered(scope, image, corners, size);
-  return stretch(scope, filtered(scope, image, corners, doubled(size)), size);
+  return resample(scope, corners, size, (canvas, drawnSize, sample) => {
+    canvas.concat(scope.own(scope.skia.Matrix(quadToSize(corners, drawnSize))));
+    canvas.drawPaint(brushOf(scope, sample(image), BLEND.replace));
+  });
 }
 
 /** The whole image at any smaller size, with every pixel counted. */

@@ -1,7 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { distance, partOf, startingAt, type Point, type Quad, type Size } from '../base/geometry';
-import { probe } from './resample';
+import { bendAt, type Bend, type Bends } from '../base/bends';
+import { startingAt, type Quad } from '../base/geometry';
+import { depthOf, liesOnFrame, readBand } from './sides/band';
 import { sizeOf, type SkiaScope } from './skia';
 
 /** Places along a side at which it is examined. */
@@ -22,7 +23,7 @@ const BLUR_PIXELS = 2;
 /** How many steps the table, lit or in the sheet's shadow, reaches into the outline at one station. */
 function sliverAt(samples: Uint8Array, station: number): number {
   'worklet';
-  const at = (step: number): number => 4 * ((step + STEPS_OUTSIDE) * STATIONS + station);
+  const at = (step: number): number => 4 * ((STEPS_INSIDE - 1 - step) * STATIONS + station);
   const table = at(-STEPS_OUTSIDE);
   const levelOf = (sample: number): number => samples[sample] + samples[sample + 1] + samples[sample + 2] + 1;
   const fromTable = (sample: number, light: number): number =>
@@ -38,37 +39,26 @@ function sliverAt(samples: Uint8Array, station: number): number {
   return depth === STEPS_INSIDE ? 0 : Math.min(depth, MAX_SLIVER_STEPS);
 }
 
-function liesOnFrame(a: Point, b: Point, { width, height }: Size): boolean {
-  'worklet';
-  const [left, right] = [Math.min(a.x, b.x), Math.max(a.x, b.x)];
-  const [top, bottom] = [Math.min(a.y, b.y), Math.max(a.y, b.y)];
-  return right < 0.5 || bottom < 0.5 || left > width - 0.5 || top > height - 0.5;
-}
-
 /** The share of the sheet to cut from the side between its first two corners. */
-function trimOf(scope: SkiaScope, photo: SkImage, corners: Quad): number {
+function trimOf(scope: SkiaScope, photo: SkImage, corners: Quad, bend: Bend): number {
   'worklet';
-  const [a, b, c, d] = corners;
-  if (liesOnFrame(a, b, sizeOf(photo))) return 0;
-  const band = partOf(corners, {
-    left: 0.02,
-    right: 0.98,
-    top: -STEPS_OUTSIDE * STEP,
-    bottom: STEPS_INSIDE * STEP,
+  if (liesOnFrame(corners, sizeOf(photo))) return 0;
+  const { data } = readBand(scope, photo, {
+    corners,
+    curve: (along) => bendAt(bend, along),
+    stations: STATIONS,
+    step: STEP,
+    inside: STEPS_INSIDE,
+    outside: STEPS_OUTSIDE,
   });
-  const { data } = probe(scope, photo, band, { width: STATIONS, height: STEPS_OUTSIDE + STEPS_INSIDE });
   const slivers = Array.from({ length: STATIONS }, (_, station) => sliverAt(data, station));
   // The deepest few are tears, or strokes that run off the sheet.
   const sliver = slivers.sort((one, other) => other - one)[3];
-  const blur = BLUR_PIXELS / Math.min(distance(a, d), distance(b, c));
-  return (sliver + 1) * STEP + Math.min(blur, 0.01);
+  return (sliver + 1) * STEP + Math.min(BLUR_PIXELS / depthOf(corners), 0.01);
 }
 
-/** The corners (in pixels), drawn in just enough that no sliver of table is left along any side. */
-export function insideRim(scope: SkiaScope, photo: SkImage, corners: Quad): Quad {
+/** The share of the sheet to cut from each side, so that no sliver of table is left. The corners are in pixels. */
+export function rimOf(scope: SkiaScope, photo: SkImage, corners: Quad, bends: Bends): number[] {
   'worklet';
-  const [top, right, bottom, left] = corners.map((_, side) =>
-    trimOf(scope, photo, startingAt(corners, side)),
-  );
-  return partOf(corners, { left, top, right: 1 - right, bottom: 1 - bottom });
+  return bends.map((bend, side) => trimOf(scope, photo, startingAt(corners, side), bend));
 }

@@ -29,7 +29,7 @@ const NO_MEMORY = 'There is not enough memory for this picture.';
 export const FILTER = { nearest: 0, linear: 1 };
 export const MIPMAP = { none: 0, nearest: 1 };
 export const TILE = { clamp: 0, decal: 3 };
-export const BLEND = { replace: 1, over: 3, under: 4, dodge: 18 };
+export const BLEND = { replace: 1, over: 3, under: 4, mask: 6, dodge: 18 };
 const FORMAT_JPEG = 3;
 const ALPHA_OPAQUE = 1;
 const UNPREMULTIPLIED_RGBA = { colorType: 4, alphaType: 3 };
@@ -109,17 +109,26 @@ function readCanvas(canvas: SkCanvas, { width, height }: Size): Pixels {
   return { data: data as Uint8Array, width, height };
 }
 
-/** The pixels that a brush leaves on a picture of that size. */
-export function readBrush({ skia, own }: SkiaScope, size: Size, brush: SkPaint): Pixels {
+/** The pixels of a drawing of that size. */
+export function readDrawing({ skia, own }: SkiaScope, size: Size, draw: Draw): Pixels {
   'worklet';
   const surface = skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(NO_MEMORY);
   const canvas = own(surface).getCanvas();
-  canvas.drawPaint(brush);
+  draw(canvas);
   return readCanvas(canvas, size);
 }
 
-/** Draws an opened image once and frees it. Where decoding fails, phones draw nothing and report no error. */
+/** The pixels that a brush leaves on a picture of that size. */
+export function readBrush(scope: SkiaScope, size: Size, brush: SkPaint): Pixels {
+  'worklet';
+  return readDrawing(scope, size, (canvas) => canvas.drawPaint(brush));
+}
+
+/**
+ * Draws an opened image once and frees it. Phones report no error where decoding fails: without memory they draw
+ * nothing, and of a damaged file only the top.
+ */
 function rasterize(
   scope: SkiaScope,
   bytes: Uint8Array,
@@ -133,7 +142,7 @@ function rasterize(
       draw(scratch, canvas, image);
       const column = readCanvas(canvas, { width: 1, height: image.height() }).data;
       for (let alpha = 3; alpha < column.length; alpha += 4)
-        if (column[alpha] === 0) throw new Error(NO_MEMORY);
+        if (column[alpha] === 0) throw new Error(alpha === 3 ? NO_MEMORY : UNDECODABLE);
     });
   });
 }

@@ -1,10 +1,10 @@
 import { isOutOfSpace, UserError } from '../base/errors';
 import type { MadeOn } from '../base/made-on';
-import type { Finding } from '../pixels/finder/find-sheet';
 import { identify, otherKindOf, type PictureFile } from '../pixels/formats';
 import { isPlainJpeg, readTakenOn } from '../pixels/metadata';
 import { ORIGINAL_LONG_SIDE } from '../pixels/picture-jobs';
-import { UNDECODABLE, type Jpeg } from '../pixels/skia';
+import { UNDECODABLE } from '../pixels/skia';
+import type { Start, TakenIn } from '../pixels/take-in';
 import type { CoreServices } from '../services';
 
 const MAX_MEGAPIXELS = 250;
@@ -16,9 +16,7 @@ const SAVE_AS_JPEG = 'Save it as a JPEG, then import that.';
 /** A file that can never become a picture here. The message names it and the cause. */
 export class UnreadablePhotoError extends UserError {}
 
-export interface ReadPhoto {
-  original: Jpeg;
-  finding: Finding;
+export interface ReadPhoto extends TakenIn {
   takenOn: MadeOn | null;
 }
 
@@ -55,6 +53,7 @@ function explain(error: unknown, { format }: PictureFile, name: string): unknown
 export async function readPhoto(
   { files, decoder, pixels }: Pick<CoreServices, 'files' | 'decoder' | 'pixels'>,
   { path, name }: { path: string; name: string },
+  start?: Start,
 ): Promise<ReadPhoto> {
   const length = await files.size(path);
   if (length === null) throw refusal(name, 'can’t be found.');
@@ -76,7 +75,7 @@ export async function readPhoto(
       : await decoder.decode(path, { longSide: ORIGINAL_LONG_SIDE, keepTransparency });
     const plain = await isPlainJpeg(photo);
     const keep = plain && photo.length <= MAX_KEPT_BYTES;
-    return { ...(await pixels.run('makeOriginal', { photo, plain, keep })), takenOn };
+    return { ...(await pixels.run('makeOriginal', { photo, plain, keep, start })), takenOn };
   } catch (error) {
     throw explain(error, file, name);
   }

@@ -40,6 +40,7 @@ test('scan crops what it can read, and names the rest', async () => {
     'sheet.jpeg': {
       width,
       height,
+      takenOn: null,
       corners: corners.map(({ x, y }) => [expect.closeTo(x, 1), expect.closeTo(y, 1)]),
     },
   });
@@ -52,8 +53,8 @@ test('scan overwrites nothing, even in the folder that it reads', async () => {
   };
   const folder = folderWith(files);
   expect(await scan(folder, '--out', folder, '--no-crop')).toEqual({
-    'cat.jpg': { corners: null, width: 320, height: 240, file: 'cat-2.jpg' },
-    'cat.png': { corners: null, width: 200, height: 100, file: 'cat-3.jpg' },
+    'cat.jpg': { corners: null, width: 320, height: 240, takenOn: '2020-05-06', file: 'cat-2.jpg' },
+    'cat.png': { corners: null, width: 200, height: 100, takenOn: null, file: 'cat-3.jpg' },
   });
   for (const [name, bytes] of Object.entries(files)) expect(readFileSync(join(folder, name))).toEqual(bytes);
   await expectCard(readFileSync(join(folder, 'cat-2.jpg')));

@@ -15,8 +15,9 @@ import { UNDECODABLE } from '@/core/pixels/skia';
 import { photographOnTable } from '@/dev/art/table-photo';
 import { nodeSkia } from '@/dev/node/pixels';
 
-import { cutOutCases } from '../support/cut-out-cases';
-import { cardInP3 } from '../support/photo-files';
+import { cutOutCases, SOME_CUT_OUT } from '../support/cut-out-cases';
+import { differenceInHermes, NO_HERMES } from '../support/hermes';
+import { cardInP3, importCases } from '../support/photo-files';
 import { jpegOf } from '../support/pictures';
 
 /** A module as Metro compiles it for an iOS release. */
@@ -71,17 +72,20 @@ const outOfFrame = [{ x: -0.1, y: 0.1 }, ...scene.corners.slice(1)];
 
 const CASES = {
   makeOriginal: [
-    { photo, plain: true, keep: true },
+    { photo, plain: true, keep: true, start: { ...UNTOUCHED, autoCrop: true, colour: 'auto' } },
     { photo: new Uint8Array(cardInP3()), plain: false, keep: false },
   ],
   look: [{ photo, effort: 'live' }],
+  findPieces: [{ photo }],
   render: [
-    { original: photo, cropQuad: scene.corners, rotation: 90, colour: 'auto' },
-    { original: photo, cropQuad: outOfFrame, rotation: 0, colour: 'asShot' },
-  ],
+    { cropQuad: scene.corners, bends: [[0.02], [], [-0.01], []], rotation: 90, colour: 'auto' },
+    { cropQuad: outOfFrame },
+    { cutOut: SOME_CUT_OUT, colour: 'white' },
+  ].map((look) => ({ ...UNTOUCHED, ...look, original: photo })),
   previewColours: [{ ...UNTOUCHED, original: photo, cropQuad: scene.corners, rotation: 90 }],
   looksDim: [{ thumb: photo }],
   ...cutOutCases(photo),
+  ...importCases(),
   checkJpeg: [{ bytes: photo }],
   drawVoiceCard: [null],
   resize: [{ picture: photo, longSide: 100 }],
@@ -102,6 +106,13 @@ test.each(Object.keys(PIXEL_JOBS))(
       expect(plain(runOnPhone()(skia, name, carried(input)))).toEqual(plain(runPixelJob(skia, name, input)));
   },
 );
+
+test.for(Object.keys(PIXEL_JOBS))('%s does the same arithmetic in Hermes', async (name, { skip }) => {
+  skip(!!NO_HERMES, NO_HERMES);
+  const { runPixelJob: worklet } = loadForPhone(resolve('core/pixels/jobs.ts'));
+  const job = { run: runPixelJob, worklet, skia: await nodeSkia() };
+  for (const input of CASES[name]) expect(await differenceInHermes(job, name, input)).toBeUndefined();
+});
 
 test('a worklet’s error says what went wrong', async () => {
   const skia = await nodeSkia();

@@ -1,9 +1,10 @@
 import type { ColourChoice } from '../../base/colour';
 import type { Size } from '../../base/geometry';
 import type { Look } from '../../base/recipe';
-import { cornersOf, shrink } from '../resample';
+import { cornersOf } from '../resample';
+import { sheetIn, smallCopy } from '../sheet';
 import { decode, sizeOf, withScope, type SkiaApi } from '../skia';
-import { straighten } from '../straighten';
+import { asLit, straighten } from '../straighten';
 import { measureLight } from './measure';
 
 const PREVIEW_LONG_SIDE = 720;
@@ -20,10 +21,17 @@ export interface ColourPreviews extends Size {
 function previewColours(skia: SkiaApi, input: Look & { original: Uint8Array }): ColourPreviews {
   'worklet';
   return withScope(skia, (scope) => {
-    const photo = shrink(scope, decode(scope, input.original), 2 * PREVIEW_LONG_SIDE);
+    const whole = sheetIn(scope, decode(scope, input.original), input);
+    const lit = asLit(scope, whole);
+    const small = smallCopy(scope, whole, PREVIEW_LONG_SIDE);
     const [auto, white, coloured, asShot] = (['auto', 'white', 'coloured', 'asShot'] as const).map(
       (colour) => {
-        const sheet = straighten(scope, photo, { ...input, colour }, PREVIEW_LONG_SIDE);
+        const light = measureLight(scope, lit, { ...input, colour });
+        const sheet = straighten(scope, small, {
+          rotation: input.rotation,
+          longSide: PREVIEW_LONG_SIDE,
+          light,
+        });
         return {
           ...sizeOf(sheet),
           uri: `data:image/jpeg;base64,${sheet.encodeToBase64(FORMAT_JPEG, PREVIEW_QUALITY)}`,

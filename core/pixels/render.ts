@@ -1,0 +1,50 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { LightReport } from '../base/colour';
+import type { Look } from '../base/recipe';
+import { jpegFrame, withoutMetadata } from './jpeg';
+import { LIGHT_LONG_SIDE } from './light/measure';
+import { shrink } from './resample';
+import { sheetIn, smallCopy } from './sheet';
+import { decode, sizeOf, toJpeg, withScope, type Jpeg, type SkiaApi, type SkiaScope } from './skia';
+import { lightOn, straighten } from './straighten';
+
+export const JPEG_QUALITY = 92;
+const PICTURE_LONG_SIDE = 3000;
+const THUMB_LONG_SIDE = 400;
+const THUMB_QUALITY = 85;
+
+export interface Rendered {
+  image: Jpeg;
+  thumb: Jpeg;
+  /** Null where the light wasn't measured. */
+  light: LightReport | null;
+}
+
+/** An original → the finished picture and its thumbnail. */
+export function render(skia: SkiaApi, input: Look & { original: Uint8Array }): Rendered {
+  'worklet';
+  return withScope(skia, (scope) => {
+    const { original, rotation } = input;
+    const photo = decode(scope, original);
+    const sheet = sheetIn(scope, photo, input);
+    const light = lightOn(scope, sheet, input);
+    const picture = straighten(scope, sheet, { rotation, longSide: PICTURE_LONG_SIDE, light });
+    const bytes = picture === photo && jpegFrame(original)?.ordinary ? withoutMetadata(original) : null;
+    return {
+      image: bytes ? { bytes, ...sizeOf(picture) } : toJpeg(picture, JPEG_QUALITY),
+      thumb: toJpeg(shrink(scope, picture, THUMB_LONG_SIDE), THUMB_QUALITY),
+      light: light?.report ?? null,
+    };
+  });
+}
+
+/** The same picture, drawn from the small copy that its light is measured on. It serves as its own thumbnail. */
+export function renderSmall(scope: SkiaScope, photo: SkImage, look: Look): Rendered {
+  'worklet';
+  const sheet = smallCopy(scope, sheetIn(scope, photo, look), LIGHT_LONG_SIDE);
+  const light = lightOn(scope, sheet, look);
+  const picture = straighten(scope, sheet, { rotation: look.rotation, longSide: LIGHT_LONG_SIDE, light });
+  const image = toJpeg(picture, THUMB_QUALITY);
+  return { image, thumb: image, light: light?.report ?? null };
+}
