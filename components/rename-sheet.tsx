@@ -15,6 +15,7 @@ interface NameQuestion {
   rule: z.ZodType<string, string>;
   initial?: string;
   placeholder?: string;
+  inputMode?: 'text' | 'decimal';
   submitLabel?: string;
   /** The sheet stays open if this fails, so that what was typed isn't lost. */
   save(name: string): Promise<unknown>;
@@ -26,6 +27,7 @@ function RenameSheet({
   rule,
   initial = '',
   placeholder,
+  inputMode,
   submitLabel = 'Save',
   save,
   close,
@@ -50,6 +52,7 @@ function RenameSheet({
         name="name"
         label={label}
         placeholder={placeholder}
+        inputMode={inputMode}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"

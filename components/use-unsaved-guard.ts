@@ -21,9 +21,8 @@ export function useTellUnsaved(isUnsaved: boolean, onUnsaved: UnsavedGuard['onUn
   }, [isUnsaved]);
 }
 
-/** Asks before leaving a screen whose fields hold unsaved text. */
-export function useUnsavedGuard(): UnsavedGuard {
-  const navigation = useNavigation();
+/** Keeps count of the fields that hold unsaved text. A sheet calls `mayLeave` before it closes. */
+export function useUnsavedFields(): UnsavedGuard {
   const [fields, setFields] = useState(0);
   const hasUnsaved = fields > 0;
   const mayLeave = async (): Promise<boolean> =>
@@ -35,8 +34,15 @@ export function useUnsavedGuard(): UnsavedGuard {
       cancelLabel: 'Keep editing',
       danger: true,
     });
-  usePreventRemove(hasUnsaved, async ({ data }) => {
-    if (await mayLeave()) navigation.dispatch(data.action);
-  });
   return { hasUnsaved, mayLeave, onUnsaved: (unsaved) => setFields((count) => count + (unsaved ? 1 : -1)) };
+}
+
+/** Asks before leaving a screen whose fields hold unsaved text. */
+export function useUnsavedGuard(): UnsavedGuard {
+  const navigation = useNavigation();
+  const guard = useUnsavedFields();
+  usePreventRemove(guard.hasUnsaved, async ({ data }) => {
+    if (await guard.mayLeave()) navigation.dispatch(data.action);
+  });
+  return guard;
 }

@@ -5,7 +5,7 @@ import { Chip, Chips } from '@/components/ui/chip';
 import { listAlbums } from '@/core/library/albums';
 import type { Artwork } from '@/core/storage/records';
 import { itemId } from '@/core/storage/relations';
-import { usePegline, useRecords } from '@/hooks/pegline';
+import { useRecords } from '@/hooks/pegline';
 
 import { editAlbumsOf } from '../library/piece-actions';
 import { VoiceNoteCard } from '../voice/voice-note-card';
@@ -19,7 +19,6 @@ interface Props {
 
 export function ArtworkFields({ artwork, onUnsaved }: Props): ReactNode {
   const { id } = artwork;
-  const pegline = usePegline();
   const albums = useRecords((records) =>
     listAlbums(records).filter((album) => records.albumItems.has(itemId(album.id, id))),
   );

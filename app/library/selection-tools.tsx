@@ -7,6 +7,7 @@ import { chooseColour } from '@/components/colour/colour-sheet';
 import { pickChild } from '@/components/pickers/child-picker';
 import { pickDate } from '@/components/pickers/date-picker';
 import { IconButton } from '@/components/ui/button';
+import { choose } from '@/components/ui/dialogs';
 import { useSystemBack } from '@/components/ui/overlays';
 import { toast } from '@/components/ui/toast';
 import { Toolbar, type ToolProps } from '@/components/ui/tools';

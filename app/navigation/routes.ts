@@ -11,6 +11,7 @@ import { SlideshowScreen } from '../exhibitions/slideshow-screen';
 import { OnboardingScreen, useIsFirstLaunch } from '../onboarding/onboarding-screen';
 import { ScannerScreen } from '../scanner/camera/scanner-screen';
 import { CropScreen, RecropScreen } from '../scanner/crop/crop-screens';
+import { CutOutScreen } from '../scanner/cut-out/cut-out-screen';
 import { LabelScreen } from '../scanner/labels/label-screen';
 import { ReviewScreen } from '../scanner/review/review-screen';
 import { UpgradeScreen } from '../upgrade/upgrade-screen';
@@ -32,6 +33,7 @@ export const routes = {
   Review: ReviewScreen,
   Label: LabelScreen,
   Crop: { screen: CropScreen, options: NO_SWIPE_BACK },
+  CutOut: { screen: CutOutScreen, options: NO_SWIPE_BACK },
   Recrop: { screen: RecropScreen, options: NO_SWIPE_BACK },
 
   BookEditor: BookEditorScreen,

@@ -28,6 +28,8 @@ export interface PickOptions {
   among?: string[];
   /** The first tap answers. */
   single?: boolean;
+  /** What the button does with them. */
+  verb?: string;
 }
 
 function offering(among?: string[], exclude?: string[]): (id: string) => boolean {
@@ -54,6 +56,7 @@ function Choices({
   exclude,
   among,
   single,
+  verb = 'Add',
   close,
 }: Omit<PickOptions, 'title'> & { close: Close<string[]> }): ReactNode {
   const styles = useStyles();
@@ -90,7 +93,7 @@ function Choices({
         <View style={styles.footer}>
           <SelectAll selection={picks} ids={ids} />
           <Button
-            label={picks.ids.size === 0 ? 'Add pieces' : `Add ${counted(picks.ids.size, 'piece')}`}
+            label={`${verb} ${picks.ids.size === 0 ? 'pieces' : counted(picks.ids.size, 'piece')}`}
             disabled={picks.ids.size === 0}
             onPress={() => close([...picks.ids])}
             style={styles.grow}

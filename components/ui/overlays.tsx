@@ -34,6 +34,8 @@ export function present<Answer>(render: (close: Close<Answer>) => ReactNode): Pr
   });
 }
 
+export const useHasOverlay = (): boolean => useOverlays((overlays) => overlays.length > 0);
+
 export function dismissOverlays(): void {
   for (const overlay of useOverlays.getState()) overlay.close();
 }

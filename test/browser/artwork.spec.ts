@@ -1,6 +1,7 @@
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+
 import { button, expect, heading, openApp, relaunch, sharedFile, sheet, test } from '../support/browser';
 import { expectTitles, middleOf, pick, piece, stored } from '../support/grid';
-import { decodePixels } from '../support/pictures';
 
 const stage = (page) => page.getByRole('img', { name: /Zoë/ }).last();
 const pictureBox = (page) =>
@@ -163,7 +164,11 @@ test('a piece is shared as a card, with its picture above its caption', async ({
   await button(page, 'Card with its caption').click();
   const { name, bytes } = await sharedFile(page, () => button(page, 'Share card').click());
   expect(name).toMatch(/^Our house by Zoë .* card\.jpg$/);
-  const { data, width, height } = await decodePixels(bytes);
+  const image = await loadImage(bytes);
+  const { width, height } = image;
+  const context = createCanvas(width, height).getContext('2d');
+  context.drawImage(image, 0, 0);
+  const { data } = context.getImageData(0, 0, width, height);
   const inkBetween = (top, bottom) =>
     data.subarray(4 * width * top, 4 * width * bottom).filter((value) => value < 150).length;
   expect(inkBetween(0, height - 100)).toBeGreaterThan(5000);
