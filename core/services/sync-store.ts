@@ -19,14 +19,25 @@ export type FileTransfer = SyncFile & { uri: string };
 export interface Pulled {
   /** One record may come in several versions, in any order. */
   records: SyncRecord[];
+  /** The paths of files that some device has removed. Another may still need them. */
+  removedFiles: string[];
   /** Where the next pull starts. */
   cursor: string;
   /** These are all that the cloud holds, not only its changes. */
   complete: boolean;
 }
 
-/** The owner's private cloud. Every call rejects with a `SyncPause` when the cloud can't serve it. */
+export type CloudName = 'iCloud' | 'Google Drive';
+
+/** The owner's private cloud. Every call rejects with a `SyncPause` when the cloud can't serve it, or stays silent. */
 export interface SyncStore {
+  cloudName: CloudName;
+  /** A pulled tombstone doesn't prove that the record's words are gone. Pushing it clears all that this device can see. */
+  keepsOldVersions?: boolean;
+  /** Opens the system's own question, if the cloud needs the owner's consent. False if they decline. */
+  askConsent?(): Promise<boolean>;
+  /** Starts a run of sync. Once the signal aborts, every call under way ends and no other is made. */
+  connect(signal: AbortSignal): void;
   /** Says whose cloud it is. */
   status(): Promise<{ account: string }>;
   /**
@@ -67,3 +78,5 @@ export class SyncPause extends Error {
     super(`Sync is paused: ${reason}`);
   }
 }
+
+export const unreachable = (): SyncPause => new SyncPause('unreachable');

@@ -1,4 +1,6 @@
 import chunk from 'lodash/chunk';
+import differenceBy from 'lodash/differenceBy';
+import intersectionBy from 'lodash/intersectionBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { throwIfCancelled } from '../base/work';
@@ -6,19 +8,28 @@ import { checkCopy, checkOwnCopy, isUsable } from '../merge/copies';
 import { entriesIn, fileOf, type Entry } from '../merge/entries';
 import { withIncomingFiles, type IncomingFiles } from '../merge/incoming-files';
 import type { FileTransfer, SyncFile } from '../services/sync-store';
-import { keyOf } from '../storage/tables';
+import type { Store } from '../storage/store';
+import { isPurged, keyOf } from '../storage/tables';
 import { FILES_PER_STEP, requireSameAccount, type Session } from './session';
 
 const TYPICAL_FILE_BYTES = 4 * 1024 * 1024;
 
-/** Each file that the entries name, once. */
-export const filesIn = (entries: Entry[]): SyncFile[] =>
+const eachOnce = (entries: Entry[], pathIn: (entry: Entry) => string | null | undefined): SyncFile[] =>
   uniqBy(
     entries.flatMap((entry) => {
-      const path = fileOf(entry);
+      const path = pathIn(entry);
       return path ? { path, owner: keyOf(entry) } : [];
     }),
     'path',
+  );
+
+/** The files that the entries name. */
+export const filesIn = (entries: Entry[]): SyncFile[] => eachOnce(entries, fileOf);
+
+/** The files that the tombstones among the entries had, and that no record names now. */
+export const purgedFilesIn = (store: Store, entries: Entry[]): SyncFile[] =>
+  eachOnce(entries, ({ record }) => (isPurged(record) ? record.file : null)).filter(
+    ({ path }) => !store.names(path),
   );
 
 /** A file that the cloud lacks, or that arrives damaged, is passed over. */
@@ -68,6 +79,17 @@ export async function mendLostFiles(session: Session): Promise<void> {
   }
 }
 
-/** Sends any file that the cloud has lost, as when one device purges a photo that another has just cropped again. */
-export const mendCloudFiles = (session: Session): Promise<void> =>
-  upload(session, filesIn([...entriesIn(session.storage.store.rows)]));
+/**
+ * Sends any file that the cloud has lost, as when one device purges a photo that another has just cropped again.
+ * Where it still has a purged file, as when that was on its way up during the purge, the tombstone is queued again.
+ */
+export async function checkCloudFiles(session: Session): Promise<void> {
+  const { store } = session.storage;
+  const entries = [...entriesIn(store.rows)];
+  const [named, purged] = [filesIn(entries), purgedFilesIn(store, entries)];
+  const missing = await session.cloud.missingFiles([...named, ...purged]);
+  await store.write((tx) => {
+    for (const { owner } of differenceBy(purged, missing, 'path')) tx.remove('syncMarks', owner);
+  });
+  await upload(session, intersectionBy(named, missing, 'path'));
+}

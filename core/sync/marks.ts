@@ -10,7 +10,7 @@ type Bookmark = 'account' | 'cursor' | 'unread';
 const markIn = (store: Store, id: string): string | null =>
   unlessPurged(store.rows.syncMarks.get(id))?.value ?? null;
 
-function mark(tx: Transaction, id: string, value: string): void {
+export function mark(tx: Transaction, id: string, value: string): void {
   if (tx.get('syncMarks', id)?.value !== value) tx.put('syncMarks', id, { value });
 }
 

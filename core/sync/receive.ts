@@ -8,44 +8,71 @@ import { withIncomingFiles } from '../merge/incoming-files';
 import { combineEntries, mergeEntries, type Origin } from '../merge/merge';
 import type { SyncRecord } from '../services/sync-store';
 import { SYNCED_TABLES } from '../storage/records';
-import { keyOf } from '../storage/tables';
+import { versionOf } from '../storage/stamps';
+import { isPurged, keyOf } from '../storage/tables';
+import type { Transaction } from '../storage/transaction';
 import { FORMAT_VERSION } from '../storage/upgrade';
 import { unpack } from './bodies';
 import { download, filesIn } from './files';
-import { bookmark, forgetCloud, markAsInCloud, setBookmark, sharedVersion, unreadRecords } from './marks';
+import { bookmark, forgetCloud, mark, setBookmark, sharedVersion, unreadRecords } from './marks';
 import { FILES_PER_STEP, type Session } from './session';
 
 /** A commit costs more in a larger library, so they come by the clock and not by the count of files. */
 const COMMIT_EVERY_MS = 3000;
 
-interface Arrivals {
-  /** One for each record, parents first. */
-  entries: Entry[];
-  /** The keys of those that the cloud holds in the current format. The others are sent back in it. */
-  current: Set<string>;
-  unread: SyncRecord[];
+/** All that one pull brought of one record. */
+interface Arrival {
+  /** Its versions as one. */
+  entry: Entry;
+  /** Those of its versions that came in the current format. A record with none is sent back in it. */
+  versions: string[];
+  /** Whether any version is more than a tombstone. */
+  hasWords: boolean;
 }
 
-function readAll(records: SyncRecord[]): Arrivals {
-  const [entries, current, unread] = [new Map<string, Entry>(), new Set<string>(), [] as SyncRecord[]];
+function readAll(records: SyncRecord[]): { arrivals: Arrival[]; unread: SyncRecord[] } {
+  const [arrivals, unread] = [new Map<string, Arrival>(), [] as SyncRecord[]];
   for (const record of records) {
     const { entry, version } = unpack(record.body) ?? {};
     if (entry === null) unread.push(record);
     if (!entry) continue;
-    const other = entries.get(keyOf(entry));
-    entries.set(keyOf(entry), other ? combineEntries(other, entry) : entry);
-    if (version === FORMAT_VERSION) current.add(keyOf(entry));
+    const other = arrivals.get(keyOf(entry));
+    arrivals.set(keyOf(entry), {
+      entry: other ? combineEntries(other.entry, entry) : entry,
+      versions: [
+        ...(other?.versions ?? []),
+        ...(version === FORMAT_VERSION ? [versionOf(entry.record)] : []),
+      ],
+      hasWords: holdsRecord(entry) || !!other?.hasWords,
+    });
   }
-  const inOrder = sortBy([...entries.values()], ({ table }) => SYNCED_TABLES.indexOf(table));
-  return { entries: inOrder, current, unread: uniqBy(unread, 'body') };
+  const parentsFirst = sortBy([...arrivals.values()], ({ entry }) => SYNCED_TABLES.indexOf(entry.table));
+  return { arrivals: parentsFirst, unread: uniqBy(unread, 'body') };
 }
 
-/** Takes in the cloud's changes: children, pieces and recordings as their files arrive, then all the rest at once. */
-export async function receive(session: Session): Promise<void> {
+/** Notes, after the merge, what the cloud holds of a record. If that isn't what this device holds, it is sent. */
+function noteArrival({ storage: { store }, cloud }: Session, tx: Transaction, arrival: Arrival): void {
+  const { entry, versions, hasWords } = arrival;
+  const [key, held] = [keyOf(entry), tx.row(entry.table, entry.record.id) ?? entry.record];
+  const isMarked = tx.get('syncMarks', key)?.value === versionOf(held);
+  // Where old versions linger, each device that has seen one sends the tombstone itself, and so clears it away.
+  const mustClear = hasWords || (store.rows[entry.table].has(entry.record.id) && !isMarked);
+  if (cloud.keepsOldVersions && isPurged(held) && mustClear) tx.remove('syncMarks', key);
+  else if (versions.includes(versionOf(held))) mark(tx, key, versionOf(held));
+  // An old version that turns up late doesn't undo what is known of a newer one.
+  else if (versions.length > 0 && !isMarked) mark(tx, key, versions[0]);
+}
+
+/**
+ * Takes in the cloud's changes: children, pieces and recordings as their files arrive, then all the rest at once.
+ * Returns the paths of the files that have been removed from the cloud.
+ */
+export async function receive(session: Session): Promise<string[]> {
   const { storage, cloud, onProgress } = session;
   const { store } = storage;
   const pulled = await cloud.pull(bookmark(store, 'cursor'));
-  const { entries, current, unread } = readAll([...unreadRecords(store), ...pulled.records]);
+  const { arrivals, unread } = readAll([...unreadRecords(store), ...pulled.records]);
+  const entries = arrivals.map(({ entry }) => entry);
 
   await withIncomingFiles(storage, async (incoming) => {
     const origin: Origin = { from: 'cloud', has: incoming.has, shared: (own) => sharedVersion(store, own) };
@@ -75,13 +102,11 @@ export async function receive(session: Session): Promise<void> {
     await incoming.commit((tx) => {
       mergeEntries(tx, [...ready, ...rest], origin);
       if (pulled.complete) forgetCloud(tx, 'account');
-      markAsInCloud(
-        tx,
-        entries.filter((entry) => current.has(keyOf(entry))),
-      );
+      for (const arrival of arrivals) noteArrival(session, tx, arrival);
       for (const { name } of unread) tx.remove('syncMarks', name);
       setBookmark(tx, 'unread', JSON.stringify(unread));
       setBookmark(tx, 'cursor', pulled.cursor);
     });
   });
+  return pulled.removedFiles;
 }

@@ -8,7 +8,7 @@ import { SyncPause, type PauseReason, type SyncStore } from '../services/sync-st
 import { SYNCED_TABLES } from '../storage/records';
 import type { SettingValues } from '../storage/settings';
 import type { Storage } from '../storage/storage';
-import { mendCloudFiles, mendLostFiles } from './files';
+import { checkCloudFiles, mendLostFiles } from './files';
 import { forgetCloud, queued, unreadRecords } from './marks';
 import { receive } from './receive';
 import { send } from './send';
@@ -31,7 +31,10 @@ export interface Sync {
   state: StoreApi<SyncState>;
   /** Syncs now. It never rejects: `state` says how it went. */
   run(): Promise<void>;
+  /** It stays off if the cloud needs the owner's consent and they decline. */
   setEnabled(enabled: boolean): Promise<void>;
+  /** Asks again for a consent that has been withdrawn, and syncs. */
+  allowAccess(): Promise<void>;
   /** The owner agrees to upload the library to a cloud that is another account's, or was erased. */
   startAfresh(): Promise<void>;
   /** Syncs when it is switched on, shortly after each change and once a minute, until the returned function is called. */
@@ -51,7 +54,7 @@ export function createSync(storage: Storage): Sync {
   const show = (next: SyncState): void => state.setState(next, true);
   let running: AbortController | undefined;
   let holdingOff = false;
-  /** Once a launch, the cloud is asked whether it still has every file. */
+  /** The cloud's files are held against the library's once a launch, and when it has lost one that is needed here. */
   let cloudFilesChecked = false;
 
   function pause({ reason, retryAfterMs }: SyncPause): void {
@@ -64,6 +67,13 @@ export function createSync(storage: Storage): Sync {
     }, retryAfterMs);
   }
 
+  async function queuedByFileCheck(session: Session): Promise<boolean> {
+    if (cloudFilesChecked) return false;
+    await checkCloudFiles(session);
+    cloudFilesChecked = true;
+    return !queued(store).next().done;
+  }
+
   /** Receives and sends until this device and the cloud hold the same. It can be cut short at any point. */
   async function exchange(cloud: SyncStore, signal: AbortSignal): Promise<void> {
     const session = (direction: Transfer['direction']): Session => ({
@@ -73,13 +83,13 @@ export function createSync(storage: Storage): Sync {
       onProgress: (done, total) =>
         show({ phase: 'syncing', transfer: { direction, progress: done / total } }),
     });
+    cloud.connect(signal);
     do {
       await requireSameAccount(session('receiving'));
-      await receive(session('receiving'));
+      const removedFiles = await receive(session('receiving'));
+      if (removedFiles.some(store.names)) cloudFilesChecked = false;
       await mendLostFiles(session('receiving'));
-    } while (await send(session('sending')));
-    if (!cloudFilesChecked) await mendCloudFiles(session('sending'));
-    cloudFilesChecked = true;
+    } while ((await send(session('sending'))) || (await queuedByFileCheck(session('sending'))));
     // All the rest is in step, but the user must know that something waits for an update.
     if (unreadRecords(store).length > 0) throw new SyncPause('newerVersion');
   }
@@ -95,9 +105,15 @@ export function createSync(storage: Storage): Sync {
     } catch (error) {
       if (error instanceof SyncPause) pause(error);
       else show(error instanceof CancelledError ? { phase: 'idle' } : { phase: 'failed', error });
+    } finally {
+      running.abort();
     }
     return false;
   });
+
+  settings.subscribe((now) => isOn(now) || running?.abort());
+
+  const hasConsent = async (): Promise<boolean> => (await services.syncStore?.askConsent?.()) ?? true;
 
   function runUnlessPaused(): void {
     const now = state.getState();
@@ -110,8 +126,10 @@ export function createSync(storage: Storage): Sync {
     run,
     async setEnabled(syncEnabled) {
       if (syncEnabled) requirePro(storage, 'sync');
-      await settings.update({ syncEnabled });
-      if (!syncEnabled) running?.abort();
+      if (!syncEnabled || (await hasConsent())) await settings.update({ syncEnabled });
+    },
+    async allowAccess() {
+      if (await hasConsent()) await run();
     },
     async startAfresh() {
       await store.write((tx) => forgetCloud(tx));

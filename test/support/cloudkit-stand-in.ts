@@ -7,6 +7,7 @@ import { filesOnDisk, type DeviceFiles } from './memory-sync-store';
 
 interface ServerRecord {
   body: string;
+  encryptedBody?: string;
   file?: Uint8Array;
   changeTag: number;
 }
@@ -41,9 +42,10 @@ export const ckError = (code: number, retryAfterSeconds?: number): CloudError =>
 
 const refusal = (code: number): Reply<never> => ({ errors: [ckError(code)] });
 
-const described = (name: string, { body, changeTag }: ServerRecord): CloudRecord => ({
+const described = (name: string, { body, encryptedBody, changeTag }: ServerRecord): CloudRecord => ({
   name,
   body,
+  encryptedBody,
   systemFields: String(changeTag),
 });
 
@@ -117,14 +119,18 @@ export function createCloudKitStandIn(files: DeviceFiles = filesOnDisk): {
           records.map(({ keepFile, fileUri }) => (keepFile || !fileUri ? undefined : files.read(fileUri))),
         ).catch(() => null);
         if (!uploads) return refusal(16);
+        const makesRoom = records.every(
+          ({ name, keepFile, fileUri }) => zone.get(name)?.file && !keepFile && !fileUri,
+        );
         const codes = records.map(({ name, systemFields }, index) => {
           if (zone.get(name)?.changeTag.toString() !== systemFields) return 14;
-          return server.full && index === records.length - 1 ? 25 : 22;
+          return server.full && !makesRoom && index === records.length - 1 ? 25 : 22;
         });
         if (codes.some((code) => code !== 22)) return { errors: codes.map((code) => ckError(code)) };
-        records.forEach(({ name, body, keepFile }, index) => {
+        records.forEach(({ name, body, encryptedBody, keepFile }, index) => {
           zone.set(name, {
             body,
+            encryptedBody,
             file: keepFile ? zone.get(name)?.file : uploads[index],
             changeTag: ++server.clock,
           });

@@ -25,10 +25,13 @@ export function createMemorySyncStore(): SyncStore & {
 } {
   const records = new Map<string, SyncRecord & { storedAt: number }>();
   const files = new Map<string, Uint8Array>();
+  const removedAt = new Map<string, number>();
   let clock = 0;
   return {
     records,
     files,
+    cloudName: 'iCloud',
+    connect() {},
     status: async () => ({ account: 'owner' }),
     async push(pushed) {
       for (const record of pushed) {
@@ -40,6 +43,7 @@ export function createMemorySyncStore(): SyncStore & {
     },
     pull: async (since) => ({
       records: [...records.values()].filter(({ storedAt }) => storedAt > Number(since)),
+      removedFiles: [...removedAt].flatMap(([path, at]) => (at > Number(since) ? path : [])),
       cursor: String(clock),
       complete: since === null,
     }),
@@ -53,6 +57,6 @@ export function createMemorySyncStore(): SyncStore & {
         if (bytes) await filesOnDisk.write(uri, bytes);
       }
     },
-    removeFiles: async (paths) => paths.forEach((path) => files.delete(path)),
+    removeFiles: async (paths) => paths.forEach((path) => files.delete(path) && removedAt.set(path, ++clock)),
   };
 }

@@ -31,7 +31,10 @@ export interface CloudError {
 
 export interface CloudRecord {
   name: string;
+  /** The field that isn't encrypted. */
   body: string;
+  /** Absent from a record that version 1 wrote. */
+  encryptedBody?: string;
   /** CloudKit's own fields, the change tag among them. */
   systemFields: string;
 }
@@ -45,6 +48,7 @@ export interface RecordRequest {
 export interface RecordToSave {
   name: string;
   body: string;
+  encryptedBody: string;
   /** Those of the version that it replaces. Absent for a new record. */
   systemFields?: string;
   /** Leaves the asset as it is. Otherwise it becomes the file at `fileUri`, or none. */

@@ -10,7 +10,10 @@ import {
   type SyncStore,
 } from '../../services/sync-store';
 import { checksumIn } from '../../storage/checksums';
+import { FORMAT_VERSION } from '../../storage/upgrade';
 import { pack, unpack } from '../bodies';
+import { cloudNameOf, pathNamed } from '../file-names';
+import { withDeadlines } from './deadlines';
 import {
   CK_ACCOUNT,
   CK_ERROR,
@@ -28,28 +31,42 @@ const RECORDS_PER_REQUEST = 400;
 const TRIES_ON_CONFLICT = 3;
 
 /** A file is the asset of a record of its own, whose body says whether it is still held. */
-const FILE_PREFIX = 'file.';
 const [HELD, REMOVED] = ['held', 'removed'];
-const fileRecordName = (path: string): string => FILE_PREFIX + path.replace('/', '.');
 
-type Change = Omit<RecordToSave, 'name' | 'systemFields'>;
+/** All that is left in the plain field. It makes version 1 wait for an update, where it would write over an empty one. */
+const PLAIN_BODY = JSON.stringify({ version: FORMAT_VERSION });
+/** Starts a cursor before which no record has a plain body. Any other cursor is no good, and all is read again. */
+const ALL_ENCRYPTED = 'encrypted:';
+
+type Change = Omit<RecordToSave, 'name' | 'body' | 'systemFields'>;
+
+const isPlain = ({ body, encryptedBody }: CloudRecord): boolean => !encryptedBody && body !== PLAIN_BODY;
+const bodyOf = (record: CloudRecord | undefined): string => record?.encryptedBody ?? record?.body ?? '';
 
 /** Version 1 put a file on the record that named it. It stays there, so that no library is uploaded twice. */
 function attachedTo(record: CloudRecord | undefined): string | undefined {
-  const held = record && unpack(record.body);
+  const held = record && unpack(bodyOf(record));
   return held?.version === 1 && held.entry ? fileOf(held.entry) : held?.attached;
 }
 
 /** The cloud's version and ours as one. Null if the cloud has that already, or has one that isn't understood. */
 function combinedWith(inCloud: CloudRecord | undefined, { body }: SyncRecord): Change | null {
-  const held = inCloud && unpack(inCloud.body);
-  if (!held) return { body, keepFile: true };
+  const held = inCloud && unpack(bodyOf(inCloud));
+  if (!held) return { encryptedBody: body, keepFile: true };
   const ours = unpack(body)?.entry;
   if (!held.entry || !ours) return null;
   const entry = combineEntries(held.entry, ours);
   const attached = attachedTo(inCloud) === fileOf(entry) ? fileOf(entry) : undefined;
-  const combined = pack(entry, attached).body;
-  return combined === inCloud.body ? null : { body: combined, keepFile: !!attached };
+  const encryptedBody = pack(entry, attached).body;
+  return encryptedBody === inCloud.encryptedBody ? null : { encryptedBody, keepFile: !!attached };
+}
+
+/** Moves a plain body, as it is, to the encrypted field. */
+function encrypted(inCloud: CloudRecord | undefined): Change | null {
+  if (!inCloud || !isPlain(inCloud)) return null;
+  // This pauses sync at a newer version's record, which is left alone.
+  unpack(inCloud.body);
+  return { encryptedBody: inCloud.body, keepFile: true };
 }
 
 /** Sends one request a batch, in order, and returns their values. */
@@ -68,7 +85,10 @@ async function inBatches<Item, Value>(
   return values;
 }
 
-export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
+export function createCloudKitStore(module: CloudKit): SyncStore {
+  let run: AbortSignal | undefined;
+  const cloudKit = withDeadlines(module, () => run);
+
   async function fetchAll(requests: RecordRequest[], withFiles: boolean): Promise<Map<string, CloudRecord>> {
     const found = await inBatches(requests, (batch) => cloudKit.fetchRecords(batch, withFiles), {
       harmless: CK_ERROR.unknownItem,
@@ -92,7 +112,9 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
       const records = batch.flatMap((item) => {
         const inCloud = found.get(item.name);
         const change = changeFor(inCloud, item);
-        return change ? { ...change, name: item.name, systemFields: inCloud?.systemFields } : [];
+        return change
+          ? { ...change, name: item.name, body: PLAIN_BODY, systemFields: inCloud?.systemFields }
+          : [];
       });
       if (records.length === 0) return { value: true, errors: [] };
       const reply = await cloudKit.saveRecords(records);
@@ -106,12 +128,10 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
   /** For each file, the name of the record that holds it, if any does. */
   async function holdersOf(files: SyncFile[]): Promise<(string | undefined)[]> {
     const found = await lookUp(
-      files.flatMap(({ path, owner }) =>
-        checksumIn(path) ? fileRecordName(path) : [fileRecordName(path), owner],
-      ),
+      files.flatMap(({ path, owner }) => (checksumIn(path) ? cloudNameOf(path) : [cloudNameOf(path), owner])),
     );
     return files.map(({ path, owner }) => {
-      if (found.get(fileRecordName(path))?.body === HELD) return fileRecordName(path);
+      if (bodyOf(found.get(cloudNameOf(path))) === HELD) return cloudNameOf(path);
       return attachedTo(found.get(owner)) === path ? owner : undefined;
     });
   }
@@ -124,22 +144,40 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
     return cloudKit.fetchChanges(null);
   }
 
+  /** False if iCloud is full, which must not stop changes from arriving. */
+  const encryptAll = (records: CloudRecord[]): Promise<boolean> =>
+    save(records.filter(isPlain), encrypted).then(
+      () => true,
+      (error: unknown) =>
+        error instanceof SyncPause && error.reason === 'quota' ? false : Promise.reject(error),
+    );
+
   async function pull(since: string | null): Promise<Pulled> {
+    const start = since?.startsWith(ALL_ENCRYPTED) ? since.slice(ALL_ENCRYPTED.length) : null;
     // A record that changes during the pull comes again on a later page.
-    const records = new Map<string, SyncRecord>();
-    for (let token = since; ;) {
-      const reply = await (token === null ? firstPage() : cloudKit.fetchChanges(token));
-      if (since !== null && failedWith(reply, CK_ERROR.changeTokenExpired)) return pull(null);
+    const changed = new Map<string, CloudRecord>();
+    let token = start;
+    for (let moreComing = true; moreComing;) {
+      const reply = await (token === null && since === null ? firstPage() : cloudKit.fetchChanges(token));
+      if (start !== null && failedWith(reply, CK_ERROR.changeTokenExpired)) return pull(null);
       const page = valueOf(reply);
-      for (const { name, body } of page.records)
-        if (!name.startsWith(FILE_PREFIX)) records.set(name, { name, body });
-      token = page.token;
-      if (!page.moreComing)
-        return { records: [...records.values()], cursor: token, complete: since === null };
+      for (const record of page.records) changed.set(record.name, record);
+      ({ token, moreComing } = page);
     }
+    const all = [...changed.values()];
+    return {
+      records: all.flatMap((record) =>
+        pathNamed(record.name) ? [] : { name: record.name, body: bodyOf(record) },
+      ),
+      removedFiles: all.flatMap((record) => (bodyOf(record) === REMOVED && pathNamed(record.name)) || []),
+      cursor: ((await encryptAll(all)) ? ALL_ENCRYPTED : '') + token,
+      complete: start === null,
+    };
   }
 
   return {
+    cloudName: 'iCloud',
+    connect: (signal) => void (run = signal),
     pull,
     push: (records) => save(records, combinedWith),
     async status() {
@@ -153,8 +191,9 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
     },
     upload: (files) =>
       save(
-        files.map(({ path, uri }) => ({ name: fileRecordName(path), uri })),
-        (inCloud, { uri }) => (inCloud?.body === HELD ? null : { body: HELD, keepFile: false, fileUri: uri }),
+        files.map(({ path, uri }) => ({ name: cloudNameOf(path), uri })),
+        (inCloud, { uri }) =>
+          bodyOf(inCloud) === HELD ? null : { encryptedBody: HELD, keepFile: false, fileUri: uri },
       ),
     async download(files) {
       const holders = await holdersOf(files);
@@ -165,8 +204,8 @@ export function createCloudKitStore(cloudKit: CloudKit): SyncStore {
     },
     removeFiles: (paths) =>
       save(
-        paths.map((path) => ({ name: fileRecordName(path) })),
-        (inCloud) => (inCloud?.body === HELD ? { body: REMOVED, keepFile: false } : null),
+        paths.map((path) => ({ name: cloudNameOf(path) })),
+        (inCloud) => (bodyOf(inCloud) === HELD ? { encryptedBody: REMOVED, keepFile: false } : null),
       ),
   };
 }
