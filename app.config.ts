@@ -7,8 +7,7 @@ const APP_ID = 'app.pegline';
 const CAMERA_REASON = 'Pegline uses the camera to scan artwork. The pictures stay on this device.';
 const MICROPHONE_REASON = 'Pegline uses the microphone to record the story behind a piece.';
 
-// A development build loads its code from Metro, so it alone may use the network.
-const isDevelopment = process.env.APP_VARIANT === 'development';
+// Development builds and releases share all of this, so a generated project can hold no development setting.
 const unwantedPermissions = ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
 
 const androidWidget = (size: 'Small' | 'Medium', cells: number): Widget => ({
@@ -41,6 +40,8 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Settings go into the iPhone's own backup, as the library does.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     entitlements: {
       'com.apple.security.application-groups': [`group.${APP_ID}`],
       'com.apple.developer.icloud-services': ['CloudKit'],
@@ -55,11 +56,11 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
-    blockedPermissions: [...unwantedPermissions, ...(isDevelopment ? [] : ['INTERNET'])].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: unwantedPermissions.map((name) => `android.permission.${name}`),
   },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -94,7 +95,7 @@ const config: ExpoConfig = {
       },
     ],
     '@bacons/apple-targets',
-    './plugins/without-ml-kit.js',
+    './plugins/without-library-entries.js',
   ],
   experiments: { reactCompiler: true },
 };

@@ -56,6 +56,57 @@ function inCore(part, level) {
   return { files, rules: { ...rules, ...floors } };
 }
 
+const SHIPPED = ['index.ts', '{app,components,constants,core,device,hooks}/**/*.{ts,tsx}'];
+
+/** Each ban has names that may not be used as globals, and selectors for what may not be written at all. */
+const NETWORK = {
+  message: 'Only device/drive-network.ts may use the network. See docs/privacy.md.',
+  globals: [],
+  syntax: [
+    'Identifier[name=/^(fetch|XMLHttpRequest|WebSocket|EventSource|sendBeacon|Networking)$/]',
+    'Identifier[name=/^(downloadFileAsync|uploadAsync|(create)?(UploadTask|DownloadTask|DownloadResumable))$/]',
+    'ImportSpecifier[imported.name="downloadAsync"]',
+    'MemberExpression[property.name="upload"]:not([object.name="cloud"])',
+    'Literal[value=/^(https?|wss?):/]',
+    'TemplateElement[value.raw=/^(https?|wss?):/]',
+  ],
+};
+const WAY_TO_DRIVE = { ...NETWORK, syntax: ['Literal[value=/drive-network$/]'] };
+const NOT_IN_HERMES = {
+  message: 'Hermes, the phones’ engine, lacks this.',
+  globals: [
+    'WebAssembly',
+    'SharedArrayBuffer',
+    'Atomics',
+    'FinalizationRegistry',
+    'Iterator',
+    'crypto',
+    'Buffer',
+  ],
+  syntax: [
+    'MemberExpression[property.name=/^(toSorted|fromAsync|transferToFixedLength|throwIfAborted)$/]',
+    'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+    'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+    // Iterator helpers, as in `map.values().filter(…)`.
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/]',
+    'Literal[regex.flags=/v/]',
+  ],
+};
+
+const ban = (files, ...bans) => ({
+  files,
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...bans.flatMap(({ globals, message }) => globals.map((name) => ({ name, message }))),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...bans.flatMap(({ syntax, message }) => syntax.map((selector) => ({ selector, message }))),
+    ],
+  },
+});
+
 module.exports = defineConfig([
   { ignores: ['**/.cache/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
   expo,
@@ -73,6 +124,9 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  ban(SHIPPED, NOT_IN_HERMES, NETWORK, WAY_TO_DRIVE),
+  ban(['device/sync-store.ts'], NOT_IN_HERMES, NETWORK),
+  ban(['device/drive-network.ts', 'dev/{phone,contract}/**/*.{ts,tsx}'], NOT_IN_HERMES),
   forbid(['index.ts'], UNSHIPPED),
   forbid(['app/**/*.{ts,tsx}'], [...UNSHIPPED, ...layer('device')]),
   forbid(['{components,hooks,constants}/**/*.{ts,tsx}'], [...UNSHIPPED, ...layer('device', 'app')]),

@@ -4,6 +4,7 @@ import {
   type CameraCapturedPicture,
   type CameraPictureOptions,
 } from 'expo-camera';
+import noop from 'lodash/noop';
 import { useImperativeHandle, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
@@ -17,14 +18,27 @@ type TakeStill = (options: CameraPictureOptions) => Promise<CameraCapturedPictur
 /** expo-camera hands out no preview frames, so each platform has its own way to a look at the live view. */
 export type Sampler = (camera: { takeStill: TakeStill; preview: View | null }) => Promise<Frame>;
 
-type LiveViewProps = CameraProps & { sampler: Sampler };
+/** Readies a camera that has just started for its sampler. */
+type Prepare = (preview: View | null) => Promise<void>;
 
-function LiveView({ ref, torch, onReady, onError, sampler }: LiveViewProps): ReactNode {
+type LiveViewProps = CameraProps & { sampler: Sampler; prepare?: Prepare };
+
+function LiveView({ ref, torch, onReady, onError, sampler, prepare }: LiveViewProps): ReactNode {
   const camera = useRef<CameraView>(null);
   const preview = useRef<View>(null);
   const started = useRef(false);
+  const [mayLight, setMayLight] = useState(false);
   // iOS rejects a still while another is in flight.
   const [enqueue] = useState(createQueue);
+
+  async function start(): Promise<void> {
+    // This changes the session, which would spoil a still and put out the torch. If it fails, only the outline is lost.
+    await prepare?.(preview.current).catch(noop);
+    if (!camera.current) return;
+    started.current = true;
+    setMayLight(true);
+    onReady();
+  }
 
   useImperativeHandle(ref, () => {
     const takeStill: TakeStill = (options) =>
@@ -46,11 +60,8 @@ function LiveView({ ref, torch, onReady, onError, sampler }: LiveViewProps): Rea
         ref={camera}
         ratio="4:3"
         animateShutter={false}
-        enableTorch={torch}
-        onCameraReady={() => {
-          started.current = true;
-          onReady();
-        }}
+        enableTorch={torch && mayLight}
+        onCameraReady={() => void start()}
         onMountError={onError}
         style={StyleSheet.absoluteFill}
       />
@@ -72,8 +83,8 @@ function LiveViewWhileActive(props: LiveViewProps): ReactNode {
   return active && <LiveView {...props} />;
 }
 
-export const createCamera = (sampler: Sampler): Camera => ({
+export const createCamera = (sampler: Sampler, prepare?: Prepare): Camera => ({
   requestAccess: async () => (await Permissions.requestCameraPermissionsAsync()).granted,
   hasAccess: async () => (await Permissions.getCameraPermissionsAsync()).granted,
-  View: (props) => <LiveViewWhileActive {...props} sampler={sampler} />,
+  View: (props) => <LiveViewWhileActive {...props} sampler={sampler} prepare={prepare} />,
 });

@@ -3,14 +3,15 @@ import { Platform } from 'react-native';
 import type { CaptureServices } from '@/hooks/capture-services';
 
 import { createCamera } from './camera';
-import { sampleStill, sampleSurface } from './camera-samplers';
+import { attachToSession, sampleSession, sampleSurface } from './camera-samplers';
 import { pickPhotos, recoverPickedPhotos } from './photo-picker';
+import { leavingNoCopies } from './picker-cache';
 import { scanWithSystem } from './system-scanner';
 
 export const captureServices: CaptureServices = {
-  pickPhotos,
-  recoverPickedPhotos,
+  pickPhotos: () => leavingNoCopies(pickPhotos),
+  recoverPickedPhotos: () => leavingNoCopies(recoverPickedPhotos),
   ...(Platform.OS === 'ios'
-    ? { camera: createCamera(sampleStill), scanWithSystem }
+    ? { camera: createCamera(sampleSession, attachToSession), scanWithSystem }
     : { camera: createCamera(sampleSurface) }),
 };

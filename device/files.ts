@@ -1,8 +1,11 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { FileStore } from '@/core/services';
 import { EXPORT_FOLDERS } from '@/core/storage/folders';
+
+import { deleteCopies, isPickerCopy } from './picker-cache';
 
 /** iOS puts the whole document folder in the device's backup, so what can be made again is kept out of it. */
 const homeOf = (path: string): Directory =>
@@ -35,9 +38,17 @@ export const files: FileStore = {
     const handle = file.open(FileMode.WriteOnly);
     return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
   },
-  // For a file of unknown type, Android's picker makes no copy: the address is that of the user's own document.
-  adopt: async (uri, path) =>
-    uri.startsWith('content:') ? new File(uri).copy(withFolder(path)) : new File(uri).move(withFolder(path)),
+  async adopt(uri, path) {
+    // For a file of unknown type, Android's picker makes no copy: the address is that of the user's own document.
+    if (uri.startsWith('content:')) return new File(uri).copy(withFolder(path));
+    try {
+      await new File(uri).move(withFolder(path));
+    } catch (error) {
+      // The photo is still in the user's own library. A recording is the only copy, and stays.
+      if (isPickerCopy(uri)) deleteCopies([uri]);
+      throw error;
+    }
+  },
   move: async (from, to) => fileAt(from).move(withFolder(to), { overwrite: true }),
   async remove(path) {
     const file = fileAt(path);
@@ -47,14 +58,15 @@ export const files: FileStore = {
     const file = fileAt(path);
     return file.exists ? file.size : null;
   },
+  // Only the library's older calls list and measure a folder away from the JavaScript thread.
   async list(folder) {
-    const directory = new Directory(homeOf(folder), folder);
-    // `list()` would build a native object for each of thousands of files.
-    return directory.exists ? (directory.info().files ?? []) : [];
+    const { exists, uri } = new Directory(homeOf(folder), folder);
+    return exists ? readDirectoryAsync(uri) : [];
   },
   async folderSize(folder) {
-    const directory = new Directory(homeOf(folder), folder);
-    return directory.exists ? (directory.size ?? 0) : 0;
+    const { exists, uri } = new Directory(homeOf(folder), folder);
+    const info = exists ? await getInfoAsync(uri) : undefined;
+    return info?.exists ? info.size : 0;
   },
   freeSpace: async () => Paths.availableDiskSpace,
 };

@@ -1,13 +1,17 @@
+import { requireNativeModule } from 'expo';
 import { Directory, type File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { UserError } from '@/core/base/errors';
 import type { Listing, PickedFile, PickedFolder } from '@/core/services/picked-folder';
+
+import { coordinatedFolder, type CoordinatedFiles } from './coordinated-folder';
 
 /** How iOS and Android each report a picker that was closed. */
 const CANCELLED = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
 /** A listing gives addresses only. These hold the file's name; those of Android's cloud drives don't. */
-const NAMED_ADDRESS = /^(file:|content:\/\/com\.android\.externalstorage\.documents\/)/;
+const NAMED_ADDRESS = 'content://com.android.externalstorage.documents/';
 
 const BUSY_MS = 50;
 let restedAt = 0;
@@ -24,7 +28,7 @@ async function politely<Result>(call: () => Result): Promise<Result> {
 /** At the top of one of Android's drives, the address ends in `drive:name`. */
 const nameOf = ({ name }: File | Directory): string => name.slice(name.indexOf(':') + 1);
 
-const pickedFile = (file: File): PickedFile => ({
+const androidFile = (file: File): PickedFile => ({
   size: () => politely(() => file.size),
   bytes: () => file.bytes(),
   text: () => file.text(),
@@ -36,18 +40,18 @@ const pickedFile = (file: File): PickedFile => ({
 function list(directory: Directory): Listing {
   const listing: Listing = { files: new Map(), folders: new Map() };
   for (const item of directory.list()) {
-    if (item instanceof Directory) listing.folders.set(nameOf(item), pickedFolder(item));
-    else listing.files.set(nameOf(item), pickedFile(item));
+    if (item instanceof Directory) listing.folders.set(nameOf(item), androidFolder(item));
+    else listing.files.set(nameOf(item), androidFile(item));
   }
   return listing;
 }
 
-const pickedFolder = (directory: Directory): PickedFolder => ({
+const androidFolder = (directory: Directory): PickedFolder => ({
   name: nameOf(directory),
   list: () => politely(() => list(directory)),
-  createFolder: (name) => politely(() => pickedFolder(directory.createDirectory(name))),
+  createFolder: (name) => politely(() => androidFolder(directory.createDirectory(name))),
   // Given any other type, Android may add an extension of its own to the name.
-  createFile: (name) => politely(() => pickedFile(directory.createFile(name, 'application/octet-stream'))),
+  createFile: (name) => politely(() => androidFile(directory.createFile(name, 'application/octet-stream'))),
 });
 
 /** iOS grants the folder only until the app quits, so it is picked each time. */
@@ -56,10 +60,13 @@ export async function pickFolder(): Promise<PickedFolder | null> {
     if (CANCELLED.includes(error.code ?? '')) return null;
     throw error;
   });
-  if (directory && !NAMED_ADDRESS.test(directory.uri)) {
+  if (!directory) return null;
+  if (Platform.OS === 'ios')
+    return coordinatedFolder(requireNativeModule<CoordinatedFiles>('CoordinatedFiles'), directory);
+  if (!directory.uri.startsWith(NAMED_ADDRESS)) {
     throw new UserError(
       'Pegline can’t use that place. Choose a folder in the phone’s storage, or on an SD card or USB drive.',
     );
   }
-  return directory && pickedFolder(directory);
+  return androidFolder(directory);
 }

@@ -1,10 +1,15 @@
-import { requireOptionalNativeModule } from 'expo';
+import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
 
 import type { SyncStore } from '@/core/services/sync-store';
 import type { CloudKit } from '@/core/sync/cloudkit/native';
 import { createCloudKitStore } from '@/core/sync/cloudkit/store';
+import type { DriveToken } from '@/core/sync/drive/native';
+import { createDriveStore } from '@/core/sync/drive/store';
 
-const cloudKit = requireOptionalNativeModule<CloudKit>('PrivateCloud');
+import { driveNetwork } from './drive-network';
 
-/** The module is linked on iOS alone. */
-export const syncStore: SyncStore | undefined = cloudKit ? createCloudKitStore(cloudKit) : undefined;
+export const createSyncStore = (): SyncStore =>
+  Platform.OS === 'ios'
+    ? createCloudKitStore(requireNativeModule<CloudKit>('PrivateCloud'))
+    : createDriveStore(requireNativeModule<DriveToken>('DriveToken'), driveNetwork);

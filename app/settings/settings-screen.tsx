@@ -13,6 +13,7 @@ import { PAPER_NAMES } from '@/core/books/paper';
 import { listChildren } from '@/core/library/children';
 import { DAYS_KEPT } from '@/core/library/countdown';
 import { listDeleted } from '@/core/library/recently-deleted';
+import type { CloudName } from '@/core/services/sync-store';
 import { usePegline, useRecords, useSetting } from '@/hooks/pegline';
 import { version } from '@/package.json';
 
@@ -23,16 +24,25 @@ import { PlanCard } from './plan-card';
 import { StorageCard } from './storage-card';
 import { SupportRow } from './support-row';
 
-const PRIVACY_NOTE = [
+const SYNC_PLACES: Record<CloudName, string> = {
+  iCloud: 'which keeps them encrypted in your own iCloud',
+  'Google Drive':
+    'which keeps them in a hidden folder in your own Google Drive. Pegline sees nothing else there',
+};
+
+const privacyNote = (cloud: CloudName | undefined): string[] => [
   'Pictures, names and voice notes are kept on this device. Pegline collects nothing, and removes the location from every photo.',
+  cloud
+    ? `They leave only when you share them, make a backup or turn on sync, ${SYNC_PLACES[cloud]}.`
+    : 'They leave only when you share them or make a backup.',
   Platform.OS === 'ios'
-    ? 'They leave only when you share them, make a backup or turn on sync. Your own iPhone or iPad backup includes them too.'
-    : 'They leave only when you share them or make a backup. The system’s own backup leaves them out, so make one here now and then.',
+    ? 'Your own iPhone or iPad backup includes them too.'
+    : 'The system’s own backup leaves them out, so make one here now and then.',
 ];
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { settings } = usePegline();
+  const { settings, services } = usePegline();
   const reportError = useReportError();
   const children = useRecords(listChildren);
   const deleted = useRecords(listDeleted).length;
@@ -69,7 +79,7 @@ export function SettingsScreen(): ReactNode {
 
       <Section title="About">
         <Panel icon="shield-checkmark-outline" label="Privacy" detail="No account, no tracking">
-          {PRIVACY_NOTE.map((paragraph) => (
+          {privacyNote(services.syncStore?.cloudName).map((paragraph) => (
             <Text key={paragraph} variant="small">
               {paragraph}
             </Text>

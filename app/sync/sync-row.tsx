@@ -4,12 +4,13 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
-import { useReportError } from '@/components/use-action';
+import { useAction } from '@/components/use-action';
 import type { SyncState } from '@/core/sync/sync';
 import { useIsPro, usePegline, useSetting } from '@/hooks/pegline';
 
 import { when } from '../backup/when';
 import { SyncNotice } from './sync-notice';
+import { SYNCED_DEVICES } from './synced-devices';
 
 function statusOf(state: SyncState, lastSyncAt: number | null): string {
   const last = lastSyncAt === null ? 'Not synced yet' : `Last synced ${when(lastSyncAt)}`;
@@ -23,7 +24,7 @@ function statusOf(state: SyncState, lastSyncAt: number | null): string {
 export function SyncRow(): ReactNode {
   const { services, sync } = usePegline();
   const navigation = useNavigation();
-  const reportError = useReportError();
+  const { run } = useAction();
   const state = useStore(sync.state);
   const isPro = useIsPro();
   const isOn = useSetting('syncEnabled') && isPro;
@@ -34,21 +35,22 @@ export function SyncRow(): ReactNode {
       <Row
         icon="cloud-offline-outline"
         label="Sync isn’t available"
-        detail="It needs an iPhone or iPad. Use Backup to move your library."
+        detail="It needs a phone or tablet. Use Backup to move your library."
         onPress={() => navigation.navigate('Backup')}
       />
     );
   }
-  const offer = isPro ? 'The same art on all your devices' : 'Part of Pro';
+  const { cloudName } = services.syncStore;
+  const offer = isPro ? `The same art on your ${SYNCED_DEVICES[cloudName]}` : 'Part of Pro';
   return (
     <>
       <Row
         role="switch"
         icon={isOn && state.phase === 'idle' ? 'cloud-done-outline' : 'cloud-outline'}
-        label="iCloud sync"
+        label={`${cloudName} sync`}
         detail={isOn ? statusOf(state, lastSyncAt) : offer}
         checked={isOn}
-        onPress={() => void sync.setEnabled(!isOn).catch(reportError)}
+        onPress={() => run(() => sync.setEnabled(!isOn))}
       />
       {isOn && (state.phase === 'idle' || state.phase === 'syncing') && (
         <Button
@@ -59,7 +61,7 @@ export function SyncRow(): ReactNode {
           onPress={sync.run}
         />
       )}
-      {isOn && <SyncNotice state={state} />}
+      {isOn && <SyncNotice state={state} cloud={services.syncStore} />}
     </>
   );
 }

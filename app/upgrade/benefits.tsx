@@ -4,19 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { RowLine, type Line } from '@/components/ui/row';
+import type { CloudName } from '@/core/services/sync-store';
 import { useServices } from '@/hooks/services';
 
-const SYNC: Line = {
+import { SYNCED_DEVICES } from '../sync/synced-devices';
+
+const syncThrough = (cloud: CloudName): Line => ({
   icon: 'cloud-outline',
   label: 'Sync',
-  detail: 'Your own devices, through your iCloud',
-};
+  detail: `Your ${SYNCED_DEVICES[cloud]}, through your ${cloud}`,
+});
 
-const BENEFITS: Line[] = [
+const benefitsWith = (cloud: CloudName | undefined): Line[] => [
   { icon: 'infinite-outline', label: 'No limits', detail: 'Children, albums, exhibitions and books' },
   { icon: 'print-outline', label: 'Print-ready books', detail: '300 dpi, with no watermark' },
   { icon: 'mic-outline', label: 'Voice notes', detail: 'Each story, in their own words' },
-  SYNC,
+  ...(cloud ? [syncThrough(cloud)] : []),
   { icon: 'chatbubble-ellipses-outline', label: 'Priority support', detail: 'Your questions come first' },
 ];
 
@@ -25,7 +28,7 @@ export function Benefits({ owned }: { owned: boolean }): ReactNode {
   const { syncStore } = useServices();
   return (
     <Card role="list" tabIndex={0} style={styles.card}>
-      {BENEFITS.filter((benefit) => benefit !== SYNC || syncStore).map((benefit) => (
+      {benefitsWith(syncStore?.cloudName).map((benefit) => (
         <View key={benefit.label} role="listitem">
           <RowLine {...benefit}>
             {owned && <Icon name="checkmark-circle" size={22} color="success" />}

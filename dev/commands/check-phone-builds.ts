@@ -3,11 +3,29 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
+import memoize from 'lodash/memoize';
+
 import { scratchFolder } from '../node/services';
 import { ROOT, runExpo } from '../server/expo';
 import { command } from './command';
 
 const PLATFORMS = ['ios', 'android'];
+const SCENE_DELEGATE = 'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift';
+const WIDGET_DRAWING =
+  'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java';
+
+type Platform = 'apple' | 'android';
+type ModuleConfig = { platforms: Platform[] } & Record<Platform, { modules: string[] }>;
+
+const linked = memoize(
+  (platform: Platform, question: string = 'resolve'): string =>
+    execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/autolinking'), question, '--platform', platform, '--json'],
+      { cwd: ROOT, encoding: 'utf8' },
+    ),
+  (...args) => args.join(),
+);
 
 async function checkBundles(): Promise<void> {
   const out = join(ROOT, '.cache/bundles');
@@ -40,30 +58,56 @@ async function checkBundles(): Promise<void> {
 
 function checkAndroid(read: (path: string) => string): void {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
-  const permissions = ['INTERNET', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+  const permissions = ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
   for (const name of [
     ...permissions.map((permission) => `android.permission.${permission}`),
     'com.google.mlkit.vision.DEPENDENCIES',
+    'com.reactnativeandroidwidget.RNWidgetImageProvider',
   ]) {
     assert.match(manifest, new RegExp(`android:name="${name}"[^>]*tools:node="remove"`));
   }
-  for (const name of ['CAMERA', 'RECORD_AUDIO'])
+  for (const name of ['CAMERA', 'RECORD_AUDIO', 'INTERNET'])
     assert.match(manifest, new RegExp(`android.permission.${name}"/>`));
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /android:scheme="pegline"/);
-  assert.doesNotMatch(manifest, /FOREGROUND_SERVICE/);
+  assert.doesNotMatch(manifest, /FOREGROUND_SERVICE|usesCleartextTraffic|debuggable/);
   for (const size of ['Small', 'Medium'])
     assert.match(manifest, new RegExp(`<receiver android:name="[\\w.]*Art${size}"`));
   assert.match(read('android/gradle.properties'), /barcode-scanner-enabled=false/);
 
-  const autolinking = require.resolve('expo/bin/autolinking');
-  const linked = (...args: string[]): string =>
-    execFileSync(process.execPath, [autolinking, ...args, '--platform', 'android', '--json'], {
-      cwd: ROOT,
-      encoding: 'utf8',
-    });
-  assert.doesNotMatch(linked('react-native-config'), /document-scanner/);
-  assert.match(linked('resolve'), /"buildFromSource":\["expo-camera"\]/);
+  assert.doesNotMatch(
+    read(WIDGET_DRAWING),
+    /setImageViewUri/,
+    'The widget library isn’t patched. Run `npm ci`.',
+  );
+
+  assert.doesNotMatch(linked('android', 'react-native-config'), /document-scanner/);
+  assert.match(linked('android'), /"buildFromSource":\["expo-camera"\]/);
+}
+
+/** Each module of ours is linked on the platforms that it names. */
+function checkModules(read: (path: string) => string): void {
+  for (const folder of readdirSync(join(ROOT, 'modules'))) {
+    const config = JSON.parse(read(`modules/${folder}/expo-module.config.json`)) as ModuleConfig;
+    for (const platform of config.platforms)
+      for (const name of config[platform].modules)
+        assert(linked(platform).includes(`"${name}"`), `${name} isn’t linked.`);
+  }
+}
+
+/** Expo's scene delegate starts the app, and passes a link to React Native whether the app was open or not. */
+function checkScenes(read: (path: string) => string): void {
+  assert.match(
+    read('ios/Pegline/Info.plist'),
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+  );
+  const appDelegate = read('ios/Pegline/AppDelegate.swift');
+  assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /UIWindow\(|startReactNative/);
+  assert.match(appDelegate, /RCTLinkingManager\.application\(app, open: url/);
+  const sceneDelegate = read(SCENE_DELEGATE);
+  assert.match(sceneDelegate, /launchOptions\(\s*url: connectionOptions\.urlContexts/);
+  assert.match(sceneDelegate, /openURLContexts[^}]*forwarder\.open\(url/);
 }
 
 function checkIos(read: (path: string) => string): void {
@@ -71,6 +115,7 @@ function checkIos(read: (path: string) => string): void {
   for (const use of ['Camera', 'Microphone'])
     assert.match(plist, new RegExp(`NS${use}UsageDescription</key>\\s*<string>Pegline`));
   assert.match(plist, /<string>pegline<\/string>/);
+  assert.match(plist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
   assert.doesNotMatch(plist, /UIBackgroundModes|NSLocation|NSUserTracking/);
 
   const app = read('ios/Pegline/Pegline.entitlements');
@@ -103,7 +148,10 @@ async function checkNativeProjects(): Promise<void> {
     const read = (path: string): string => readFileSync(join(copy, path), 'utf8');
     checkAndroid(read);
     checkIos(read);
+    checkScenes(read);
+    checkModules(read);
     console.log('The manifest, Info.plist and entitlements keep the privacy promise.');
+    console.log('iOS uses the scene life cycle, and every module of ours is linked.');
   } finally {
     rmSync(copy, { recursive: true, force: true });
   }

@@ -3,7 +3,9 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { toast } from '@/components/ui/toast';
 import type { CloudKit } from '@/core/sync/cloudkit/native';
 import { createCloudKitStore } from '@/core/sync/cloudkit/store';
-import { openDatabase } from '@/device/database';
+import type { DriveNetwork, DriveToken } from '@/core/sync/drive/native';
+import { createDriveStore } from '@/core/sync/drive/store';
+import { databaseOpener, LIBRARY_DATABASE } from '@/device/database';
 import { portableServices } from '@/device/portable';
 import type { Services } from '@/hooks/services';
 
@@ -18,6 +20,7 @@ declare global {
   interface Window {
     /** A browser has no sync, unless a test leaves a stand-in here before the app starts. */
     cloudKit?: CloudKit;
+    drive?: { auth: DriveToken; network: DriveNetwork };
   }
 }
 
@@ -27,16 +30,21 @@ window.addEventListener('keyup', ({ key }) => key === 'Escape' && [...backHandle
 
 export const billing = createLocalBilling(portableServices.keyValues);
 
+/** In a browser the database is no file that could be moved. */
+export const browserDatabase = (name: string): Services['openDatabase'] =>
+  databaseOpener(name, () => deleteDatabaseAsync(name));
+
 export const webServices: Services = {
   ...portableServices,
   ...captureServices,
   files,
-  // In a browser the database is no file that could be moved.
-  openDatabase: () => openDatabase(() => deleteDatabaseAsync('pegline.db')),
+  openDatabase: browserDatabase(LIBRARY_DATABASE),
   pixels,
   billing,
   pickFolder,
-  syncStore: window.cloudKit && createCloudKitStore(window.cloudKit),
+  syncStore: window.drive
+    ? createDriveStore(window.drive.auth, window.drive.network)
+    : window.cloudKit && createCloudKitStore(window.cloudKit),
   DayPicker,
   decoder,
   printer: {

@@ -1,5 +1,5 @@
 import { button, expect, heading, openApp, openTab, relaunch, sheet, test } from '../support/browser';
-import { connectCloud } from '../support/browser-cloud';
+import { connectCloud, connectDrive } from '../support/browser-cloud';
 
 const toggle = (page) => page.getByRole('switch', { name: /iCloud sync/ });
 const returnToApp = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
@@ -14,7 +14,7 @@ async function switchOn(page, conditions = {}) {
   return server;
 }
 
-test('without iCloud, Settings says that sync isn’t available and leads to Backup', async ({ page }) => {
+test('without a cloud, Settings says that sync isn’t available and leads to Backup', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Settings');
   await button(page, /^Sync isn’t available/).click();
@@ -61,4 +61,29 @@ test('a different iCloud account gets nothing until the owner agrees', async ({ 
   await button(page, 'Sync with this account').click();
   await button(sheet(page), 'Upload').click();
   await expect.poll(() => server.zones.get('another')?.size).toBe(server.zones.get('owner').size);
+});
+
+test('on Android, Upgrade and Settings name Google Drive, and sync asks for access', async ({ page }) => {
+  const server = Object.assign(await connectDrive(page), { consent: 'willGive' });
+  const driveToggle = page.getByRole('switch', { name: /Google Drive sync/ });
+  await openApp(page, { samples: { pieces: 2 } });
+  await openTab(page, 'Settings');
+  await expect(page.getByText('a hidden folder in your own Google Drive')).toBeVisible();
+  await driveToggle.click();
+  await expect(page.getByText('Your Android devices, through your Google Drive')).toBeVisible();
+  await expect(page.getByText('iCloud')).toHaveCount(0);
+
+  await page.evaluate(() => window.dev.setStore({ owned: true }));
+  await relaunch(page);
+  await openTab(page, 'Settings');
+  expect(server).toMatchObject({ requests: 0, consent: 'willGive' });
+  await driveToggle.click();
+  await expect(driveToggle).toContainText('Last synced');
+  expect(server.uploads).toBe(2);
+
+  server.consent = 'willGive';
+  await returnToApp(page);
+  await expect(page.getByText('Pegline has no access to its folder')).toBeVisible();
+  await button(page, 'Allow access').click();
+  await expect(button(page, 'Sync now')).toBeVisible();
 });
