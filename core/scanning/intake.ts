@@ -56,7 +56,9 @@ export function createIntake(storage: Storage): Intake {
 
   async function read(shot: Shot): Promise<void> {
     await fetchPicked(storage, shot);
-    const photo = await readPhoto(services, { path: shot.rawPath, name: shot.name });
+    const { rawPath: path, name, rotation, colour } = shot;
+    const start = { autoCrop: shot.autoCrop && !shot.precropped, rotation, colour, lightHint: null };
+    const photo = await readPhoto(services, { path, name }, start);
     const sameAsOriginal = shot.source === 'import' ? await findOlderCopy(photo.original) : null;
     await makeDrafts(storage, shot.id, { ...photo, sameAsOriginal });
   }

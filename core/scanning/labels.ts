@@ -33,37 +33,40 @@ export function labelsById(storage: Storage, records: Snapshot, id: string): Lab
   return card ? labelsOf(card, choicesOf(storage, records)) : records.artworks.get(id);
 }
 
-/** Returns the edit that takes it back. */
-function label(tx: Transaction, id: string, labels: Partial<Labels>): (later: Transaction) => void {
+/** The edit that takes another back. */
+type Reversal = (tx: Transaction) => void;
+
+function labelCard(tx: Transaction, card: Card, own: Partial<OwnLabels>): Reversal {
+  updateCard(tx, card.id, own);
+  return (later) => updateCard(later, card.id, pick(card, Object.keys(own)));
+}
+
+function labelPiece(tx: Transaction, id: string, labels: Partial<Labels>): Reversal {
   const card = cardOf(tx.before, id);
-  if (card) {
-    const own: Partial<OwnLabels> = { ...labels, ...('childId' in labels && { ownChild: true }) };
-    updateCard(tx, id, own);
-    return (later) => updateCard(later, id, pick(card, Object.keys(own)));
-  }
+  if (card) return labelCard(tx, card, { ...labels, ...('childId' in labels && { ownChild: true }) });
   const before = pick(tx.get('artworks', id), Object.keys(labels));
   tx.update('artworks', id, labels);
   return (later) => later.update('artworks', id, before);
 }
 
-/** Labels cards or saved pieces. */
-export async function labelPieces({ store }: Storage, ids: string[], edit: Partial<Labels>): Promise<Undo> {
-  const reversals = await store.write(
-    (tx) => {
-      const labels = checked(labelsRule, edit);
-      if (labels.childId) labels.childId = existingId(tx, 'children', labels.childId);
-      return ids.map((id) => label(tx, id, labels));
-    },
-    { showAtOnce: true },
-  );
+async function withUndo({ store }: Storage, edit: (tx: Transaction) => Reversal[]): Promise<Undo> {
+  const reversals = await store.write(edit, { showAtOnce: true });
   return () => store.write((tx) => reversals.forEach((reverse) => reverse(tx)));
 }
 
+/** Labels cards or saved pieces. */
+export const labelPieces = (storage: Storage, ids: string[], edit: Partial<Labels>): Promise<Undo> =>
+  withUndo(storage, (tx) => {
+    const labels = checked(labelsRule, edit);
+    if (labels.childId) labels.childId = existingId(tx, 'children', labels.childId);
+    return ids.map((id) => labelPiece(tx, id, labels));
+  });
+
+const AS_THE_BATCH = { childId: { ownChild: false, childId: null }, madeOn: { madeOn: null } };
+
 /** Drops every card's own child or date, so that the batch's counts for all. */
-export function followBatch({ store }: Storage, field: keyof ChildAndDate): Promise<void> {
-  const patch = field === 'childId' ? { ownChild: false, childId: null } : { madeOn: null };
-  return store.write((tx) => everyCard(tx).forEach(({ id }) => updateCard(tx, id, patch)));
-}
+export const followBatch = (storage: Storage, field: keyof ChildAndDate): Promise<Undo> =>
+  withUndo(storage, (tx) => everyCard(tx).map((card) => labelCard(tx, card, AS_THE_BATCH[field])));
 
 function beginPile(storage: Storage, tx: Transaction, next: Partial<ChildAndDate>): void {
   const batch = choicesOf(storage, tx.before);

@@ -1,68 +1,83 @@
+import isEqual from 'lodash/isEqual';
 import minBy from 'lodash/minBy';
 
 import { distance } from '../base/geometry';
-import type { Crop } from '../base/recipe';
+import { largestOf, UNCROPPED, type Crop } from '../base/recipe';
+import { writePreview } from '../pictures/picture-files';
+import type { PieceChecks } from '../pixels/checks/check-piece';
 import { cardSchema, type Draft, type Shot } from '../storage/local-records';
 import type { Storage } from '../storage/storage';
 import type { Fields } from '../storage/tables';
 import type { Transaction } from '../storage/transaction';
-import { cropAt } from './adjustments';
+import { findRepeat } from './likeness';
 import { centreOf } from './piece-outlines';
 import { addSiblings, foundAs } from './pieces';
 import type { ReadPhoto } from './read-photo';
 
-interface FoundPiece {
-  crop: Crop;
+type Photo = ReadPhoto & Pick<Draft, 'sameAsOriginal'>;
+
+/** A photo's files, once they are on disk. */
+interface Stored {
+  original: Pick<Draft, 'originalPath' | 'originalWidth' | 'originalHeight' | 'standIn'>;
+  /** One for each of the photo's cards. */
+  previews: Fields<'pictures'>[];
 }
 
-/** A photo that has been read, and whose original is on disk. */
-type StoredPhoto = ReadPhoto & Pick<Draft, 'originalPath' | 'sameAsOriginal'>;
-
-/** The pieces that get a card now. A retake stays one card: the piece that lies where the old one did. */
-function piecesToShow(tx: Transaction, shot: Shot, pieces: FoundPiece[]): FoundPiece[] {
+/** The found piece that each new card stands for. A retake stays one card: the piece that lies where the old one did. */
+function piecesFor(tx: Transaction, shot: Shot, found: Crop[]): (Crop | null)[] {
   const retaken = shot.replaces && tx.get('drafts', shot.replaces);
-  if (!retaken) return shot.autoCrop ? pieces : pieces.slice(0, 1);
-  const nearest = minBy(pieces, ({ crop }) => distance(centreOf(crop.cropQuad), centreOf(retaken.cropQuad)));
-  return nearest ? [nearest] : [];
+  if (retaken)
+    return [minBy(found, ({ cropQuad }) => distance(centreOf(cropQuad), centreOf(retaken.cropQuad))) ?? null];
+  return shot.autoCrop && found.length > 0 ? found : [largestOf(found)];
 }
 
-function replaceShot(storage: Storage, tx: Transaction, shot: Shot, photo: StoredPhoto): Draft[] {
-  const { original, originalPath, sameAsOriginal, finding, takenOn } = photo;
-  const found = shot.precropped ? [] : finding.pieces.map((quad) => ({ crop: cropAt(quad) }));
-  const [first, ...others] = piecesToShow(tx, shot, found).map(({ crop }): Partial<Fields<'drafts'>> => ({
-    ...foundAs(crop),
-    ...(shot.autoCrop && crop),
-  }));
+function replaceShot(storage: Storage, tx: Transaction, shot: Shot, photo: Photo, stored: Stored): void {
+  const isScan = shot.source === 'scan';
+  const found = shot.precropped ? [] : photo.found;
+  // An import that was tidied while it was being read has none.
+  const cardIndexOf = ({ cropQuad }: Crop): number =>
+    photo.cards.findIndex(({ look }) => isEqual(look.cropQuad, cropQuad));
+
   tx.remove('shots', shot.id);
   if (shot.replaces) tx.update('drafts', shot.replaces, { binned: true });
+  const earlier = tx.all('drafts').filter(({ binned }) => !binned);
+  const faultsIn = (checks: PieceChecks | undefined): Partial<Fields<'drafts'>> =>
+    checks && isScan ? { ...checks, repeatOf: findRepeat(checks.fingerprint, earlier) } : {};
+
+  const [first, ...others] = piecesFor(tx, shot, found).map((piece) => {
+    const crop = (shot.autoCrop && piece) || UNCROPPED;
+    return { ...crop, ...foundAs(piece), ...faultsIn(photo.cards[cardIndexOf(crop)]?.checks) };
+  });
   const draft = tx.put('drafts', shot.id, {
     ...cardSchema.parse(shot),
-    originalPath,
-    originalWidth: original.width,
-    originalHeight: original.height,
-    sameAsOriginal,
-    foundQuad: null,
-    foundPieces: found.length > 1 ? found.map(({ crop }) => crop) : [],
-    doubtful: !shot.precropped && finding.doubtful,
-    takenOn: shot.source === 'import' ? takenOn : null,
+    ...stored.original,
+    sameAsOriginal: photo.sameAsOriginal,
+    foundPieces: found.length > 1 ? found : [],
+    doubtful: !shot.precropped && photo.finding.doubtful,
+    takenOn: isScan ? null : photo.takenOn,
     ...first,
   });
-  return [draft, ...addSiblings(storage, tx, draft, others)];
+  for (const piece of [draft, ...addSiblings(storage, tx, draft, others)]) {
+    const preview = stored.previews[cardIndexOf(piece)];
+    if (preview) tx.put('pictures', piece.id, preview);
+  }
 }
 
-/** Stores a shot's photo once, and puts a draft for each of its pieces in the shot's place. */
-export function makeDrafts(
-  storage: Storage,
-  id: string,
-  photo: Omit<StoredPhoto, 'originalPath'>,
-): Promise<void> {
+/** Stores a shot's photo once, and puts in the shot's place a draft for each piece, with a small first picture. */
+export function makeDrafts(storage: Storage, id: string, photo: Photo): Promise<void> {
   const { store, fileKeeper } = storage;
+  const { bytes, width, height } = photo.original;
   return fileKeeper.withNewFiles(async (newFiles) => {
-    const originalPath = await newFiles.write('originals', 'jpg', photo.original.bytes);
-    const drafts = await store.write((tx) => {
+    const originalPath = await newFiles.write('originals', 'jpg', bytes);
+    const original = { originalPath, originalWidth: width, originalHeight: height, standIn: false };
+    const previews: Stored['previews'] = [];
+    for (const { look, preview } of photo.cards)
+      previews.push(await writePreview(newFiles, { ...original, ...look }, preview));
+    await store.write((tx) => {
       const shot = tx.get('shots', id);
-      return shot && replaceShot(storage, tx, shot, { ...photo, originalPath });
+      if (shot) replaceShot(storage, tx, shot, photo, { original, previews });
     });
-    if (!drafts) await fileKeeper.discard([originalPath]);
+    const written = [originalPath, ...previews.flatMap(({ imagePath, thumbPath }) => [imagePath, thumbPath])];
+    await fileKeeper.discard(written.filter((path) => !store.names(path)));
   });
 }

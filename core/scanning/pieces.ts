@@ -13,8 +13,10 @@ import type { Transaction } from '../storage/transaction';
 import { cropAt } from './adjustments';
 import { deletedIds, removeCards } from './bin';
 import { positionsAfter, type Undo } from './cards';
+import { findPiecesIn } from './outline-search';
 import { centreOf, contains, outlineRound } from './piece-outlines';
 
+const GONE = 'This piece has gone.';
 const MIDDLE_OF_PHOTO = partOf(WHOLE_PHOTO, { left: 0.25, top: 0.25, right: 0.75, bottom: 0.75 });
 
 /** What says something of one piece alone, and so isn't passed on to another from its photo. */
@@ -37,9 +39,9 @@ export const piecesOfPhoto = (records: Pick<Snapshot, 'drafts'>, { originalPath 
 export const canSplit = (records: Pick<Snapshot, 'drafts'>, { foundPieces, originalPath }: Draft): boolean =>
   foundPieces.length > 1 && draftsByPhoto(records)[originalPath]?.length === 1;
 
-export const foundAs = ({ cropQuad, bends }: Crop): Pick<Draft, 'foundQuad' | 'foundBends'> => ({
-  foundQuad: cropQuad,
-  foundBends: bends,
+export const foundAs = (piece: Crop | null | undefined): Pick<Draft, 'foundQuad' | 'foundBends'> => ({
+  foundQuad: piece?.cropQuad ?? null,
+  foundBends: piece?.bends ?? null,
 });
 
 /** Puts more cards from a draft's photo right after it, with its turn, colour, child and date. */
@@ -99,25 +101,15 @@ export async function joinPieces({ store }: Storage, id: string): Promise<Undo> 
     });
 }
 
-async function piecesFoundIn(
-  { services, store }: Storage,
-  id: string,
-  originalPath: string,
-): Promise<Crop[]> {
-  const draft = store.getState().drafts.get(id);
-  if (draft) return draft.foundPieces;
-  const photo = await services.files.read(originalPath);
-  return (await services.pixels.run('look', { photo, effort: 'still' })).finding.pieces.map(cropAt);
-}
-
 /** Where to start on another piece from this one's photo: a found piece that nothing shows yet, or else the middle. */
 export async function anotherCrop(storage: Storage, id: string): Promise<Crop> {
   const records = storage.store.getState();
-  const photo = recipeOf(records, id)?.originalPath;
+  const recipe = recipeOf(records, id);
+  if (!recipe) throw new UserError(GONE);
   const taken = [...records.drafts.values(), ...records.artworks.values()]
-    .filter((piece) => piece.originalPath === photo && !('binned' in piece && piece.binned))
+    .filter((piece) => piece.originalPath === recipe.originalPath && !('binned' in piece && piece.binned))
     .flatMap(({ cropQuad }) => (isWholePhoto(cropQuad) ? [] : [cropQuad]));
-  const found = photo ? await piecesFoundIn(storage, id, photo) : [];
+  const found = records.drafts.get(id)?.foundPieces ?? (await findPiecesIn(storage, recipe));
   const isFree = ({ cropQuad }: Crop): boolean => !taken.some((quad) => contains(quad, centreOf(cropQuad)));
   return found.find(isFree) ?? cropAt(MIDDLE_OF_PHOTO);
 }
@@ -130,12 +122,12 @@ export function addPieceFrom(storage: Storage, id: string, chosen: Partial<Look>
     const draft = tx.get('drafts', id);
     if (draft) {
       const found = draft.foundPieces.find(({ cropQuad }) => contains(cropQuad, centreOf(look.cropQuad)));
-      const edges = found ? foundAs(found) : { foundQuad: null, foundBends: null };
-      return addSiblings(storage, tx, draft, [{ ...look, ...edges, cropChosen: true, doubtful: false }])[0]
-        .id;
+      return addSiblings(storage, tx, draft, [
+        { ...look, ...foundAs(found), cropChosen: true, doubtful: false },
+      ])[0].id;
     }
     const artwork = tx.get('artworks', id);
-    if (!artwork) throw new UserError('This piece has gone.');
+    if (!artwork) throw new UserError(GONE);
     const { childId, madeOn, source } = artwork;
     const piece = { ...recipeIn(artwork), ...look, childId, madeOn, source, createdAt: tx.now };
     return tx.put('artworks', storage.services.newId(), piece).id;

@@ -130,6 +130,7 @@ export function LabelScreen({ route: { params } }: Props): ReactNode {
         ids.length > 1 && (
           <>
             <IconButton
+              instant
               icon="arrow-back"
               label="Previous piece"
               ground="inset"
@@ -137,6 +138,7 @@ export function LabelScreen({ route: { params } }: Props): ReactNode {
               onPress={() => move(-1)}
             />
             <IconButton
+              instant
               icon="arrow-forward"
               label="Next piece"
               ground="inset"

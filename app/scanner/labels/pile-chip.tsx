@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { useReportError } from '@/components/use-action';
 import { bylineOf, childOf } from '@/core/library/captions';
 import { startPile, type ChildAndDate } from '@/core/scanning/labels';
-import type { Artwork } from '@/core/storage/records';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { ChildAndDateChoices } from './child-and-date';
@@ -38,7 +37,7 @@ export function PileChip(): ReactNode {
   const child = useRecords((records) => childOf(records, details));
   return (
     <Chip
-      label={`Next: ${bylineOf({ madeOn: details.madeOn } as Artwork, child)}`}
+      label={`Next: ${bylineOf(details, child)}`}
       icon="pricetag-outline"
       dot={child?.colour}
       trailingIcon="chevron-down"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { COLOUR_NAMES } from '@/components/colour/choices';
 import { chooseColour } from '@/components/colour/colour-sheet';
@@ -7,22 +7,17 @@ import { ChildPicker } from '@/components/pickers/child-picker';
 import { DatePicker } from '@/components/pickers/date-picker';
 import { Chip, Chips } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
-import { toast } from '@/components/ui/toast';
 import { useReportError } from '@/components/use-action';
 import { formatMadeOn } from '@/core/base/made-on';
 import { counted } from '@/core/base/words';
 import { sharedColour } from '@/core/pictures/colour';
-import { listCards, listDrafts } from '@/core/scanning/batch';
+import { listDrafts } from '@/core/scanning/batch';
 import { chooseForBatch, type BatchDetails } from '@/core/scanning/choices';
-import { followBatch, hasOwn, type ChildAndDate } from '@/core/scanning/labels';
+import type { ChildAndDate } from '@/core/scanning/labels';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { useBatchDetails } from '../labels/use-labels';
-
-const FIELD_NAMES = { childId: 'child', madeOn: 'date' };
-
-const haveTheirOwn = (count: number, what: string): string =>
-  `${counted(count, 'piece has its', 'pieces have their')} own ${what}`;
+import { OwnLabelsNote } from './own-labels-note';
 
 function BatchColourChip({ ids }: { ids: string[] }): ReactNode {
   const colour = useRecords((records) => sharedColour(records, ids));
@@ -43,28 +38,15 @@ export function BatchDetailChips({ ids }: { ids: string[] }): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
   const { childId, albumId, madeOn, ownDates } = useBatchDetails();
-  const { dated, undated, labelled } = useRecords((records) => ({
+  const { dated, undated } = useRecords((records) => ({
     dated: listDrafts(records).filter(({ takenOn }) => takenOn).length,
     undated: listDrafts(records).filter((draft) => !draft.takenOn && !draft.madeOn).length,
-    labelled: listCards(records).filter((card) => hasOwn(card, 'childId') || hasOwn(card, 'madeOn')).length,
   }));
   const usesOwnDates = !!ownDates && dated > 0;
 
-  const choose = async (field: keyof ChildAndDate, patch: Partial<BatchDetails>): Promise<void> => {
-    await chooseForBatch(pegline, patch);
-    const exempt = listCards(pegline.store.getState()).filter((card) => hasOwn(card, field)).length;
-    if (exempt === 0) return;
-    toast(haveTheirOwn(exempt, FIELD_NAMES[field]), {
-      tone: 'info',
-      action: { label: 'Set for all', onPress: () => followBatch(pegline, field).catch(reportError) },
-    });
-  };
-  const notes = [
-    labelled > 0 && `${haveTheirOwn(labelled, 'child or date')}.`,
-    usesOwnDates &&
-      undated > 0 &&
-      `${counted(undated, 'piece')} with no date will get ${formatMadeOn(madeOn)}.`,
-  ].filter(Boolean);
+  const [changed, setChanged] = useState<keyof ChildAndDate>();
+  const choose = (field: keyof ChildAndDate, patch: Partial<BatchDetails>): Promise<void> =>
+    chooseForBatch(pegline, patch).then(() => setChanged(field));
 
   return (
     <>
@@ -85,11 +67,12 @@ export function BatchDetailChips({ ids }: { ids: string[] }): ReactNode {
           />
         )}
       </Chips>
-      {notes.length > 0 && (
+      {usesOwnDates && undated > 0 && (
         <Text variant="meta" color="secondary">
-          {notes.join(' ')}
+          {`${counted(undated, 'piece')} with no date will get ${formatMadeOn(madeOn)}.`}
         </Text>
       )}
+      <OwnLabelsNote changed={changed} />
     </>
   );
 }

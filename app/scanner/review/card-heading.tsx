@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { bylineOf, childOf } from '@/core/library/captions';
 import { listCardIds } from '@/core/scanning/batch';
-import type { Artwork } from '@/core/storage/records';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
@@ -24,10 +23,10 @@ export function CardHeading({ id, number }: { id: string; number: number }): Rea
   if (!labels) return null;
 
   const title = labels.title || 'Add a title';
-  const byline = bylineOf(labels as Artwork, child);
+  const byline = bylineOf(labels, child);
   const label = (): void => {
     const ids = listCardIds(store.getState()).filter((each) => !(each in intake.problems.getState()));
-    navigation.dispatch(CommonActions.navigate('Label', { ids, startAt: id }));
+    navigation.navigate('Label', { ids, startAt: id });
   };
   return (
     <Touchable aria-label={`Label: ${title}, ${byline}`} onPress={label} style={styles.heading}>

@@ -3,17 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { choose } from '@/components/ui/dialogs';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { useAction } from '@/components/use-action';
-import { TOUCH } from '@/constants/theme';
 import { marksOf } from '@/core/scanning/marks';
 import type { Draft } from '@/core/storage/local-records';
 import { useRecords } from '@/hooks/pegline';
 
 import { SideScroller } from '../side-scroller';
 import { MarkPill } from './marks';
+import { Shortcut } from './shortcut';
 import { useOffers } from './use-offers';
 
 /** Marks and offers together. There is always room for one offer, and the menu holds them all. */
@@ -42,12 +39,7 @@ export function CardLine({ draft }: { draft: Draft }): ReactNode {
             <MarkPill key={mark} mark={mark} ids={[draft.id]} />
           ))}
           {inLine.map(({ label, icon, take }) => (
-            <Touchable key={label} onPress={() => run(async () => take())} style={styles.offer}>
-              <Icon name={icon} size={16} />
-              <Text variant="smallLabel" color="accent">
-                {label}
-              </Text>
-            </Touchable>
+            <Shortcut key={label} icon={icon} label={label} onPress={() => run(async () => take())} />
           ))}
         </SideScroller>
       </View>
@@ -64,5 +56,4 @@ export function CardLine({ draft }: { draft: Draft }): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   scroller: { flex: 1 },
-  offer: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6 },
 });

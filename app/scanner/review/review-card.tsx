@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { chooseColour } from '@/components/colour/colour-sheet';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Tool, Tools } from '@/components/ui/tools';
+import { Touchable } from '@/components/ui/touchable';
 import { useReportError } from '@/components/use-action';
 import { GAP, RADIUS } from '@/constants/theme';
 import { rotatePieces } from '@/core/library/artworks';
@@ -32,6 +33,7 @@ function CardTools({ id, onCrop }: { id: string; onCrop(): void }): ReactNode {
       <Tools>
         <Tool icon="crop-outline" label="Crop" onPress={onCrop} />
         <Tool
+          instant
           icon="refresh-outline"
           label="Rotate"
           onPress={() => rotatePieces(pegline, 'drafts', [id]).catch(reportError)}
@@ -59,10 +61,17 @@ export function ReviewCard({ id, number, width }: { id: string; number: number; 
   return (
     <Card role="group" aria-label={`Piece ${number}`} style={[styles.card, { width }]}>
       <CardHeading id={id} number={number} />
-      <Pressable accessible={false} tabIndex={-1} disabled={!draft} onPress={crop} style={styles.mount}>
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={!draft}
+        onPress={crop}
+        style={styles.mount}
+      >
         <ResultPicture id={id} box={box} />
         {draft && <OfferedCrops draft={draft} box={box} />}
-      </Pressable>
+      </Touchable>
       <View style={styles.foot}>
         {draft ? (
           <>

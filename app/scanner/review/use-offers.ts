@@ -49,11 +49,18 @@ export function useOffers(draft: Draft): Offer[] {
       icon: 'contract-outline',
       take: async () => offerUndo('Joined into one piece', await joinPieces(pegline, id)),
     },
+    {
+      label: cutOut ? 'Edit cut-out' : 'Cut out',
+      icon: 'cut-outline',
+      menuOnly: !!found && !cutOut && !(draft.cropChosen && isWholePhoto(cropQuad)),
+      take: () => navigation.navigate('CutOut', { id }),
+    },
     found &&
       !splits &&
       !isEqual(found.cropQuad, cropQuad) && {
         label: 'Auto crop',
         icon: 'scan-outline',
+        menuOnly: isCropOffered(draft),
         take: () => adjustPiece(pegline, id, () => found),
       },
     (!!cutOut || !isWholePhoto(cropQuad)) && {
