@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -9,6 +9,7 @@ import { themedStyles, useColors } from '@/hooks/theme';
 import { Text } from './text';
 
 export interface FieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string;
   /** Reads as text of this kind, with no box or visible label, and grows to show all of it. */
