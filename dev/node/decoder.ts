@@ -1,21 +1,52 @@
-import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
 
-import { capped, type Size } from '@/core/base/geometry';
+import { wrap } from 'comlink';
+import nodeEndpoint from 'comlink/dist/umd/node-adapter';
+import minBy from 'lodash/minBy';
+
+import type { Size } from '@/core/base/geometry';
 import { jpegFrame } from '@/core/pixels/jpeg';
 import { JPEG_QUALITY } from '@/core/pixels/picture-jobs';
 import { open, withScope } from '@/core/pixels/skia';
 import type { Decoder, FileStore } from '@/core/services';
 
+import type { Shrink } from './decoder-thread';
 import { nodeSkia } from './pixels';
 
-function scaled(source: Image | Canvas, { width, height }: Size): Canvas {
-  const canvas = createCanvas(width, height);
-  const context = canvas.getContext('2d');
-  // Here "high" is a cubic filter without mipmaps, which aliases from half size down.
-  context.imageSmoothingQuality = source.width < 2 * width ? 'high' : 'medium';
-  context.imageSmoothingEnabled = source.width !== width;
-  context.drawImage(source, 0, 0, width, height);
-  return canvas;
+const MOST_THREADS = Math.min(4, availableParallelism());
+
+interface Thread {
+  worker: Worker;
+  shrink: Shrink;
+  jobs: number;
+}
+
+const threads: Thread[] = [];
+
+function leastBusyThread(): Thread {
+  const quietest = minBy(threads, 'jobs');
+  if (quietest && (quietest.jobs === 0 || threads.length === MOST_THREADS)) return quietest;
+  const worker = new Worker(join(__dirname, 'decoder-thread.ts'), {
+    execArgv: ['--require', require.resolve('tsx/cjs')],
+  });
+  const thread = { worker, shrink: wrap<Shrink>(nodeEndpoint(worker)), jobs: 0 };
+  threads.push(thread);
+  return thread;
+}
+
+/** A phone's decoder works on threads of its own, several pictures at a time, and so does this. */
+async function shrinkOnThread(jpeg: Uint8Array, longSide: number): Promise<Uint8Array> {
+  const thread = leastBusyThread();
+  thread.jobs++;
+  thread.worker.ref();
+  try {
+    return new Uint8Array(await thread.shrink(jpeg, longSide, JPEG_QUALITY));
+  } finally {
+    // An idle thread mustn't keep the process alive.
+    if (--thread.jobs === 0) thread.worker.unref();
+  }
 }
 
 const MAX_JPEG_SIDE = 65500;
@@ -35,7 +66,6 @@ export const createNodeDecoder = (files: FileStore): Decoder => ({
     const frame = jpegFrame(bytes);
     if (!frame) return bytes;
     await checkHeader(bytes, frame);
-    const image = await loadImage(bytes);
-    return new Uint8Array(scaled(image, capped(image, longSide)).encodeSync('jpeg', JPEG_QUALITY));
+    return shrinkOnThread(bytes, longSide);
   },
 });
