@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SHADOW } from '@/constants/theme';
+import { fitInside, type Size } from '@/core/base/geometry';
 import type { BookContents } from '@/core/books/contents';
-import { layOutCover } from '@/core/books/cover';
+import { layOutCover } from '@/core/books/cover/cover';
+import { UNMARKED } from '@/core/books/layout/pages';
 import { INK } from '@/core/books/page';
+import { pageSizeOf } from '@/core/books/paper';
 import { themedStyles } from '@/hooks/theme';
 
 import { PageView } from './page-view';
@@ -13,16 +16,17 @@ import { PageView } from './page-view';
 const LEAVES = 5;
 
 /** The cover as a closed book, with its spine, hinge and the edge of its leaves. */
-export function BookCover({ contents, width }: { contents: BookContents; width: number }): ReactNode {
+export function BookCover({ contents, room }: { contents: BookContents; room: Size }): ReactNode {
   const styles = useStyles();
-  const spine = width * 0.055;
+  const { width, height } = fitInside(pageSizeOf(contents.book), room);
+  const spine = Math.min(width, height) * 0.055;
   return (
     <View aria-hidden style={{ width }}>
       <View style={styles.leaves} />
       <View style={[styles.leaves, styles.upperLeaves]} />
       <View style={styles.board}>
         <View style={styles.face}>
-          <PageView page={layOutCover(contents, { watermark: false })} width={width - LEAVES} />
+          <PageView page={layOutCover(contents, UNMARKED)} width={width - LEAVES} />
           <View style={[styles.strip, styles.spine, { width: spine }]} />
           <View style={[styles.strip, styles.groove, { left: spine - 1 }]} />
           <View style={[styles.strip, styles.gleam, { left: spine }]} />

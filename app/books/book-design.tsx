@@ -1,77 +1,47 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { pickArtworks } from '@/components/pickers/library-picker';
-import { SavingField } from '@/components/saving-field';
-import { Row } from '@/components/ui/row';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { useAction, useReportError } from '@/components/use-action';
-import { useUnsavedGuard } from '@/components/use-unsaved-guard';
-import { GAP } from '@/constants/theme';
-import { bookRule, setBookCover, updateBook, type BookInput } from '@/core/books/books';
-import type { BookContents } from '@/core/books/contents';
+import { areMostlyWide, assemble, redesigned, type BookContents } from '@/core/books/contents';
+import { layOutPage, UNMARKED } from '@/core/books/layout/pages';
+import type { Page } from '@/core/books/page';
 import { PAPER_NAMES } from '@/core/books/paper';
-import { usePegline } from '@/hooks/pegline';
+import { planOf, type BookPlan } from '@/core/books/plan';
+import type { Template } from '@/core/storage/records';
 
-import { BookCover } from './book-cover';
-import { TemplateCards } from './template-cards';
+import { MiniatureCards } from './miniature-cards';
+import { orientationOf, ORIENTATIONS, TEMPLATES } from './names';
+import { SpineRow } from './spine-row';
+import { useChangeBook } from './use-book';
 
-/** The editor's choices for the book as a whole: its cover, template, paper and captions. */
-export function BookDesign({ contents }: { contents: BookContents }): ReactNode {
-  const pegline = usePegline();
-  const reportError = useReportError();
-  const { run } = useAction();
-  const { onUnsaved } = useUnsavedGuard();
-  const { book, pieces } = contents;
+const SAMPLE_PIECES = 8;
 
-  const save = (edit: Partial<BookInput>): Promise<void> => updateBook(pegline, book.id, edit);
-  const change = (edit: Partial<BookInput>): void => void save(edit).catch(reportError);
-  const pickCover = async (): Promise<void> => {
-    const among = pieces.map(({ artwork }) => artwork.id);
-    const picked = await pickArtworks({ title: 'Choose the cover', among, single: true });
-    if (picked) await setBookCover(pegline, book.id, picked[0]);
-  };
+/** A page from the book's beginning that shows what a template does. */
+function samplePage(contents: BookContents, template: Template): Page | undefined {
+  const { book, pieces } = redesigned(contents, { template, yearOpeners: false });
+  const plan = planOf(assemble(book, pieces.slice(0, SAMPLE_PIECES)));
+  const page =
+    plan.pages.find(({ kind }) => kind === template) ?? plan.pages.find(({ kind }) => kind === 'single');
+  return page && layOutPage(plan, page, UNMARKED);
+}
 
+/** The editor's choices of template and paper. */
+export function BookDesign({ plan }: { plan: BookPlan }): ReactNode {
+  const { book, pieces } = plan.contents;
+  const change = useChangeBook(book.id);
+  const suitsLandscape = !book.landscape && book.exportAs !== 'booklet' && areMostlyWide(pieces);
   return (
     <>
-      <View style={styles.front}>
-        <Touchable
-          aria-label="Change cover"
-          disabled={pieces.length === 0}
-          onPress={() => run(pickCover)}
-          style={styles.cover}
-        >
-          <BookCover contents={contents} width={108} />
-          {pieces.length > 0 && (
-            <Text variant="smallLabel" color="accent">
-              Change cover
-            </Text>
-          )}
-        </Touchable>
-        <View style={styles.fields}>
-          <SavingField
-            label="Title"
-            value={book.title}
-            rule={bookRule.shape.title}
-            enterKeyHint="done"
-            onUnsaved={onUnsaved}
-            onSave={(title) => save({ title })}
-          />
-          <SavingField
-            label="Subtitle"
-            value={book.subtitle}
-            rule={bookRule.shape.subtitle}
-            enterKeyHint="done"
-            onUnsaved={onUnsaved}
-            onSave={(subtitle) => save({ subtitle })}
-          />
-        </View>
-      </View>
       <Section title="Template">
-        <TemplateCards contents={contents} onChange={(template) => change({ template })} />
+        <MiniatureCards
+          label="Template"
+          options={TEMPLATES}
+          value={book.template}
+          pageOf={(template) => samplePage(plan.contents, template)}
+          onChange={(template) => change({ template })}
+        />
       </Section>
       <Section title="Paper">
         <Segments
@@ -80,20 +50,22 @@ export function BookDesign({ contents }: { contents: BookContents }): ReactNode 
           value={book.paper}
           onChange={(paper) => change({ paper })}
         />
+        <Segments
+          label="Orientation"
+          options={ORIENTATIONS}
+          value={orientationOf(book)}
+          onChange={(way) => change({ landscape: way === 'landscape' })}
+        />
+        {suitsLandscape && (
+          <Notice
+            icon="bulb-outline"
+            message="Most of these pieces are wide. Landscape pages would suit them."
+          >
+            <Button kind="soft" label="Turn the pages" onPress={() => change({ landscape: true })} />
+          </Notice>
+        )}
+        <SpineRow plan={plan} />
       </Section>
-      <Row
-        role="switch"
-        label="Captions"
-        detail="Title, child and date"
-        checked={book.showCaptions}
-        onPress={() => change({ showCaptions: !book.showCaptions })}
-      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  front: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: 18 },
-  cover: { alignItems: 'center', gap: 8 },
-  fields: { flex: 1, minWidth: 180, gap: GAP },
-});

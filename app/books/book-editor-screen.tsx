@@ -1,86 +1,118 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import keyBy from 'lodash/keyBy';
 import type { ReactNode } from 'react';
 
-import { PieceList } from '@/components/art/piece-list';
-import { Button } from '@/components/ui/button';
+import { SortableList } from '@/components/art/piece-list';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { present } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/components/use-action';
-import { counted } from '@/core/base/words';
-import { pageNumberOf, pagesIn, type BookContents } from '@/core/books/contents';
-import { addPieces, BOOK } from '@/core/library/collections';
+import { useReportError } from '@/components/use-action';
+import { useUnsavedGuard } from '@/components/use-unsaved-guard';
+import { moveEntry } from '@/core/books/order';
+import { planOf, type BookPlan } from '@/core/books/plan';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { BookDesign } from './book-design';
 import { BookGone } from './book-gone';
-import { SoftPrintNotice, TooLongNotice } from './book-notices';
-import { CaptionToggle } from './caption-toggle';
+import { SoftPrintNotice } from './book-notices';
+import { BookWords } from './book-words';
+import { CoverDesign, CoverLook } from './cover-design';
+import { editEntry, EntryRow } from './entry-row';
 import { ExportBar } from './export-bar';
-import { pickSource } from './pick-source';
-import { useBook } from './use-book';
+import { describeLength } from './leaves';
+import { PageStrip } from './page-strip';
+import { writeTextPage } from './text-page-sheet';
+import { useAddPieces } from './use-add-pieces';
+import { useBook, usePreparedPictures } from './use-book';
 
-function EditorHeader({ contents }: { contents: BookContents }): ReactNode {
+function CoverSheet({ id, close }: { id: string; close(): void }): ReactNode {
+  const contents = useBook(id);
+  return (
+    <Sheet title="The cover" onClose={close} footer={<Button label="Done" onPress={close} />}>
+      {contents && <CoverLook contents={contents} />}
+    </Sheet>
+  );
+}
+
+function EditorHeader({ plan }: { plan: BookPlan }): ReactNode {
+  const { contents } = plan;
+  const { book, pieces } = contents;
   const pegline = usePegline();
   const hasArt = useRecords(({ artworks }) => artworks.size > 0);
-  const { run } = useAction();
-  const { book, pieces } = contents;
-
-  const add = async (): Promise<void> => {
-    const present = pieces.map(({ artwork }) => artwork.id);
-    const source = await pickSource(pegline, 'Add to the book', present);
-    if (source) await addPieces(pegline, BOOK, book.id, source.artworkIds);
-  };
-  const addButton = <Button kind="soft" icon="add" label="Add pieces" onPress={() => run(add)} />;
-  const nextStep = hasArt
-    ? 'Add at least one piece to export it.'
-    : 'Scan some artwork first, then add it here.';
+  const { onUnsaved } = useUnsavedGuard();
+  const add = { kind: 'soft', label: 'Add pieces', onPress: useAddPieces(contents) } as const;
+  const nextStep = hasArt ? 'Choose what goes in it.' : 'Scan some artwork first, then add it here.';
+  const howToOrder =
+    book.template === 'timeline'
+      ? 'A timeline goes by date made. Drag to reorder pieces of one date.'
+      : 'Drag to reorder.';
 
   return (
     <>
-      {pieces.length === 0 && (
-        <Notice message={`This book is empty. ${nextStep}`}>{hasArt && addButton}</Notice>
-      )}
-      <TooLongNotice contents={contents} />
-      <SoftPrintNotice contents={contents} />
-      <BookDesign contents={contents} />
-      {pieces.length > 0 && (
-        <Section title="Pages">
+      {pieces.length === 0 ? (
+        <Notice message={`This book is empty. ${nextStep}`}>
+          {hasArt && <Button {...add} icon="add" />}
+        </Notice>
+      ) : (
+        <>
+          <PageStrip
+            plan={plan}
+            onOpen={(entry) => editEntry(pegline, book.id, entry)}
+            onOpenCover={() => present((close) => <CoverSheet id={book.id} close={close} />)}
+          />
           <Text variant="small" color="secondary">
-            {book.template === 'timeline' ? 'A timeline goes by date made.' : 'Drag to reorder.'} Tap Aa to
-            show or hide a caption.
+            Tap a piece to retitle, date, turn or recolour it.
           </Text>
-          {addButton}
+        </>
+      )}
+      <SoftPrintNotice plan={plan} />
+      <BookDesign plan={plan} />
+      <CoverDesign contents={contents} onUnsaved={onUnsaved} />
+      <BookWords contents={contents} onUnsaved={onUnsaved} />
+      {pieces.length > 0 && (
+        <Section title="Running order">
+          <Text variant="small" color="secondary">
+            {howToOrder} Tap Aa to show or hide a caption.
+          </Text>
+          <ButtonRow
+            buttons={[
+              add,
+              { kind: 'quiet', label: 'Add a text page', onPress: () => writeTextPage(pegline, book.id) },
+            ]}
+          />
         </Section>
       )}
     </>
   );
 }
 
-export function BookEditorScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
-  const contents = useBook(route.params.id);
-  if (!contents) return <BookGone />;
-
-  const { book, pieces } = contents;
-  const byId = keyBy(pieces, ({ artwork }) => artwork.id);
+function Editor({ plan }: { plan: BookPlan }): ReactNode {
+  const { book, entries } = plan.contents;
+  const pegline = usePegline();
+  const reportError = useReportError();
+  usePreparedPictures(plan);
+  const move = (id: string, to: number): void => void moveEntry(pegline, book.id, id, to).catch(reportError);
   return (
     <Screen
-      key={book.id}
       fill
       title="Your book"
-      subtitle={`${counted(pieces.length, 'piece')}, ${counted(pagesIn(contents), 'page')}`}
-      footer={<ExportBar withPreview contents={contents} />}
+      subtitle={describeLength(plan)}
+      footer={<ExportBar withPreview plan={plan} />}
     >
-      <PieceList
-        kind={BOOK}
-        ownerId={book.id}
-        header={<EditorHeader contents={contents} />}
-        fixedOrder={book.template === 'timeline' ? pieces.map(({ artwork }) => artwork.id) : undefined}
-        labelOf={(_, index) => `Page ${pageNumberOf(book.template, index)}`}
-        renderExtra={(id) => byId[id] && <CaptionToggle bookId={book.id} piece={byId[id]} />}
+      <SortableList
+        ids={entries.map(({ id }) => id)}
+        header={<EditorHeader plan={plan} />}
+        onMove={move}
+        renderRow={(_, index) => <EntryRow plan={plan} index={index} onMove={move} />}
       />
     </Screen>
   );
+}
+
+export function BookEditorScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const contents = useBook(route.params.id);
+  return contents ? <Editor key={contents.book.id} plan={planOf(contents)} /> : <BookGone />;
 }

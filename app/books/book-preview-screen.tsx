@@ -1,63 +1,129 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useContentWidth } from '@/components/art/grid-geometry';
 import { Screen } from '@/components/ui/screen';
-import { SHADOW } from '@/constants/theme';
-import { fitInside, type Size } from '@/core/base/geometry';
-import { pagesIn, type BookContents } from '@/core/books/contents';
-import { layOutCover } from '@/core/books/cover';
-import { layOutPage, type Edition } from '@/core/books/layout';
-import { editionOf } from '@/core/books/volumes';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { GUTTER } from '@/constants/theme';
+import { bindingOf } from '@/core/books/binding';
+import { pageSizeOf } from '@/core/books/paper';
+import { planOf, type BookPlan } from '@/core/books/plan';
 import { useIsPro } from '@/hooks/pegline';
+import { themedStyles } from '@/hooks/theme';
 
 import { BookGone } from './book-gone';
+import { lookClosely } from './close-look';
 import { ExportBar } from './export-bar';
-import { PagePager } from './page-pager';
-import { PageView } from './page-view';
+import { Leaf } from './leaf';
+import { coverSideOf, sideOf, wordsOn, type Side } from './leaves';
 import { useBook } from './use-book';
-import { useExportChoice } from './use-export';
+
+/** Facing pages are small on a phone, so they reach nearer to its edges than text does. */
+const EDGE = 10;
 
 interface LeafProps {
-  contents: BookContents;
-  edition: Edition;
-  /** 0 is the cover. */
-  number: number;
-  room: Size;
+  side: Side;
+  /** Screen points to a printed one. */
+  scale: number;
+  fold?: 'left' | 'right';
+  /** For a whole cover: how far its two creases are from its ends. */
+  creasesAt?: number;
+  onPress(side: Side): void;
 }
 
-function Leaf({ contents, edition, number, room }: LeafProps): ReactNode {
-  const page = number === 0 ? layOutCover(contents, edition) : layOutPage(contents, number - 1, edition);
-  const { width } = fitInside(page, { width: room.width * 0.92, height: room.height * 0.96 });
-  const words = page.texts.map(({ lines }) => lines.join(' '));
+function PreviewLeaf({ side, scale, fold, creasesAt, onPress }: LeafProps): ReactNode {
+  const styles = useStyles();
+  const page = side.layOut();
   return (
-    <View accessible role="img" testID="preview-page" aria-label={words.join('. ')} style={styles.leaf}>
-      <PageView page={page} width={width} />
-    </View>
+    <Leaf page={page} width={page.width * scale} name={side.name} fold={fold}>
+      {creasesAt !== undefined && (
+        <View style={[styles.spine, { left: creasesAt - 1, right: creasesAt - 1 }]} />
+      )}
+      <Touchable
+        testID="preview-page"
+        aria-label={`${side.name}. ${wordsOn(page)}`}
+        accessibilityHint="Enlarges it"
+        onPress={() => onPress(side)}
+        style={StyleSheet.absoluteFill}
+      />
+    </Leaf>
+  );
+}
+
+function Spreads({ plan }: { plan: BookPlan }): ReactNode {
+  const styles = useStyles();
+  const edition = { watermark: !useIsPro() };
+  const width = useContentWidth() / 2 + GUTTER - EDGE;
+  const size = pageSizeOf(plan.contents.book);
+  const scale = width / size.width;
+  const isBound = !!bindingOf(plan.contents.book);
+
+  const cover = coverSideOf(plan, edition);
+  const inside = plan.pages.map((planned) => sideOf(plan, planned, edition));
+  const sides = cover ? [cover, ...inside] : inside;
+  const open = (side: Side): void => void lookClosely(sides, sides.indexOf(side));
+
+  const facing = (side: Side | undefined, fold: 'left' | 'right'): ReactNode =>
+    side ? (
+      <PreviewLeaf side={side} scale={scale} fold={fold} onPress={open} />
+    ) : (
+      <View style={[{ width, height: size.height * scale }, isBound && styles.endpaper]}>
+        {isBound && (
+          <Text variant="meta" color="secondary" centred>
+            Inside the cover
+          </Text>
+        )}
+      </View>
+    );
+
+  return (
+    <FlatList
+      testID="spreads"
+      // Page 1 is a right-hand page.
+      data={chunk([undefined, ...inside], 2)}
+      initialNumToRender={4}
+      windowSize={5}
+      contentContainerStyle={styles.spreads}
+      ListHeaderComponent={
+        cover && (
+          <PreviewLeaf side={cover} scale={scale} creasesAt={isBound ? width : undefined} onPress={open} />
+        )
+      }
+      renderItem={({ item: [left, right] }) => (
+        <View style={styles.spread}>
+          {facing(left, 'right')}
+          {facing(right, 'left')}
+        </View>
+      )}
+    />
   );
 }
 
 export function BookPreviewScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const contents = useBook(route.params.id);
-  const { kind } = useExportChoice(route.params.id);
-  const edition = editionOf(kind, useIsPro());
   if (!contents) return <BookGone />;
-
-  const pages = pagesIn(contents);
-  const cover = kind === 'pages' ? 'Cover (not in PDF)' : 'Cover';
+  const plan = planOf(contents);
   return (
-    <Screen fill title="Preview" footer={<ExportBar contents={contents} />}>
-      <PagePager
-        count={1 + pages}
-        labelOf={(number) => (number === 0 ? cover : `Page ${number} of ${pages}`)}
-        renderPage={(number, room) => (
-          <Leaf contents={contents} edition={edition} number={number} room={room} />
-        )}
-      />
+    <Screen fill title="Preview" subtitle="Tap a page to read it closely" footer={<ExportBar plan={plan} />}>
+      <Spreads plan={plan} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  leaf: { boxShadow: `${SHADOW.paper}, ${SHADOW.card}` },
-});
+const useStyles = themedStyles((colors) => ({
+  spreads: { alignItems: 'center', paddingTop: 4, paddingBottom: GUTTER },
+  spread: { flexDirection: 'row', paddingTop: 14 },
+  endpaper: { justifyContent: 'center', backgroundColor: colors.inset },
+  spine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.scrim,
+    opacity: 0.4,
+  },
+}));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { askForName } from '@/components/rename-sheet';
 import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { choose, confirm } from '@/components/ui/dialogs';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -13,8 +14,8 @@ import { useUndo, type OfferUndo } from '@/components/use-undo';
 import { SHADOW } from '@/constants/theme';
 import { counted } from '@/core/base/words';
 import { bookRule, updateBook } from '@/core/books/books';
-import { pagesIn } from '@/core/books/contents';
-import { PAPER_NAMES, PAPER_SIZES } from '@/core/books/paper';
+import { pageSizeOf, PAPER_NAMES } from '@/core/books/paper';
+import { planOf } from '@/core/books/plan';
 import { BOOK, deleteCollection } from '@/core/library/collections';
 import type { Pegline } from '@/core/pegline';
 import type { Book } from '@/core/storage/records';
@@ -23,13 +24,14 @@ import { themedStyles } from '@/hooks/theme';
 
 import { BookCover } from './book-cover';
 import { useBook } from './use-book';
+import { useExportProgress, useFinishedExport } from './use-export';
 
 /** The room on each side of a book. */
 export const SHELF_SPACING = 10;
 
-/** The height of the tallest book that fits a place of this width. */
-const headroomFor = (width: number): number =>
-  ((width - 2 * SHELF_SPACING) * PAPER_SIZES.a4.height) / PAPER_SIZES.a4.width;
+/** The height of the tallest of these books, each in a place of this width. */
+const headroomFor = (books: Book[], width: number): number =>
+  Math.max(...books.map(pageSizeOf).map((size) => ((width - 2 * SHELF_SPACING) * size.height) / size.width));
 
 async function openMenu(pegline: Pegline, { id, title }: Book, offerUndo: OfferUndo): Promise<void> {
   const choice = await choose(title, [
@@ -53,18 +55,22 @@ async function openMenu(pegline: Pegline, { id, title }: Book, offerUndo: OfferU
   }
 }
 
-function ShelvedBook({ id, width }: { id: string; width: number }): ReactNode {
+function ShelvedBook({ id, width, headroom }: { id: string; width: number; headroom: number }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const pegline = usePegline();
   const offerUndo = useUndo();
   const contents = useBook(id);
   const { run } = useAction();
+  const progress = useExportProgress(id);
+  const files = useFinishedExport(contents);
   if (!contents) return null;
 
   const { book, pieces } = contents;
   const length =
-    pieces.length > 0 ? `${counted(pagesIn(contents), 'page')} · ${PAPER_NAMES[book.paper]}` : 'Empty';
+    pieces.length > 0
+      ? `${counted(planOf(contents).pages.length, 'page')} · ${PAPER_NAMES[book.paper]}`
+      : 'Empty';
   const exported = book.lastExportAt
     ? `Exported ${format(book.lastExportAt, 'd MMM yyyy')}`
     : 'Not exported yet';
@@ -73,9 +79,9 @@ function ShelvedBook({ id, width }: { id: string; width: number }): ReactNode {
       <Touchable
         aria-label={`Open ${book.title}`}
         onPress={() => navigation.navigate('BookEditor', { id })}
-        style={[styles.stand, { height: headroomFor(width) }]}
+        style={[styles.stand, { height: headroom }]}
       >
-        <BookCover contents={contents} width={width - 2 * SHELF_SPACING} />
+        <BookCover contents={contents} room={{ width: width - 2 * SHELF_SPACING, height: headroom }} />
       </Touchable>
       <View style={styles.label}>
         <Text variant="cardTitle" numberOfLines={2}>
@@ -86,7 +92,7 @@ function ShelvedBook({ id, width }: { id: string; width: number }): ReactNode {
             {length}
           </Text>
           <Text variant="meta" color="secondary">
-            {exported}
+            {progress === null ? exported : `Being made… ${Math.round(progress * 100)}%`}
           </Text>
           <View style={styles.menu}>
             <IconButton
@@ -96,19 +102,30 @@ function ShelvedBook({ id, width }: { id: string; width: number }): ReactNode {
             />
           </View>
         </View>
+        {files && (
+          <View style={styles.share}>
+            <Chip
+              icon="share-outline"
+              label="Share"
+              spokenLabel={`Share ${book.title}`}
+              onPress={() => navigation.navigate('BookReady', { id })}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
 /** One row of books, each in a place of the given width. */
-export function Bookshelf({ ids, width }: { ids: string[]; width: number }): ReactNode {
+export function Bookshelf({ books, width }: { books: Book[]; width: number }): ReactNode {
   const styles = useStyles();
+  const headroom = headroomFor(books, width);
   return (
     <View style={styles.shelf}>
-      <View style={[styles.plank, { top: headroomFor(width) }]} />
-      {ids.map((id) => (
-        <ShelvedBook key={id} id={id} width={width} />
+      <View style={[styles.plank, { top: headroom }]} />
+      {books.map(({ id }) => (
+        <ShelvedBook key={id} id={id} width={width} headroom={headroom} />
       ))}
     </View>
   );
@@ -132,6 +149,7 @@ const useStyles = themedStyles((colors) => ({
   label: { paddingLeft: SHELF_SPACING, paddingTop: PLANK + 12 },
   // Reaches up to hold the whole of the menu's touch area.
   facts: { marginTop: -11, paddingTop: 13 },
+  share: { alignItems: 'flex-start', marginTop: 8 },
   besideMenu: { marginRight: 32 },
   menu: { position: 'absolute', top: 0, right: 0 },
 }));

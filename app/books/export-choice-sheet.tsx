@@ -1,89 +1,106 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { ChoiceCard } from '@/components/ui/card';
-import { FormField } from '@/components/ui/field';
-import { IconTile, type IconName } from '@/components/ui/icon';
-import { present, type Close } from '@/components/ui/overlays';
+import { Card } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { present } from '@/components/ui/overlays';
+import { RowLine } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { spineRule, usualSpine } from '@/core/books/paper';
-import type { ExportChoice, ExportKind } from '@/core/books/volumes';
+import type { ColorName } from '@/constants/theme';
+import { counted } from '@/core/base/words';
+import { bindingOf, BOUND, roundedUp } from '@/core/books/binding';
+import { bindingObstacle } from '@/core/books/obstacles';
+import { INCH, lengthOn, MARGIN, measuresOf, PAPER_NAMES } from '@/core/books/paper';
+import type { BookPlan } from '@/core/books/plan';
+import { exportKindSchema, type Binding, type ExportKind } from '@/core/storage/records';
+import { themedStyles } from '@/hooks/theme';
 
-export const EXPORT_KINDS: Record<ExportKind, { title: string; detail: string; icon: IconName }> = {
-  pages: { title: 'Pages only', detail: 'To print at home', icon: 'document-outline' },
-  withCover: { title: 'With cover', detail: 'To send or give as it is', icon: 'book-outline' },
-  printService: {
-    title: 'For a print service',
-    detail: 'Two files, with bleed: the pages and a wrap-around cover',
-    icon: 'print-outline',
-  },
-};
+import { EXPORT_KINDS, orientationOf, ORIENTATIONS } from './names';
 
-// Many keypads have a comma for the decimal point.
-const typedSpine = z
-  .string()
-  .transform((text) => (text.trim() ? Number(text.replace(',', '.')) : NaN))
-  .pipe(spineRule);
-
-interface Props {
-  current: ExportChoice;
-  pages: number;
-  close: Close<ExportChoice>;
+interface Fact {
+  icon: IconName;
+  text: string;
+  color?: ColorName;
 }
 
-function ExportChoiceSheet({ current, pages, close }: Props): ReactNode {
-  const [kind, setKind] = useState(current.kind);
-  const usual = Number(usualSpine(pages).toFixed(3));
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ spine: typedSpine })),
-    defaultValues: { spine: String(current.spine ?? usual) },
-  });
-  // Left as it is, the spine goes on following the page count.
-  const submit = handleSubmit(({ spine }) => close({ kind, spine: spine === usual ? undefined : spine }));
-  const asksSpine = kind === 'printService';
+function lengthFact({ contents: { book }, length }: BookPlan, binding: Binding): Fact {
+  const obstacle = bindingObstacle(binding, length, book.landscape);
+  if (obstacle && !(obstacle.kind === 'tooShort' && book.drawingPages))
+    return { icon: 'alert-circle-outline', color: 'danger', text: obstacle.message };
+  const text = obstacle ? 'with pages for new drawings' : `at ${counted(roundedUp(binding, length), 'page')}`;
+  return { icon: 'checkmark', color: 'success', text: `Long enough, ${text}` };
+}
 
+function factsOf(plan: BookPlan, exportAs: ExportKind): Fact[] {
+  const { book } = plan.contents;
+  const binding = bindingOf({ exportAs });
+  const inner = binding ? `, ${lengthOn(book.paper, BOUND.innerMargin(plan.length) * INCH)} inside` : '';
+  return [
+    { icon: 'resize-outline', text: `${PAPER_NAMES[book.paper]}, ${measuresOf(book)}` },
+    {
+      icon: book.landscape ? 'tablet-landscape-outline' : 'tablet-portrait-outline',
+      text: ORIENTATIONS[orientationOf(book)],
+    },
+    { icon: 'scan-outline', text: `Margins ${lengthOn(book.paper, MARGIN)}${inner}` },
+    ...(binding ? [lengthFact(plan, binding)] : []),
+  ];
+}
+
+function KindCard({ plan, kind, onPress }: { plan: BookPlan; kind: ExportKind; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  const { name, detail, icon } = EXPORT_KINDS[kind];
+  const facts = factsOf(plan, kind);
+  const selected = kind === plan.contents.book.exportAs;
   return (
-    <Sheet
-      title="Export as"
-      onClose={close}
-      footer={
-        asksSpine && (
-          <>
-            <FormField
-              control={control}
-              name="spine"
-              label="Spine width, in inches"
-              inputMode="decimal"
-              onSubmitEditing={() => submit()}
-            />
-            <Button label="Done" onPress={submit} />
-          </>
-        )
-      }
+    <Card
+      role="radio"
+      aria-checked={selected}
+      aria-label={[name, detail, ...facts.map(({ text }) => text)].join('. ')}
+      onPress={onPress}
+      style={[styles.card, selected && styles.chosen]}
     >
-      {(Object.keys(EXPORT_KINDS) as ExportKind[]).map((option) => (
-        <ChoiceCard
-          key={option}
-          title={EXPORT_KINDS[option].title}
-          detail={EXPORT_KINDS[option].detail}
-          picture={<IconTile name={EXPORT_KINDS[option].icon} />}
-          selected={option === kind}
-          onPress={() => (option === 'printService' ? setKind(option) : close({ kind: option }))}
+      <RowLine label={name} detail={detail} icon={icon}>
+        <Icon
+          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={selected ? 'accent' : 'outline'}
         />
-      ))}
-      {asksSpine && (
-        <Text variant="small" color="secondary">
-          A paperback this long has a spine of {usual} in. If your print service names another width, enter
-          that.
-        </Text>
-      )}
-    </Sheet>
+      </RowLine>
+      <View style={styles.facts}>
+        {facts.map(({ icon: sign, text, color = 'secondary' }) => (
+          <View key={sign} style={styles.fact}>
+            <Icon name={sign} size={16} color={color} />
+            <Text variant="meta" color={color} style={styles.words}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
   );
 }
 
-export const askExportChoice = (current: ExportChoice, pages: number): Promise<ExportChoice | undefined> =>
-  present<ExportChoice>((close) => <ExportChoiceSheet current={current} pages={pages} close={close} />);
+export const askExportKind = (plan: BookPlan): Promise<ExportKind | undefined> =>
+  present<ExportKind>((close) => (
+    <Sheet title="Export as" onClose={close}>
+      {exportKindSchema.options.map((kind) => (
+        <KindCard key={kind} plan={plan} kind={kind} onPress={() => close(kind)} />
+      ))}
+    </Sheet>
+  ));
+
+const useStyles = themedStyles((colors) => ({
+  card: { borderWidth: 2, padding: 14, gap: 10 },
+  chosen: { borderColor: colors.accent },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 14,
+    rowGap: 4,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  fact: { flexDirection: 'row', gap: 6, maxWidth: '100%' },
+  words: { flexShrink: 1 },
+}));

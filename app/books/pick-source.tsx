@@ -8,9 +8,11 @@ import { choose, type Option } from '@/components/ui/dialogs';
 import { present, type Close } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { yearOf } from '@/core/base/made-on';
 import { counted } from '@/core/base/words';
 import { oldestFirst, piecesOfAlbums } from '@/core/books/sources';
 import { listAlbums } from '@/core/library/albums';
+import { listYears } from '@/core/library/browse';
 import { listChildren } from '@/core/library/children';
 import type { Pegline } from '@/core/pegline';
 import type { Artwork } from '@/core/storage/records';
@@ -61,7 +63,7 @@ function AlbumsSheet({ records, exclude, close }: AlbumsSheetProps): ReactNode {
   );
 }
 
-type SourceOption = Option<Source | 'albums' | 'pick'>;
+type SourceOption = Option<Source | 'albums' | 'year' | 'pick'>;
 
 /** Asks which pieces to add, leaving out those in `exclude`. Resolves with undefined if the user backs out. */
 export async function pickSource(
@@ -77,7 +79,7 @@ export async function pickSource(
     row: Omit<SourceOption, 'value'>,
     title: string,
     matches: (artwork: Artwork) => boolean,
-  ): SourceOption[] => {
+  ): Option<Source>[] => {
     const artworkIds = difference(oldestFirst(records, matches), exclude);
     if (artworkIds.length === 0) return [];
     return [{ ...row, detail: counted(artworkIds.length, 'piece'), value: { title, artworkIds } }];
@@ -88,12 +90,26 @@ export async function pickSource(
     detail: 'One or several',
     icon: 'albums-outline',
   };
-  const choice = await choose<SourceOption['value']>(question, [
+  const years = listYears(records).flatMap((year) =>
+    group(
+      { label: String(year), icon: 'calendar-outline' },
+      `Our art, ${year}`,
+      ({ madeOn }) => yearOf(madeOn) === year,
+    ),
+  );
+  const aYear: SourceOption = {
+    value: 'year',
+    label: 'A year',
+    detail: 'All that was made in it',
+    icon: 'calendar-outline',
+  };
+  const first = await choose<SourceOption['value']>(question, [
     ...group({ label: 'All pieces', icon: 'images-outline' }, ANY_TITLE, () => true),
     ...group({ label: 'Favourites', icon: 'heart-outline' }, 'Our favourites', ({ favourite }) => favourite),
     ...listChildren(records).flatMap(({ id, name }) =>
       group({ label: name, icon: 'person-outline' }, `The art of ${name}`, ({ childId }) => childId === id),
     ),
+    ...(years.length > 0 ? [aYear] : []),
     ...(records.albums.size > 0 ? [albums] : []),
     {
       value: 'pick',
@@ -102,6 +118,7 @@ export async function pickSource(
       icon: 'hand-left-outline',
     },
   ]);
+  const choice = first === 'year' ? await choose('Which year?', years) : first;
 
   if (choice === 'albums') {
     return present<Source>((close) => <AlbumsSheet records={records} exclude={exclude} close={close} />);

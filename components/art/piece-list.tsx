@@ -11,52 +11,25 @@ import { useReportError } from '../use-action';
 import { useUndo } from '../use-undo';
 import { PieceRow } from './piece-row';
 
-interface Props {
-  kind: Collection;
-  ownerId: string;
+interface ListProps {
+  ids: string[];
   /** These scroll with the rows, inside the same gutters. */
   header?: ReactElement;
   footer?: ReactElement;
-  /** The pieces' ids in an order that isn't the user's to change. It turns reordering off. */
-  fixedOrder?: string[];
-  /** A line above a row's title, such as its page. */
-  labelOf?(artworkId: string, index: number): string;
-  /** One more control in each row. */
-  renderExtra?(artworkId: string): ReactNode;
+  onMove(id: string, to: number): void;
+  renderRow(id: string, index: number): ReactElement;
 }
 
-/** A collection's pieces, to reorder and remove. It fills its parent: use it in a `<Screen fill>`. */
-export function PieceList({
-  kind,
-  ownerId,
-  header,
-  footer,
-  fixedOrder,
-  labelOf,
-  renderExtra,
-}: Props): ReactNode {
-  const pegline = usePegline();
-  const reportError = useReportError();
-  const offerUndo = useUndo();
-  const arranged = useRecords((records) => kind.items(records, ownerId).map((item) => item.artworkId));
-  const ids = fixedOrder ?? arranged;
+/** Rows to drag into order. It fills its parent: use it in a `<Screen fill>`. */
+export function SortableList({ ids, header, footer, onMove, renderRow }: ListProps): ReactNode {
   // Only vertical movement is the list's, which leaves the swipe back to the system.
   const [pan] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
-  const move = (id: string, to: number): void =>
-    void movePiece(pegline, kind, ownerId, id, to).catch(reportError);
-  const remove = (id: string): void =>
-    void removePieces(pegline, kind, ownerId, [id]).then(
-      (removal) => offerUndo('Removed, and still in your Library', removal),
-      reportError,
-    );
-
   return (
     <ReorderableList
       data={ids}
       keyExtractor={(id) => id}
       panGesture={pan}
-      dragEnabled={!fixedOrder}
-      onReorder={({ from, to }) => move(ids[from], to)}
+      onReorder={({ from, to }) => onMove(ids[from], to)}
       cellAnimations={{ opacity: 1 }}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
@@ -65,16 +38,43 @@ export function PieceList({
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      renderItem={({ item, index }) => (
-        <PieceRow
-          id={item}
-          index={index}
-          count={ids.length}
-          label={labelOf?.(item, index)}
-          extra={renderExtra?.(item)}
-          onMove={fixedOrder ? undefined : move}
-          onRemove={remove}
-        />
+      renderItem={({ item, index }) => renderRow(item, index)}
+    />
+  );
+}
+
+/** Takes pieces out of a list, and offers Undo. */
+export function useRemovePieces(kind: Collection, ownerId: string): (ids: string[]) => void {
+  const pegline = usePegline();
+  const reportError = useReportError();
+  const offerUndo = useUndo();
+  return (ids) =>
+    void removePieces(pegline, kind, ownerId, ids).then(
+      (removal) => offerUndo('Removed, and still in your Library', removal),
+      reportError,
+    );
+}
+
+interface Props extends Pick<ListProps, 'header' | 'footer'> {
+  kind: Collection;
+  ownerId: string;
+}
+
+/** A collection's pieces, to reorder and remove. */
+export function PieceList({ kind, ownerId, ...ends }: Props): ReactNode {
+  const pegline = usePegline();
+  const reportError = useReportError();
+  const remove = useRemovePieces(kind, ownerId);
+  const ids = useRecords((records) => kind.items(records, ownerId).map((item) => item.artworkId));
+  const move = (id: string, to: number): void =>
+    void movePiece(pegline, kind, ownerId, id, to).catch(reportError);
+  return (
+    <SortableList
+      {...ends}
+      ids={ids}
+      onMove={move}
+      renderRow={(id, index) => (
+        <PieceRow id={id} index={index} count={ids.length} onMove={move} onRemove={() => remove([id])} />
       )}
     />
   );

@@ -1,84 +1,159 @@
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
-import { turnedSize, type Size } from '../base/geometry';
-import { counted } from '../base/words';
+import type { Size } from '../base/geometry';
 import { childOf } from '../library/captions';
 import { BOOK } from '../library/collections';
-import { pendingTurn } from '../pictures/picture-maker';
+import { shownSize } from '../pictures/shapes';
 import { derived } from '../storage/derived';
-import type { Artwork, Book, Child, Template } from '../storage/records';
+import type { Artwork, Book, BookItem, Child, TextPage } from '../storage/records';
 import type { Snapshot } from '../storage/snapshot';
+import { DEFAULTS, type NewFields } from '../storage/tables';
 
-const MAX_PAGES = 200;
-export const PIECES_PER_PAGE: Record<Template, number> = { minimal: 1, grid: 4, timeline: 1 };
+/** The choices that a piece can make for itself. Null follows the book. */
+export type PieceChoices = Pick<BookItem, 'showCaption' | 'showStory' | 'ownPage'>;
 
-export interface BookPiece {
+export interface BookPiece extends Record<keyof PieceChoices, boolean> {
+  /** The artwork's. */
+  id: string;
   artwork: Artwork;
   child: Child | undefined;
   /** The picture's size as the user has turned it, even if its file awaits the rewrite. */
   pixels: Size;
-  captioned: boolean;
+  hasOwnCaptionChoice: boolean;
 }
+
+export type BookEntry = BookPiece | TextPage;
 
 export interface BookContents {
   book: Book;
+  /** In the order that the user gave them. */
+  arranged: BookEntry[];
   /** In the order that they print. */
+  entries: BookEntry[];
   pieces: BookPiece[];
   coverPiece: BookPiece | undefined;
 }
 
-const pageCount = (template: Template, pieces: number): number =>
-  Math.ceil(pieces / PIECES_PER_PAGE[template]);
+export const MOST_ON_A_PAGE = 4;
+const FOLLOWING: PieceChoices = { showCaption: null, showStory: null, ownPage: null };
+/** A piece nearer to square than this suits a page either way up. */
+const WIDE = 1.1;
 
-export const pagesIn = ({ book, pieces }: BookContents): number => pageCount(book.template, pieces.length);
+export const isPiece = (entry: BookEntry): entry is BookPiece => 'artwork' in entry;
 
-/** The page that a piece prints on, counted from 1. */
-export const pageNumberOf = (template: Template, index: number): number => pageCount(template, index + 1);
+export const aspectOf = ({ pixels }: BookPiece): number => pixels.width / pixels.height;
 
-/** Names one of a book's pieces in a message. */
-export function nameOf({ book, pieces }: BookContents, artworkId: string): string {
-  const index = pieces.findIndex(({ artwork }) => artwork.id === artworkId);
-  return `“${pieces[index].artwork.title || 'Untitled'}” (page ${pageNumberOf(book.template, index)})`;
+export const areMostlyWide = (pieces: BookPiece[]): boolean =>
+  pieces.filter((piece) => aspectOf(piece) > WIDE).length > pieces.length / 2;
+
+/** What a piece does where it has made no choice of its own. */
+export const usualChoices = (book: Book, artwork: Artwork): Record<keyof PieceChoices, boolean> => ({
+  showCaption: book.showCaptions,
+  showStory: book.showStories,
+  ownPage: artwork.favourite,
+});
+
+/** Each piece with the text pages just before it, and then the text pages that end the book. */
+export function withLeadingTexts(entries: BookEntry[]): {
+  runs: Map<BookPiece, BookEntry[]>;
+  last: BookEntry[];
+} {
+  const runs = new Map<BookPiece, BookEntry[]>();
+  const waiting: BookEntry[] = [];
+  for (const entry of entries) {
+    waiting.push(entry);
+    if (isPiece(entry)) runs.set(entry, waiting.splice(0));
+  }
+  return { runs, last: waiting };
 }
 
-/** Why a book of this many pieces can't be exported, or null if it can. */
-export function exportObstacle(template: Template, pieces: number): string | null {
-  if (pieces === 0) return 'Add at least one piece before exporting.';
-  const excess = pieces - MAX_PAGES * PIECES_PER_PAGE[template];
-  if (excess <= 0) return null;
-  const orGrid = pageCount('grid', pieces) <= MAX_PAGES ? ', or use the grid' : '';
-  const pages = counted(pageCount(template, pieces), 'page');
-  return `This book has ${pages}, and the most is ${MAX_PAGES}. Take out ${counted(excess, 'piece')}${orGrid}.`;
+function byDate(arranged: BookEntry[]): BookEntry[] {
+  const { runs, last } = withLeadingTexts(arranged);
+  return [...sortBy([...runs], ([piece]) => piece.artwork.madeOn).flatMap(([, run]) => run), ...last];
 }
 
-export const inPrintOrder = (template: Template, pieces: BookPiece[]): BookPiece[] =>
-  template === 'timeline' ? sortBy(pieces, ({ artwork }) => artwork.madeOn) : pieces;
+/** A favourite if there is one, and never a piece that the reader meets again on opening the book. */
+function usualCoverPiece(pieces: BookPiece[]): BookPiece | undefined {
+  const later = pieces.slice(MOST_ON_A_PAGE);
+  return later.find(({ artwork }) => artwork.favourite) ?? later[0] ?? pieces.at(-1);
+}
+
+export function assemble(book: Book, arranged: BookEntry[]): BookContents {
+  const entries = book.template === 'timeline' ? byDate(arranged) : arranged;
+  const pieces = entries.filter(isPiece);
+  const coverPiece = pieces.find(({ id }) => id === book.coverArtworkId) ?? usualCoverPiece(pieces);
+  return { book, arranged, entries, pieces, coverPiece };
+}
+
+export type Design = Partial<Omit<Book, 'showCaptions' | 'showStories'>>;
+
+/** The book as it would be after a change. */
+export const redesigned = ({ book, arranged }: BookContents, change: Design): BookContents =>
+  assemble({ ...book, ...change }, arranged);
+
+function pieceOf(records: Snapshot, book: Book, artwork: Artwork, own: PieceChoices): BookPiece {
+  const usual = usualChoices(book, artwork);
+  return {
+    id: artwork.id,
+    artwork,
+    child: childOf(records, artwork),
+    // A piece that has just been synced or restored has no picture yet. An export waits for it.
+    pixels: shownSize(records, artwork.id) ?? {
+      width: artwork.originalWidth,
+      height: artwork.originalHeight,
+    },
+    showCaption: own.showCaption ?? usual.showCaption,
+    showStory: own.showStory ?? usual.showStory,
+    ownPage: own.ownPage ?? usual.ownPage,
+    hasOwnCaptionChoice: own.showCaption !== null,
+  };
+}
+
+// Plans and pages are remembered by these objects, so each stays the same object until it really changes.
+const lastPieces = new WeakMap<BookItem, BookPiece>();
+const lastContents = new WeakMap<Book, BookContents>();
 
 function gather(records: Snapshot, book: Book): BookContents {
-  const pieces = BOOK.items(records, book.id).flatMap(({ artworkId, showCaption }) => {
-    const artwork = records.artworks.get(artworkId);
-    if (!artwork) return [];
-    const picture = records.pictures.get(artworkId);
-    // A piece that has just been synced or restored has no picture yet. An export waits for it.
-    const pixels = picture
-      ? turnedSize(picture, pendingTurn(artwork, picture))
-      : { width: artwork.originalWidth, height: artwork.originalHeight };
-    return { artwork, child: childOf(records, artwork), pixels, captioned: showCaption ?? book.showCaptions };
-  });
-  const coverPiece = pieces.find(({ artwork }) => artwork.id === book.coverArtworkId) ?? pieces[0];
-  return { book, pieces: inPrintOrder(book.template, pieces), coverPiece };
+  const texts = [...records.textPages.values()].filter(({ bookId }) => bookId === book.id);
+  const placed = sortBy(texts, 'id').map((text): [number, BookEntry] => [text.position, text]);
+  for (const item of BOOK.items(records, book.id)) {
+    const artwork = records.artworks.get(item.artworkId);
+    if (!artwork) continue;
+    const [known, fresh] = [lastPieces.get(item), pieceOf(records, book, artwork, item)];
+    const piece = known && isEqual(known, fresh) ? known : fresh;
+    lastPieces.set(item, piece);
+    placed.push([item.position, piece]);
+  }
+  const arranged = sortBy(placed, 0).map(([, entry]) => entry);
+  const last = lastContents.get(book);
+  const isSame =
+    last?.arranged.length === arranged.length && last.arranged.every((entry, at) => entry === arranged[at]);
+  return isSame ? last : assemble(book, arranged);
 }
 
-const gathered = derived(
-  ['bookPages', 'artworks', 'pictures', 'children'],
-  () => new WeakMap<Book, BookContents>(),
+const upToDate = derived(
+  ['bookPages', 'textPages', 'artworks', 'pictures', 'children'],
+  () => new WeakSet<Book>(),
 );
 
-/** A book with its pieces. The result is stable until one of them changes. */
+/** A book with all that is in it. The result is the same object until some of that changes. */
 export function contentsOf(records: Snapshot, bookId: string): BookContents | undefined {
   const book = records.books.get(bookId);
   if (!book) return undefined;
-  const known = gathered(records);
-  if (!known.has(book)) known.set(book, gather(records, book));
-  return known.get(book);
+  if (!upToDate(records).has(book)) lastContents.set(book, gather(records, book));
+  upToDate(records).add(book);
+  return lastContents.get(book);
+}
+
+export type BookFields = Omit<NewFields<'books'>, 'createdAt'>;
+
+/** A book that has no record, such as one that is only offered. */
+export function unsavedBook(records: Snapshot, fields: BookFields, artworkIds: string[]): BookContents {
+  const book = { ...DEFAULTS.books, ...fields, id: '', createdAt: 0, updatedAt: 0, updatedBy: '' } as Book;
+  const artworks = artworkIds.flatMap((id) => records.artworks.get(id) ?? []);
+  return assemble(
+    book,
+    artworks.map((artwork) => pieceOf(records, book, artwork, FOLLOWING)),
+  );
 }

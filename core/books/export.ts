@@ -1,157 +1,69 @@
 import noop from 'lodash/noop';
-import sumBy from 'lodash/sumBy';
 
-import { isOutOfSpace, UserError } from '../base/errors';
-import { createQueue } from '../base/queue';
-import { throwIfCancelled, type WorkOptions } from '../base/work';
+import { UserError } from '../base/errors';
+import { CancelledError, throwIfCancelled, type WorkOptions } from '../base/work';
 import type { WithPictures } from '../pictures/picture-maker';
 import { isPro } from '../pro/limits';
-import { PDF_FOLDER, PRINT_SIZE_FOLDER } from '../storage/folders';
-import { contentsOf, exportObstacle, nameOf, type BookContents } from './contents';
-import type { PlacedPicture } from './page';
-import { compose } from './pdf/compose';
-import { printText } from './pdf/print';
-import { writePdf } from './pdf/write';
-import { atPrintSize, nullUnlessFull } from './print-sizes';
-import { DPI, pixelsFor } from './resolution';
-import { clearFolder, trimPrintSizes } from './tidy';
-import { volumesOf, type ExportChoice, type Volume } from './volumes';
+import { PDF_FOLDER } from '../storage/folders';
+import { contentsOf } from './contents';
+import type { BookPlan } from './plan';
+import { clearFolder } from './tidy';
+import { exportablePlan, finishPictures, inExportTurn, writeBook, type ExportedFile } from './write-book';
 
-export interface ExportedFile {
-  part: Volume['part'];
-  path: string;
-  pages: number;
-  bytes: number;
-}
-
-type ExportOptions = Partial<ExportChoice> & WorkOptions;
-type JpegSource = (picture: PlacedPicture) => Promise<Uint8Array>;
-
-const damaged = (contents: BookContents, artworkId: string): UserError =>
-  new UserError(
-    `The picture of ${nameOf(contents, artworkId)} is missing or damaged. Take it out of the book and try again.`,
-  );
-
-function exportable({ store }: WithPictures, bookId: string): BookContents {
+function currentPlan({ store }: WithPictures, bookId: string): BookPlan {
   const contents = contentsOf(store.getState(), bookId);
   if (!contents) throw new UserError('This book has been deleted.');
-  const obstacle = exportObstacle(contents.book.template, contents.pieces.length);
-  if (obstacle) throw new UserError(obstacle);
-  return contents;
+  return exportablePlan(contents);
 }
 
-/** Waits for the turns and crops that haven't reached their files yet. */
-async function finishPictures(
-  library: WithPictures,
-  contents: BookContents,
-  signal?: AbortSignal,
-): Promise<void> {
-  for (const { artwork } of contents.pieces) {
-    throwIfCancelled(signal);
-    if (!(await library.pictureMaker.finish(artwork.id).catch(nullUnlessFull)))
-      throw damaged(contents, artwork.id);
-  }
-}
-
-async function writeVolume(
-  { services }: WithPictures,
-  volume: Volume,
-  {
-    path,
-    title,
-    jpegFor,
-    signal,
-  }: { path: string; title: string; jpegFor: JpegSource; signal?: AbortSignal },
-): Promise<void> {
-  const { pdf, slots } = await compose(
-    await printText(services.printer, volume.pages, signal),
-    volume,
-    signal,
-  );
-  pdf.setTitle(title);
-  pdf.setCreator('Pegline');
-  const file = await services.files.create(path);
-  try {
-    await writePdf(file, pdf, slots, jpegFor);
-  } finally {
-    await file.close();
-  }
-}
-
-/** Puts finished files where the share sheet finds them, and counts the export. */
-async function publish(
-  { services: { files }, store }: WithPictures,
-  bookId: string,
-  finished: { volume: Volume; path: string }[],
-): Promise<ExportedFile[]> {
-  const exported: ExportedFile[] = [];
-  for (const { volume, path: temporary } of finished) {
-    const path = `${PDF_FOLDER}/${volume.fileName}`;
-    await files.move(temporary, path);
-    exported.push({
-      part: volume.part,
-      path,
-      pages: volume.pages.length,
-      bytes: (await files.size(path)) ?? 0,
-    });
-  }
-  await store.write((tx) => {
-    const exportCount = (tx.get('books', bookId)?.exportCount ?? 0) + 1;
-    tx.update('books', bookId, { lastExportAt: tx.now, exportCount });
-  });
-  return exported;
-}
-
-async function runExport(
+/** Exports the book as it is now. Null if it changed before the files were whole. */
+async function attempt(
   library: WithPictures,
   bookId: string,
-  { kind = 'pages', spine, signal, onProgress }: ExportOptions,
-): Promise<ExportedFile[]> {
-  await finishPictures(library, exportable(library, bookId), signal);
-  const contents = exportable(library, bookId);
-  const { pictures } = library.store.getState();
-  const dpi = isPro(library) ? DPI.pro : DPI.free;
-  const volumes = volumesOf(contents, { kind, spine }, isPro(library));
-
-  const total = sumBy(volumes, ({ pages }) => sumBy(pages, (page) => page.pictures.length));
-  const used = new Set<string>();
-  let done = 0;
-  const jpegFor: JpegSource = async ({ artworkId, box }) => {
-    const picture = pictures.get(artworkId);
-    const sized = picture && (await atPrintSize(library, picture, pixelsFor(box, dpi)));
-    if (!sized) throw damaged(contents, artworkId);
-    used.add(sized.path);
-    onProgress?.(++done, total);
-    throwIfCancelled(signal);
-    return sized.bytes;
-  };
-
+  { signal, onProgress }: WorkOptions,
+): Promise<ExportedFile[] | null> {
+  const { store } = library;
+  // What was typed a moment ago may still be waiting for the disk.
+  await store.write(noop);
+  await finishPictures(library, currentPlan(library, bookId), signal);
   await clearFolder(library, PDF_FOLDER);
+  throwIfCancelled(signal);
+
+  const [plan, wasPro] = [currentPlan(library, bookId), isPro(library)];
+  const isOutdated = (): boolean =>
+    contentsOf(store.getState(), bookId) !== plan.contents || isPro(library) !== wasPro;
+  const writing = new AbortController();
+  const stop = (): void => writing.abort();
+  const stopWatching = store.subscribe(() => isOutdated() && stop());
+  signal?.addEventListener('abort', stop);
   try {
-    await library.fileKeeper.requireSpace(0);
-    return await library.fileKeeper.withNewFiles(async (newFiles) => {
-      const files = volumes.map((volume) => ({ volume, path: newFiles.reserve('temp', 'pdf') }));
-      for (const { volume, path } of files) {
-        await writeVolume(library, volume, { path, title: contents.book.title, jpegFor, signal });
-      }
-      return publish(library, bookId, files);
+    const files = await writeBook(library, plan, PDF_FOLDER, { signal: writing.signal, onProgress });
+    await store.write((tx) => {
+      if (isOutdated()) throw new CancelledError();
+      tx.update('books', bookId, { lastExportAt: tx.now, exportCount: plan.contents.book.exportCount + 1 });
     });
+    return files;
   } catch (error) {
     await clearFolder(library, PDF_FOLDER);
-    // A failed export mustn't be what keeps the disk full.
-    if (isOutOfSpace(error)) await clearFolder(library, PRINT_SIZE_FOLDER);
+    if (error instanceof CancelledError && !signal?.aborted) return null;
     throw error;
   } finally {
-    await trimPrintSizes(library, used).catch(noop);
+    stopWatching();
+    signal?.removeEventListener('abort', stop);
   }
 }
 
-// Exports share their folders, and a cancelled one may still be clearing up when the next begins.
-const enqueue = createQueue();
-
-/** Writes a book as one PDF, or as two for a print service. They replace those of the export before. */
+/**
+ * Writes a book as one PDF, or as two for a print service. They replace those of the export before. An edit made
+ * meanwhile starts it again, so the files always hold the book that the screen shows.
+ */
 export const exportBook = (
   library: WithPictures,
   bookId: string,
-  options: ExportOptions = {},
-): Promise<ExportedFile[]> => enqueue(() => runExport(library, bookId, options));
+  options: WorkOptions = {},
+): Promise<ExportedFile[]> =>
+  inExportTurn(async () => {
+    let files: ExportedFile[] | null = null;
+    while (!files) files = await attempt(library, bookId, options);
+    return files;
+  });

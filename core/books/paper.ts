@@ -1,28 +1,31 @@
-import { z } from 'zod';
-
-import type { Size } from '../base/geometry';
-import type { PaperSize } from '../storage/records';
+import { turnedSize, type Size } from '../base/geometry';
+import type { Book, PaperSize } from '../storage/records';
 
 export const PAPER_NAMES: Record<PaperSize, string> = { letter: 'Letter', a4: 'A4' };
 
 /** Books are measured in points. */
 export const INCH = 72;
+export const MARGIN = 0.5 * INCH;
 
 export const PAPER_SIZES: Record<PaperSize, Size> = {
   letter: { width: 612, height: 792 },
   a4: { width: 595.28, height: 841.89 },
 };
 
-export const MARGIN = 0.5 * INCH;
-export const BINDING_MARGIN = 0.75 * INCH;
-/** What a print service cuts off each edge. */
-export const BLEED = 0.125 * INCH;
+export type Sheet = Pick<Book, 'paper' | 'landscape'>;
 
-/** A bound book has two pages to each leaf. */
-export const boundPageCount = (pages: number): number => pages + (pages % 2);
+export const pageSizeOf = ({ paper, landscape }: Sheet): Size =>
+  turnedSize(PAPER_SIZES[paper], landscape ? 90 : 0);
 
-/** The usual thickness of a paperback, in inches. */
-export const usualSpine = (pages: number): number => boundPageCount(pages) / 444 + 0.06;
+/** Lengths in points, in the unit that goes with the paper: "0.5 in", "210 × 297 mm". */
+export function lengthOn(paper: PaperSize, ...lengths: number[]): string {
+  const inches = lengths.map((length) => length / INCH);
+  return paper === 'letter'
+    ? `${inches.join(' × ')} in`
+    : `${inches.map((each) => Math.round(each * 25.4)).join(' × ')} mm`;
+}
 
-const SPINE_HINT = 'Enter the width in inches, from 0 to 3.';
-export const spineRule = z.number(SPINE_HINT).min(0, SPINE_HINT).max(3, SPINE_HINT);
+export function measuresOf(sheet: Sheet): string {
+  const { width, height } = pageSizeOf(sheet);
+  return lengthOn(sheet.paper, width, height);
+}

@@ -6,11 +6,14 @@ import { PRINT_SIZE_FOLDER } from '../storage/folders';
 import type { Picture } from '../storage/local-records';
 import { longSideOf } from './resolution';
 
+/** Up to this many pixels, a thumbnail has enough to spare, and shrinks many times faster than its picture. */
+const FROM_THUMBNAIL = 320;
+
 /** A picture's file is never rewritten under the same name, so a copy named after it can't go stale. */
 export const stemOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1).split('.')[0];
 
 /** The file that holds a picture at its print size: a cached copy, or its own if that is no larger. */
-const printSizePath = (picture: Picture, longSide: number): string =>
+export const printSizePath = (picture: Picture, longSide: number): string =>
   longSideOf(picture) <= longSide
     ? picture.imagePath
     : `${PRINT_SIZE_FOLDER}/${stemOf(picture.imagePath)}.${longSide}.jpg`;
@@ -35,11 +38,20 @@ export async function atPrintSize(
   const ready = await files.read(known).catch(() => null);
   if (ready && isWholeJpeg(ready)) return { path: known, bytes: ready };
 
-  const whole = await pictureMaker.repair(picture.id).catch(nullUnlessFull);
-  if (whole?.cropKey !== picture.cropKey || whole.rotation !== picture.rotation) return null;
-  const { bytes } = await resizePicture(services, whole.imagePath, { longSide });
-  const path = printSizePath(whole, longSide);
-  if (path !== whole.imagePath) {
+  const shrink = async (from: Picture): Promise<{ from: Picture; bytes: Uint8Array }> => {
+    const isSmall = longSide <= FROM_THUMBNAIL && longSide < longSideOf(from);
+    const { bytes } = await resizePicture(services, isSmall ? from.thumbPath : from.imagePath, { longSide });
+    return { from, bytes };
+  };
+  const shrunk = await shrink(picture).catch(async () => {
+    const whole = await pictureMaker.repair(picture.id).catch(nullUnlessFull);
+    return whole?.cropKey === picture.cropKey && whole.rotation === picture.rotation ? shrink(whole) : null;
+  });
+  if (!shrunk) return null;
+
+  const { from, bytes } = shrunk;
+  const path = printSizePath(from, longSide);
+  if (path !== from.imagePath) {
     await fileKeeper.withNewFiles(async (newFiles) =>
       files.move(await newFiles.write('temp', 'jpg', bytes), path),
     );

@@ -1,8 +1,9 @@
+import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 
 import { charactersOf } from '../base/rules';
-import type { TextBlock, Type } from './page';
+import { moved, type Page, type TextBlock, type Type } from './page';
 
 /**
  * Lines are broken here and not by the web view, so Preview and the PDF agree and a caption's height is known
@@ -24,9 +25,20 @@ const ANY_OTHER_WIDTH = 1.4;
 
 const signWidth = memoize((sign: string) => WIDTHS.find(([kind]) => kind.test(sign))?.[1] ?? ANY_OTHER_WIDTH);
 
+/** Planning tries each caption in many columns. */
+const measured = new Map<string, number>();
+const MOST_MEASURED = 20_000;
+
 /** The most that a line can take, in ems. A sign marked as an emoji is as wide as one. */
-export const widthOf = (line: string): number =>
-  sumBy([...line.replace(/[^]\uFE0F/gu, '\u{1F3A8}')], (sign) => signWidth(sign));
+export function widthOf(line: string): number {
+  let ems = measured.get(line);
+  if (ems === undefined) {
+    ems = sumBy([...line.replace(/[^]\uFE0F/gu, '\u{1F3A8}')], (sign) => signWidth(sign));
+    if (measured.size >= MOST_MEASURED) measured.clear();
+    measured.set(line, ems);
+  }
+  return ems;
+}
 
 // A line may end after a space, a hyphen or an underscore, and after any Chinese or Japanese sign, unless what
 // follows may not begin one.
@@ -53,13 +65,16 @@ function fillLines(words: Word[], measure: number): string[] {
   return lines.map((line) => line.trim());
 }
 
-/** The fewest lines that fit the measure (in ems), evened out so that no word is left alone on the last. */
-function breakLines(text: string, measure: number): string[] {
-  if (widthOf(text) <= measure) return text ? [text] : [];
+const FEW_LINES = 3;
+
+/** The fewest lines that fit the measure (in ems). A few lines, or centred ones, are evened out. */
+function breakLines(text: string, measure: number, centred: boolean): string[] {
+  if (widthOf(text) <= measure) return [text];
   const words = (text.match(UNBROKEN) ?? [])
     .flatMap((word) => (widthOf(word.trim()) > measure ? charactersOf(word) : word))
     .map((word) => ({ text: word, ems: widthOf(word) }));
   const fewest = fillLines(words, measure);
+  if (!centred && fewest.length > FEW_LINES) return fewest;
   for (let narrow = sumBy(words, 'ems') / fewest.length; narrow < measure; narrow += 1) {
     const even = fillLines(words, narrow);
     if (even.length === fewest.length) return even;
@@ -67,11 +82,16 @@ function breakLines(text: string, measure: number): string[] {
   return fewest;
 }
 
+/** Grandparents read these books. */
+export const SMALLEST_TYPE = 10;
+
 export interface Style extends Omit<Type, 'size'> {
   /** Largest first. A text takes the next when it would run past two lines. */
   sizes: number[];
   /** The height that it may take. A text that would need more is shrunk further, never cut. */
   room?: number;
+  /** Starts a new line wherever the writer did. */
+  keepsBreaks?: boolean;
 }
 
 export interface Column {
@@ -79,13 +99,55 @@ export interface Column {
   width: number;
 }
 
+export const lineHeightOf = (size: number): number => size * (size > 20 ? 1.3 : 1.45);
+
 /** Sets a text in a column, with its top at `y`. An empty text has no height. */
 export function typeset(text: string, style: Style, column: Column, y: number): TextBlock {
-  const { sizes, room = Infinity, ...type } = style;
-  const [size, ...smaller] = sizes;
-  const lines = breakLines(text.replace(/[\s\p{Cc}]+/gu, ' ').trim(), column.width / size);
-  const height = lines.length * size * (size > 20 ? 1.3 : 1.45);
+  const { face, colour, align, room = Infinity, keepsBreaks } = style;
+  const [size, ...smaller] = style.sizes;
+  const lines = (keepsBreaks ? text.trim().split(/\r\n|[\n\r\u2028\u2029]/) : [text])
+    .map((paragraph) => paragraph.replace(/[\s\p{Cc}]+/gu, ' ').trim())
+    .flatMap((paragraph) => breakLines(paragraph, column.width / size, align === 'center'));
+  if (lines.length === 1 && !lines[0]) lines.pop();
+  const height = lines.length * lineHeightOf(size);
   if (lines.length > 2 && smaller.length > 0) return typeset(text, { ...style, sizes: smaller }, column, y);
   if (height > room) return typeset(text, { ...style, sizes: [size * 0.9] }, column, y);
-  return { ...type, size, lines, box: { x: column.x, y, width: column.width, height } };
+  return { face, colour, align, size, lines, box: { x: column.x, y, width: column.width, height } };
+}
+
+/** Letters are about this much narrower than their upper bounds. */
+const USUAL_SHARE = 0.88;
+
+/** About how wide a text's longest line prints. */
+export const inkWidthOf = ({ lines, size }: TextBlock): number =>
+  Math.max(0, ...lines.map(widthOf)) * size * USUAL_SHARE;
+
+/** A text cut between lines into parts: the first no taller than `first`, and the others than `rest`. */
+export function inParts(text: TextBlock, first: number, rest: number): TextBlock[] {
+  const lineHeight = lineHeightOf(text.size);
+  const opening = Math.floor(first / lineHeight);
+  return [
+    text.lines.slice(0, opening),
+    ...chunk(text.lines.slice(opening), Math.floor(rest / lineHeight)),
+  ].map((lines) => ({ ...text, lines, box: { ...text.box, height: lines.length * lineHeight } }));
+}
+
+export interface Stack {
+  texts: TextBlock[];
+  height: number;
+}
+
+/** Texts one under another from 0, each after its gap. Empty ones, and the gap before the first, are left out. */
+export function stacked(...parts: [gap: number, text: TextBlock][]): Stack {
+  const stack: Stack = { texts: [], height: 0 };
+  for (const [gap, text] of parts.filter(([, { lines }]) => lines.length > 0)) {
+    const y = stack.texts.length > 0 ? stack.height + gap : 0;
+    stack.texts.push({ ...text, box: { ...text.box, y } });
+    stack.height = y + text.box.height;
+  }
+  return stack;
+}
+
+export function addStack(page: Page, { texts }: Stack, left: number, top: number): void {
+  page.texts.push(...texts.map((text) => moved(text, left, top)));
 }

@@ -1,43 +1,36 @@
-import { checked } from '../base/rules';
 import { safeFileName } from '../base/words';
-import { pagesIn, type BookContents } from './contents';
-import { layOutCover, layOutWrapCover } from './cover';
-import { layOutPages, type Edition } from './layout';
+import { bindingOf, BINDINGS, BOUND } from './binding';
+import { layOutCover, layOutWrapCover } from './cover/cover';
+import { layOutPages, type Edition } from './layout/pages';
 import type { Page } from './page';
-import { BLEED, INCH, spineRule, usualSpine } from './paper';
-
-export type ExportKind = 'pages' | 'withCover' | 'printService';
-
-export interface ExportChoice {
-  kind: ExportKind;
-  /** In inches, where the print service asks for another than the usual. */
-  spine?: number;
-}
+import { INCH } from './paper';
+import type { BookPlan } from './plan';
 
 /** What goes into one PDF. */
 export interface Volume {
   part: 'book' | 'pages' | 'cover';
   fileName: string;
   pages: Page[];
+  /** How far each page's ground reaches past its trim. */
   bleed: number;
 }
 
-export const editionOf = (kind: ExportKind, isPro: boolean): Edition => ({
-  watermark: !isPro,
-  bound: kind === 'printService',
-});
+export function volumesOf(plan: BookPlan, edition: Edition): Volume[] {
+  const { book } = plan.contents;
+  const name = safeFileName(book.title, 'Art book');
+  const binding = bindingOf(book);
+  const pages = layOutPages(plan, edition);
+  if (book.exportAs === 'withCover') pages.unshift(layOutCover(plan.contents, edition));
+  if (!binding) return [{ part: 'book', fileName: `${name}.pdf`, pages, bleed: 0 }];
 
-export function volumesOf(contents: BookContents, { kind, spine }: ExportChoice, isPro: boolean): Volume[] {
-  const name = safeFileName(contents.book.title, 'Art book');
-  const edition = editionOf(kind, isPro);
-  const pages = layOutPages(contents, edition);
-  if (kind === 'withCover') pages.unshift(layOutCover(contents, edition));
-  if (!edition.bound) return [{ part: 'book', fileName: `${name}.pdf`, pages, bleed: 0 }];
-
-  const inches = checked(spineRule, spine ?? usualSpine(pagesIn(contents)));
-  const cover = layOutWrapCover(contents, inches * INCH, edition);
+  const cover = layOutWrapCover(plan, edition);
   return [
-    { part: 'pages', fileName: `${name} - pages.pdf`, pages, bleed: BLEED },
-    { part: 'cover', fileName: `${name} - cover.pdf`, pages: [cover], bleed: BLEED },
+    { part: 'pages', fileName: `${name} - pages.pdf`, pages, bleed: BOUND.bleed * INCH },
+    {
+      part: 'cover',
+      fileName: `${name} - cover.pdf`,
+      pages: [cover],
+      bleed: BINDINGS[binding].coverBleed * INCH,
+    },
   ];
 }

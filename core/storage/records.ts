@@ -5,8 +5,22 @@ import { recipeSchema } from '../base/recipe';
 
 export const idSchema = z.string().regex(/^[\w-]{1,200}$/);
 export const sourceSchema = z.enum(['scan', 'import']);
-export const templateSchema = z.enum(['minimal', 'grid', 'timeline']);
+export const templateSchema = z.enum(['minimal', 'grid', 'timeline', 'gallery']);
 export const paperSchema = z.enum(['letter', 'a4']);
+export const bindingSchema = z.enum(['hardcover', 'paperback', 'booklet']);
+export const exportKindSchema = z.enum([...bindingSchema.options, 'pages', 'withCover']);
+export const coverDesignSchema = z.enum(['single', 'mosaic', 'line']);
+export const coverColourSchema = z.enum([
+  'linen',
+  'rose',
+  'sunflower',
+  'sage',
+  'sky',
+  'brick',
+  'forest',
+  'navy',
+  'plum',
+]);
 export const hexColourSchema = z.string().regex(/^#[0-9A-F]{6}$/i);
 
 const id = idSchema;
@@ -67,11 +81,30 @@ export const syncedSchemas = {
   }),
   books: synced.extend({
     title: z.string(),
-    subtitle: z.string(),
+    /** Null until someone types one: it then follows the book's children and years. */
+    subtitle: z.string().nullable().default(null),
     coverArtworkId: id.nullable().default(null),
+    coverDesign: coverDesignSchema.default('single'),
+    /** Null takes a tint of the child's crayon colour. */
+    coverColour: coverColourSchema.nullable().default(null),
     template: templateSchema,
     paper: paperSchema,
+    landscape: z.boolean().default(false),
     showCaptions: z.boolean(),
+    showStories: z.boolean().default(false),
+    titlePage: z.boolean().default(false),
+    /** Has a page unless it is empty. */
+    dedication: z.string().default(''),
+    yearOpeners: z.boolean().default(false),
+    closingPage: z.boolean().default(false),
+    exportAs: exportKindSchema.default('pages'),
+    /** Whether pages for new drawings make up the length that a binding needs. */
+    drawingPages: z.boolean().default(false),
+    /** A print service's own width, which holds only for the binding and page count that it was given for. */
+    typedSpine: z
+      .object({ inches: z.number(), binding: bindingSchema, pages: z.int() })
+      .nullable()
+      .default(null),
     lastExportAt: instant.nullable().default(null),
     exportCount: z.int().default(0),
     createdAt: instant,
@@ -90,7 +123,13 @@ export const syncedSchemas = {
     position,
     /** Overrides the book's `showCaptions`; null follows it. */
     showCaption: z.boolean().nullable().default(null),
+    /** Overrides the book's `showStories`; null follows it. */
+    showStory: z.boolean().nullable().default(null),
+    /** Whether it has a gallery page to itself; null gives one to a favourite. */
+    ownPage: z.boolean().nullable().default(null),
   }),
+  /** A page of the user's own words. Its position counts among those of its book's pieces. */
+  textPages: synced.extend({ bookId: id, position, heading: z.string(), body: z.string() }),
   exhibitionItems: synced.extend({ exhibitionId: id, artworkId: id, position }),
   /** Each recording is a record, so one that is replaced can wait in Recently Deleted. */
   voiceNotes: synced.extend({ artworkId: id, filePath: z.string(), durationMs: z.int(), createdAt: instant }),
@@ -104,11 +143,17 @@ export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type Source = z.infer<typeof sourceSchema>;
 export type Template = z.infer<typeof templateSchema>;
 export type PaperSize = z.infer<typeof paperSchema>;
+export type Binding = z.infer<typeof bindingSchema>;
+export type ExportKind = z.infer<typeof exportKindSchema>;
+export type CoverDesign = z.infer<typeof coverDesignSchema>;
+export type CoverColour = z.infer<typeof coverColourSchema>;
 
 export type Child = SyncedRecords['children'];
 export type Artwork = SyncedRecords['artworks'];
 export type Album = SyncedRecords['albums'];
 export type Book = SyncedRecords['books'];
+export type BookItem = SyncedRecords['bookPages'];
+export type TextPage = SyncedRecords['textPages'];
 export type Exhibition = SyncedRecords['exhibitions'];
 export type VoiceNote = SyncedRecords['voiceNotes'];
 

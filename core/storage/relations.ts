@@ -30,6 +30,7 @@ const LINKS: Link[] = [
   { from: 'albumItems', field: 'artworkId', to: 'artworks', whileDeleted: 'hide' },
   { from: 'bookPages', field: 'bookId', to: 'books', whileDeleted: 'hide' },
   { from: 'bookPages', field: 'artworkId', to: 'artworks', whileDeleted: 'hide' },
+  { from: 'textPages', field: 'bookId', to: 'books', whileDeleted: 'hide', purgedWithIt: true },
   { from: 'exhibitionItems', field: 'exhibitionId', to: 'exhibitions', whileDeleted: 'hide' },
   { from: 'exhibitionItems', field: 'artworkId', to: 'artworks', whileDeleted: 'hide' },
   { from: 'voiceNotes', field: 'artworkId', to: 'artworks', whileDeleted: 'hide', purgedWithIt: true },

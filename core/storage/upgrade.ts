@@ -3,6 +3,14 @@ import { isPurged, isSynced, schemas, type Row, type Table } from './tables';
 
 type Loose = Record<string, unknown>;
 
+/** "Name, Name & Name · 2022–2025", or the years alone. */
+const SUGGESTED_SUBTITLE = /^(\S+((, \S+)* & \S+)? · )?\d{4}(–\d{4})?$/;
+
+/** Version 1 stored the subtitle that it suggested as if it had been typed. When unsure, the words stay. */
+const hasUntypedSubtitle = ({ subtitle, createdAt, updatedAt }: Loose): boolean =>
+  SUGGESTED_SUBTITLE.test(String(subtitle)) ||
+  (updatedAt === createdAt && /^$| · \d{4}(–\d{4})?$/.test(String(subtitle)));
+
 function fromVersion1(table: Table, { deleted, brighten, ...row }: Loose): Loose {
   if (deleted === true) {
     const { id, updatedAt, updatedBy } = row;
@@ -16,6 +24,7 @@ function fromVersion1(table: Table, { deleted, brighten, ...row }: Loose): Loose
         .replace(/ false$/, '')
         .replace(/ true$/, ' colour="auto"'),
     };
+  if (table === 'books' && hasUntypedSubtitle(row)) return { ...row, subtitle: null };
   return brighten === true ? { ...row, colour: 'auto' } : row;
 }
 

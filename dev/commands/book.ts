@@ -8,27 +8,34 @@ import { z } from 'zod';
 import { messageOf } from '@/core/base/errors';
 import { toMadeOn } from '@/core/base/made-on';
 import { charactersOf } from '@/core/base/rules';
+import { MAX_PAGES } from '@/core/books/binding';
 import { createBook } from '@/core/books/books';
-import { exportObstacle } from '@/core/books/contents';
+import { MOST_ON_A_PAGE } from '@/core/books/contents';
 import { exportBook } from '@/core/books/export';
+import { bindingObstacle, tooManyPages } from '@/core/books/obstacles';
 import { editArtworks } from '@/core/library/artworks';
 import type { Pegline } from '@/core/pegline';
 import { identify } from '@/core/pixels/formats';
 import { saveBatch } from '@/core/scanning/batch';
-import { paperSchema, templateSchema, type Template } from '@/core/storage/records';
+import { bindingSchema, paperSchema, templateSchema } from '@/core/storage/records';
 
 import { withScratchLibrary } from '../node/services';
 import { command } from './command';
 import { fromCaller, photosAt, takeIn } from './photos';
 
 const USAGE =
-  'usage: npm run -s book -- FOLDER --template minimal|grid|timeline --paper letter|a4 --tier free|pro --out FILE';
+  'usage: npm run -s book -- FOLDER --template minimal|grid|timeline|gallery --paper letter|a4 --tier free|pro\n' +
+  '  [--landscape] [--binding hardcover|paperback|booklet] --out FILE.pdf';
 const optionsRule = z.object({
   template: templateSchema,
   paper: paperSchema,
   tier: z.enum(['free', 'pro']),
+  landscape: z.boolean().default(false),
+  binding: bindingSchema.optional(),
   out: z.string().min(1).transform(fromCaller),
 });
+
+type Options = z.infer<typeof optionsRule>;
 
 /** A title holds 80 characters, and a file's name may be longer. */
 function asTitle(name: string): string {
@@ -36,12 +43,22 @@ function asTitle(name: string): string {
   return characters.length > 80 ? `${characters.slice(0, 79).join('')}…` : characters.join('');
 }
 
+/** What rules a book of so many pictures out, whatever their shapes. */
+function sureObstacle({ template, binding, landscape }: Options, pictures: number): string | null {
+  const fewestPages = Math.ceil(
+    pictures / (template === 'grid' || template === 'gallery' ? MOST_ON_A_PAGE : 1),
+  );
+  if (fewestPages > MAX_PAGES) return tooManyPages(fewestPages);
+  const obstacle = binding && bindingObstacle(binding, fewestPages, landscape);
+  return obstacle && obstacle.kind !== 'tooShort' ? obstacle.message : null;
+}
+
 /** Before any import, which is slow. Files that are no pictures don't count. */
-async function refuseIfTooLong(template: Template, files: string[]): Promise<void> {
-  if (!exportObstacle(template, files.length)) return;
+async function refuseIfHopeless(options: Options, files: string[]): Promise<void> {
+  if (!sureObstacle(options, files.length)) return;
   let pictures = 0;
   for (const file of files) if (await readFile(file).then(identify, () => null)) pictures++;
-  const obstacle = pictures > 0 && exportObstacle(template, pictures);
+  const obstacle = pictures > 0 && sureObstacle(options, pictures);
   if (obstacle) throw new Error(obstacle);
 }
 
@@ -76,22 +93,32 @@ command(async () => {
   const text = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { template: text, paper: text, tier: text, out: text },
+    options: {
+      template: text,
+      paper: text,
+      tier: text,
+      landscape: { type: 'boolean' },
+      binding: text,
+      out: text,
+    },
   });
   const options = optionsRule.safeParse(values);
   if (!options.success || positionals.length !== 1) throw new Error(USAGE);
-  const { template, paper, tier, out } = options.data;
+  const { template, paper, tier, landscape, binding, out } = options.data;
   const folder = fromCaller(positionals[0]);
   if (!existsSync(folder)) throw new Error(`${folder} doesn’t exist.`);
   const files = photosAt(folder);
-  await refuseIfTooLong(template, files);
+  await refuseIfHopeless(options.data, files);
 
   await withScratchLibrary(tier, async (pegline) => {
     const ids = await importAll(pegline, files);
     if (ids.length === 0) throw new Error(`${folder} holds no pictures, and a book needs at least one.`);
     const title = asTitle(basename(folder)) || 'Art book';
-    const { id } = await createBook(pegline, { title, template, paper }, ids);
-    const [{ path }] = await exportBook(pegline, id);
-    await deliver(new URL(pegline.services.files.uri(path)), out);
+    const design = { title, template, paper, landscape, drawingPages: true };
+    const { id } = await createBook(pegline, { ...design, exportAs: binding ?? 'pages' }, ids);
+    for (const { part, path } of await exportBook(pegline, id)) {
+      const to = part === 'cover' ? `${out.replace(/\.pdf$/i, '')}-cover.pdf` : out;
+      await deliver(new URL(pegline.services.files.uri(path)), to);
+    }
   });
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { button, expect, heading, openTab, sharedFile, sheet } from './browser';
 
 interface Design {
-  template?: 'Minimal' | 'Grid' | 'Timeline';
+  template?: 'Minimal' | 'Gallery' | 'Grid' | 'Timeline';
   paper?: 'Letter' | 'A4';
 }
 

@@ -4,6 +4,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { expect } from 'vitest';
 
 import { createBook } from '@/core/books/books';
+import { addTextPage } from '@/core/books/order';
 import { createAlbum } from '@/core/library/albums';
 import { createChild } from '@/core/library/children';
 import { addPieces, ALBUM, appendItems, EXHIBITION } from '@/core/library/collections';
@@ -61,7 +62,8 @@ export async function addOneOfEach(pegline: Pegline) {
     (await createAlbum(pegline, { name: 'Fridge', childId: child.id })).id,
     ids,
   );
-  await createBook(pegline, { title: 'First book' }, ids);
+  const book = await createBook(pegline, { title: 'First book' }, ids);
+  await addTextPage(pegline, book.id, { heading: 'Spring', body: 'Houses,\nmostly.' }, ids[1]);
   await pegline.store.write((tx) => {
     const fields = { name: 'Sunday', slideSeconds: 5, showCaptions: true, createdAt: tx.now };
     appendItems(tx, EXHIBITION, tx.put('exhibitions', pegline.services.newId(), fields).id, ids);

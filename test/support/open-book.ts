@@ -1,6 +1,6 @@
 import { afterAll } from 'vitest';
 
-import { createBook, type BookInput } from '@/core/books/books';
+import { createBook, type BookEdit } from '@/core/books/books';
 import { exportBook } from '@/core/books/export';
 import type { Pegline } from '@/core/pegline';
 import type { Printer } from '@/core/services';
@@ -15,7 +15,7 @@ import { drawn, jpegOf } from './pictures';
 export const chromium = createChromiumPrinter();
 afterAll(chromium.close);
 
-interface BookOptions extends Partial<BookInput> {
+interface BookOptions extends BookEdit {
   pieces?: number;
   longSide?: number;
 }

@@ -1,16 +1,15 @@
 import { UserError } from '../../base/errors';
 import { CancelledError, throwIfCancelled } from '../../base/work';
 import type { Printer } from '../../services';
-import { pagesToHtml, sheetFor } from '../html';
-import type { Page } from '../page';
+import { pagesToHtml, sheetFor, type Sheets } from '../html';
 
 const PATIENCE_MS = 90_000;
 
 /** Prints the pages' text. A phone's printer can't be stopped and may never answer, so we stop waiting for it. */
-export function printText(printer: Printer, pages: Page[], signal?: AbortSignal): Promise<Uint8Array> {
+export function printText(printer: Printer, sheets: Sheets, signal?: AbortSignal): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     throwIfCancelled(signal);
-    const printing = printer.print(pagesToHtml(pages), sheetFor(pages[0]));
+    const printing = printer.print(pagesToHtml(sheets), sheetFor(sheets));
     const stopWaiting = (): void => {
       clearTimeout(timer);
       signal?.removeEventListener('abort', stopWaiting);

@@ -9,7 +9,7 @@ import {
   type PDFObject,
   type PDFRef,
 } from '@cantoo/pdf-lib';
-import chunk from 'lodash/chunk';
+import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 
 import type { FileWriter } from '../../services';
@@ -17,7 +17,7 @@ import type { Slot } from './compose';
 
 const BUFFER_BYTES = 64 * 1024;
 /** The system shrinks pictures on other threads. Each needs about 25 MB while it does. */
-const PICTURES_AT_ONCE = 3;
+const PICTURES_AT_ONCE = 4;
 
 interface Output {
   position(): number;
@@ -74,15 +74,25 @@ export async function writePdf(
   // The second line tells programs that the file is binary.
   await output.put('%PDF-1.7\n%\x81\x81\x81\x81\n');
   for (const [ref, object] of context.enumerateIndirectObjects()) await putObject(ref, object);
-  for (const batch of chunk(slots, PICTURES_AT_ONCE)) {
-    const jpegs = batch.map(jpegFor);
-    // If one fails, the others must end before the caller clears up.
-    await Promise.allSettled(jpegs);
-    for (const [place, { ref }] of batch.entries()) {
-      await (await JpegEmbedder.for(await jpegs[place])).embedIntoContext(context, ref);
+  const coming: Promise<Uint8Array>[] = [];
+  const fetchAhead = (slot: Slot): void => {
+    const jpeg = jpegFor(slot);
+    // Its failure is met when its turn comes.
+    jpeg.catch(noop);
+    coming.push(jpeg);
+  };
+  try {
+    slots.slice(0, PICTURES_AT_ONCE).forEach(fetchAhead);
+    for (const [place, { ref }] of slots.entries()) {
+      const jpeg = await coming.splice(0, 1)[0];
+      if (place + PICTURES_AT_ONCE < slots.length) fetchAhead(slots[place + PICTURES_AT_ONCE]);
+      await (await JpegEmbedder.for(jpeg)).embedIntoContext(context, ref);
       await putObject(ref, context.lookup(ref, PDFStream));
       context.delete(ref);
     }
+  } finally {
+    // If one fails, the others must end before the caller clears up.
+    await Promise.allSettled(coming);
   }
 
   const index = PDFCrossRefSection.create();
