@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import once from 'lodash/once';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useReportError } from '@/components/use-action';

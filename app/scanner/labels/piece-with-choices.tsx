@@ -1,0 +1,85 @@
+import pick from 'lodash/pick';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ChildPicker } from '@/components/pickers/child-picker';
+import { DatePicker } from '@/components/pickers/date-picker';
+import { Chip } from '@/components/ui/chip';
+import { useReportError } from '@/components/use-action';
+import { COLUMN_WIDTH, GAP, GUTTER, RADIUS } from '@/constants/theme';
+import { counted } from '@/core/base/words';
+import { labelPieces, type ChildAndDate, type Labels } from '@/core/scanning/labels';
+import { usePegline } from '@/hooks/pegline';
+import { themedStyles } from '@/hooks/theme';
+
+import { Measured } from '../measured';
+import { ResultPicture } from '../result-picture';
+import { SideScroller } from '../side-scroller';
+import { useOfferUndo } from '../use-offer-undo';
+import { ChildAndDateChoices } from './child-and-date';
+
+/** With less height than this, as with the keyboard up, the choices fold into chips, and then leave it all to the picture. */
+const ROOM_FOR = { choices: 470, chips: 190 };
+
+interface Props {
+  id: string;
+  labels: Labels;
+  /** The pieces after this one. */
+  rest: string[];
+}
+
+export function PieceWithChoices({ id, labels, rest }: Props): ReactNode {
+  const styles = useStyles();
+  const pegline = usePegline();
+  const reportError = useReportError();
+  const offerUndo = useOfferUndo();
+  const [height, setHeight] = useState(0);
+  const room = height / Math.max(1, useWindowDimensions().fontScale);
+
+  const change = (edit: Partial<ChildAndDate>): void =>
+    void labelPieces(pegline, [id], edit).catch(reportError);
+  const passOn = async (): Promise<void> => {
+    const undo = await labelPieces(pegline, rest, pick(labels, 'childId', 'madeOn'));
+    offerUndo(`Child and date set for ${counted(rest.length, 'more piece')}`, undo);
+  };
+  const sameForRest = rest.length > 0 && (
+    <Chip label="Same for the rest" onPress={() => passOn().catch(reportError)} />
+  );
+
+  return (
+    <View style={styles.body} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View testID="label-picture" style={styles.mount}>
+        <Measured>{(box) => <ResultPicture id={id} box={box} />}</Measured>
+      </View>
+      {room >= ROOM_FOR.choices ? (
+        <ChildAndDateChoices value={labels} onChange={change}>
+          {sameForRest}
+        </ChildAndDateChoices>
+      ) : (
+        height >= ROOM_FOR.chips && (
+          <SideScroller bleed={GUTTER} gap={8}>
+            <ChildPicker value={labels.childId} onChange={(childId) => change({ childId })} />
+            <DatePicker
+              value={labels.madeOn}
+              childId={labels.childId}
+              onChange={(madeOn) => change({ madeOn })}
+            />
+            {sameForRest}
+          </SideScroller>
+        )
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  body: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    gap: GAP,
+    paddingHorizontal: GUTTER,
+  },
+  mount: { flex: 1, padding: 10, borderRadius: RADIUS.card, backgroundColor: colors.inset },
+}));
