@@ -1,53 +1,56 @@
-import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
-import type { LightHint, LightReport, Rgb } from '../base/colour';
+import type { LightHint, LightReport } from '../base/colour';
+import { sameHue, toneOf } from '../pixels/light/tone';
 import type { Snapshot } from '../storage/snapshot';
 import type { Storage } from '../storage/storage';
 
 /** This many sheets either side of one may share its light. */
 const NEIGHBOURS = 3;
-/** Two photos show one table in one light if no channel differs by more than this, as a logarithm. */
-const SAME_TABLE = 0.12;
+/** Two photos of one table were exposed alike if its level differs by less than this. */
+const SAME_EXPOSURE = 0.08;
+/** This many doubtful sheets of one hue outweigh the doubt. */
+const AGREEING = 2;
 
-const warmthOf = ([red, , blue]: Rgb): number => (red + 1) / (blue + 1);
+/** A table that has changed colour means that the light has, or the camera's answer to it. */
+function shareTable(one: LightReport, other: LightReport): boolean {
+  if (!one.table || !other.table) return one.table === other.table;
+  const [a, b] = [toneOf(one.table), toneOf(other.table)];
+  return sameHue(a, b) && Math.abs(a[0] - b[0]) < SAME_EXPOSURE;
+}
 
-const shareTable = ({ table: a }: LightReport, { table: b }: LightReport): boolean =>
-  a && b
-    ? a.every((value, channel) => Math.abs(Math.log((value + 20) / (b[channel] + 20))) <= SAME_TABLE)
-    : a === b;
-
-/** For sheets in the order they were shot: how white paper looked on the neighbours that were sure of theirs. */
-export function lightHintsFor(reports: LightReport[]): (LightHint | null)[] {
-  return reports.map((report, index) => {
-    const whites = reports
-      .slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1)
-      .flatMap((other) =>
-        other !== report && other.white && !other.unsure && shareTable(report, other) ? [other.white] : [],
-      );
-    return sortBy(whites, warmthOf)[Math.floor(whites.length / 2)] ?? null;
-  });
+/** How white paper looked on a sheet's neighbours, if they show it. */
+export function hintFrom(report: LightReport, neighbours: LightReport[]): LightHint | null {
+  const whites = neighbours.flatMap((other) =>
+    other.white && shareTable(report, other) ? [{ ...other, tone: toneOf(other.white) }] : [],
+  );
+  const trusted = whites.filter(
+    ({ unsure, tone }) => !unsure || whites.filter((other) => sameHue(tone, other.tone)).length >= AGREEING,
+  );
+  return sortBy(trusted, ({ tone: [, warmth] }) => warmth)[trusted.length >> 1]?.white ?? null;
 }
 
 /** A sheet that is sure of its own white needs no hint, and a hint once given stays, so no card keeps changing. */
-function newHints({ drafts, pictures }: Snapshot): [id: string, hint: LightHint][] {
+function newHints({ drafts, pictures }: Snapshot): { id: string; lightHint: LightHint }[] {
   const measured = sortBy([...drafts.values()], 'position').flatMap((draft) => {
-    const picture: { id: string; light?: LightReport | null } | undefined = pictures.get(draft.id);
-    return picture?.light && draft.source === 'scan' && !draft.binned
-      ? [{ draft, report: picture.light }]
-      : [];
+    const report = pictures.get(draft.id)?.light;
+    return report && draft.source === 'scan' && !draft.binned ? [{ draft, report }] : [];
   });
-  return lightHintsFor(measured.map(({ report }) => report)).flatMap((hint, index) => {
-    const { draft, report } = measured[index];
-    const wanted = !draft.lightHint && (report.unsure || !report.white);
-    return hint && wanted && !isEqual(hint, draft.lightHint) ? [[draft.id, hint]] : [];
+  return measured.flatMap(({ draft, report }, index) => {
+    if (draft.lightHint || draft.colourChosen || (report.white && !report.unsure)) return [];
+    const near = measured.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
+    const lightHint = hintFrom(
+      report,
+      near.flatMap((other) => (other.draft === draft ? [] : other.report)),
+    );
+    return lightHint ? { id: draft.id, lightHint } : [];
   });
 }
 
-/** Tells the batch's doubtful sheets the light that their neighbours were shot in. Writes nothing if there is no news. */
+/** Tells the batch's doubtful sheets the light that their neighbours were shot in. Writes only if there is news. */
 export async function shareLight({ store }: Storage): Promise<void> {
   if (newHints(store.getState()).length === 0) return;
   await store.write((tx) => {
-    for (const [id, lightHint] of newHints(tx.before)) tx.update('drafts', id, { lightHint });
+    for (const { id, lightHint } of newHints(tx.before)) tx.update('drafts', id, { lightHint });
   });
 }

@@ -1,10 +1,7 @@
-import type { ColourChoice, LightReport } from '../base/colour';
-import { cropKeyOf } from '../base/recipe';
+import type { ColourChoice } from '../base/colour';
 import type { Snapshot } from '../storage/snapshot';
 import type { Storage } from '../storage/storage';
 import { recipeOf } from './picture-maker';
-
-const TABLES = ['artworks', 'drafts', 'shots'] as const;
 
 /** Each piece's choice, by its id. */
 export type Colours = Map<string, ColourChoice>;
@@ -15,12 +12,14 @@ export function setColours({ store }: Storage, colours: Colours): Promise<Colour
     (tx) => {
       const replaced: Colours = new Map();
       for (const [id, colour] of colours) {
-        for (const table of TABLES) {
-          const before = tx.get(table, id)?.colour;
-          if (!before || before === colour) continue;
-          replaced.set(id, before);
-          tx.update(table, id, { colour });
-        }
+        const before = (tx.get('artworks', id) ?? tx.get('drafts', id) ?? tx.get('shots', id))?.colour;
+        if (before && before !== colour) replaced.set(id, before);
+        tx.update('artworks', id, { colour });
+        for (const table of ['drafts', 'shots'] as const)
+          tx.update(table, id, { colour, colourChosen: true });
+        // A picture from version 1's Brighten paper passes for Auto until Auto is asked for.
+        if (before === 'auto' && colour === 'auto' && tx.get('pictures', id)?.light === null)
+          tx.update('pictures', id, { cropKey: '' });
       }
       return replaced;
     },
@@ -41,8 +40,7 @@ export function sharedColour(records: Snapshot, ids: string[]): ColourChoice | n
 }
 
 /** Auto could not tell tinted paper from tinted light, and the user hasn't said which it is. */
-export function needsColourCheck(records: Snapshot, id: string): boolean {
-  const recipe = recipeOf(records, id);
-  const picture: { cropKey: string; light?: LightReport | null } | undefined = records.pictures.get(id);
-  return recipe?.colour === 'auto' && picture?.cropKey === cropKeyOf(recipe) && !!picture.light?.unsure;
+export function needsColourCheck({ drafts, pictures }: Snapshot, id: string): boolean {
+  const draft = drafts.get(id);
+  return draft?.colour === 'auto' && !draft.colourChosen && !!pictures.get(id)?.light?.unsure;
 }
