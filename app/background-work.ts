@@ -10,6 +10,7 @@ import { usePegline } from '@/hooks/pegline';
 import { useStayAwake } from '@/hooks/stay-awake';
 
 import { useBackupWork } from './backup/tasks';
+import { useIsExporting } from './books/use-export';
 
 /** The sweep lists every file, which would hold up the first screen of a large library. */
 const SWEEP_DELAY_MS = { perPiece: 10, most: 10_000 };
@@ -43,7 +44,8 @@ export function BackgroundWork(): null {
   }, [pegline]);
   useEffect(() => pegline.sync.watch(), [pegline]);
   useEffect(() => keepExportsTidy(pegline), [pegline]);
-  // A phone that locks itself suspends the app, and a backup or restore with it.
+  // A phone that locks itself suspends the app, and a backup, restore or export with it.
   useStayAwake(useBackupWork() !== null);
+  useStayAwake(useIsExporting());
   return null;
 }

@@ -18,6 +18,7 @@ import { deleteArtworks, editArtworks, type ArtworkEdit } from '@/core/library/a
 import { usePegline } from '@/hooks/pegline';
 
 import { confirmDeletion, editAlbumsOf, useFavouriteTool } from './piece-actions';
+import { shareAsPdf } from './share-pieces';
 
 function EndOnBack({ selection }: { selection: SelectionMode }): null {
   useSystemBack(selection.end);
@@ -97,6 +98,7 @@ export function SelectionTools({ ids, hidden, onDeleted }: Props): ReactNode {
         detail: 'Take out the light, or keep it as shot',
         icon: 'color-wand-outline',
       },
+      { value: () => shareAsPdf(ids), label: 'Share', detail: 'As one PDF', icon: 'share-outline' },
     ]);
     await command?.();
   };

@@ -8,6 +8,7 @@ import type { Storage } from '../storage/storage';
 import type { NewFields, Records } from '../storage/tables';
 import type { Transaction } from '../storage/transaction';
 import { compareText } from './ordering';
+import { positionsAfterMove } from './positions';
 import { removeWithUndo, type Removal } from './recently-deleted';
 
 type OwnerTable = 'albums' | 'books' | 'exhibitions';
@@ -105,19 +106,10 @@ export function movePiece(
     (tx) => {
       const id = itemId(ownerId, artworkId);
       const items = itemsIn(tx, kind, ownerId);
-      const others = items.filter((item) => item.id !== id);
-      const place = clamp(toIndex, 0, others.length);
-      if (!tx.get(kind.table, id) || items[place].id === id) return;
-
-      const before = others[place - 1]?.position ?? others[place].position - 2;
-      const after = others[place]?.position ?? before + 2;
-      const between = (before + after) / 2;
-      if (before < between && between < after) return tx.update(kind.table, id, { position: between });
-
-      // No number is left between the two, or two devices gave them the same one.
-      const order = others.map((item) => item.id);
-      order.splice(place, 0, id);
-      order.forEach((each, position) => tx.update(kind.table, each, { position }));
+      const [from, to] = [items.findIndex((item) => item.id === id), clamp(toIndex, 0, items.length - 1)];
+      if (from < 0 || from === to) return;
+      items.splice(to, 0, ...items.splice(from, 1));
+      for (const [each, position] of positionsAfterMove(items, id)) tx.update(kind.table, each, { position });
     },
     { showAtOnce: true },
   );

@@ -6,10 +6,12 @@ import {
   openApp,
   openTab,
   relaunch,
+  sharedFile,
   sheet,
   test,
 } from '../support/browser';
 import { expectTitles, pick, piece, stored } from '../support/grid';
+import { readPdf } from '../support/pdf';
 
 test('the first launch tells of privacy, takes the first child, and never comes back', async ({ page }) => {
   await openApp(page, { firstLaunch: true });
@@ -167,4 +169,14 @@ test('pieces saved on another screen are not hidden by an old search', async ({ 
   await page.evaluate(() => window.dev.loadSamples({ pieces: 1 }));
   await openTab(page, 'Library');
   await expect(artCells(page)).toHaveCount(3);
+});
+
+test('a selection is shared as one PDF, which is no book', async ({ page }) => {
+  await openApp(page, { samples: { pieces: 3 } });
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'More').click();
+  const { bytes } = await sharedFile(page, () => button(page, /^Share/).click());
+  expect((await readPdf(bytes)).flatMap(({ pictures }) => pictures)).toHaveLength(3);
+  expect(await stored(page, 'books')).toEqual([]);
 });
