@@ -186,7 +186,7 @@ export function inspectJpeg(bytes: Uint8Array): Inspection {
   for (let start = nextMarker(bytes, 2); start >= 0;) {
     const marker = bytes[start + 1];
     // A progressive file need not send every bit.
-    if (marker === END_OF_IMAGE) return { condition: 'unproved' };
+    if (marker === END_OF_IMAGE) return { condition: frame && !frame.progressive ? 'damaged' : 'unproved' };
     let end = start + 2 + wordAt(bytes, start + 2);
     if (FRAMES.includes(marker)) frame = readFrame(bytes, start);
     if (marker === HUFFMAN_TABLES) readCodes(bytes, { marker, start, end }, tables);

@@ -38,7 +38,7 @@ const SPELT_DAY = /(?:^|\D)((?:19|20)\d\d)([-_. ])(\d\d)\2(\d\d)(?!\d)/;
 const PACKED_DAY = /(?:^|\D)(20\d\d)(\d\d)(\d\d)(?:[0-2]\d[0-5]\d[0-5]\d(?:\d{3})?)?(?!\d)/;
 const TELEGRAM_EXPORT = /@(\d\d)-(\d\d)-(\d{4})_/;
 /** Milliseconds since 1970, from Facebook, WeChat, LINE and some cameras. */
-const MOMENT = /^(?:FB_IMG_|IMG_|mmexport|wx_camera_|line_|Screenshot_)?(1\d{12})(?!\d)/i;
+const MOMENT = /^(?:FB_IMG_|IMG_|mmexport|wx_camera_|line_|Screenshot_)?(1[3-9]\d{11})(?!\d)/i;
 
 function dayInName(fileName: string): string | undefined {
   const name = fileName.replace(RANDOM_NAME, 'x');

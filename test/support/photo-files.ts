@@ -52,7 +52,7 @@ export const PLACE = 'Kitchen table';
 
 export function withExif(
   jpeg: Uint8Array,
-  { orientation = 1, taken = '2020:05:06 07:08:09', thumbnail = [] as Part } = {},
+  { orientation = 1, taken = '2020:05:06 07:08:09', takenTag = 0x9003, thumbnail = [] as Part } = {},
 ) {
   const entry = (tag: number, type: number, count: number, value: number) => [
     ...u16(tag),
@@ -65,7 +65,7 @@ export function withExif(
     'Exif\0\0MM\0*',
     u32(8),
     directory(entry(0x112, 3, 1, orientation << 16), entry(0x8769, 4, 1, exifAt), entry(0x8825, 4, 1, gpsAt)),
-    directory(entry(0x9003, 2, 20, takenAt)),
+    directory(entry(takenTag, 2, 20, takenAt)),
     directory(entry(0x1c, 7, PLACE.length, placeAt)),
     `${taken}\0${PLACE}`,
     thumbnail,
@@ -74,7 +74,7 @@ export function withExif(
 }
 
 /** The card as a camera stores it when it sets that EXIF orientation. */
-export function cardStoredAs(orientation: number) {
+export function cardStoredAs(orientation: number, format = 'jpeg') {
   const { width: w, height: h } = CARD;
   const matrix = [
     [1, 0, 0, 1, 0, 0],
@@ -90,6 +90,7 @@ export function cardStoredAs(orientation: number) {
     context.transform(...matrix);
     context.drawImage(card(), 0, 0);
   });
+  if (format === 'png') return withExifChunk(stored.encodeSync('png'), { orientation });
   return withExif(stored.encodeSync('jpeg', 95), { orientation });
 }
 
@@ -148,3 +149,14 @@ export function importCases() {
     reshapePhoto: [{ photo: png, orientation: 6, tallness: 2 }],
   };
 }
+
+/** What some phones write after a panorama's pixels, in place of the end marker. */
+export const MAKERS_TRAILER = joined(
+  [0, 0, 1, 10, 14, 0, 0, 0],
+  'Image_UTC_Data1615716900000SEFH',
+  u32(1, 35),
+  'SEFT',
+);
+
+export const withExifChunk = (png: Uint8Array, tags = {}) =>
+  withChunk(png, 'eXIf', withExif(joined([0xff, 0xd8]), tags).subarray(12));

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { isOutOfSpace, UserError } from '@/core/base/errors';
+import { jpegCondition } from '@/core/pixels/jpeg-check';
 import { resizePicture } from '@/core/pictures/resize';
 import { readPhoto, UnreadablePhotoError } from '@/core/scanning/read-photo';
 import { createNodeDecoder } from '@/dev/node/decoder';
@@ -19,8 +20,10 @@ import {
   expectCard,
   heicShell,
   joined,
+  MAKERS_TRAILER,
   PLACE,
   u32,
+  withChunk,
   withExif,
   withSegment,
 } from '../support/photo-files';
@@ -64,6 +67,22 @@ describe.each([
     },
   );
 
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])('a PNG with orientation %i comes out upright', async (orientation) => {
+    await expectCard((await read(cardStoredAs(orientation, 'png'))).original.bytes);
+  });
+
+  test.each([1, 6])(
+    'a JPEG with no end marker opens at orientation %i, without its trailer',
+    async (orientation) => {
+      const { original } = await read(
+        joined(cardStoredAs(orientation).subarray(0, -2), MAKERS_TRAILER, JPEG),
+      );
+      await expectCard(original.bytes);
+      expect(jpegCondition(original.bytes)).toBe('whole');
+      expect(Buffer.from(original.bytes).includes('SEFT')).toBe(false);
+    },
+  );
+
   test('Display P3 keeps its colours', async () => {
     await expectCard((await read(cardInP3())).original.bytes);
   });
@@ -98,6 +117,41 @@ test('a motion photo keeps its exact pixels, and loses its video, thumbnail, pla
   expect(Buffer.from(original.bytes).includes(PLACE)).toBe(false);
 });
 
+describe('pixels that aren’t square', () => {
+  const squashed = (width, height) => card({ size: { width, height } });
+  const atDpi = (jpeg, across, down, unit = 1) => {
+    const file = joined(jpeg);
+    file.set([unit, ...u32((across << 16) | down)], file.indexOf('JFIF') + 7);
+    return file;
+  };
+
+  test.each([
+    ['a JPEG', atDpi(jpegOf(squashed(320, 120)), 200, 100)],
+    ['a JPEG that is coarser across', atDpi(jpegOf(squashed(160, 240)), 59, 118, 2)],
+    ['a PNG', withChunk(squashed(320, 120).encodeSync('png'), 'pHYs', joined(u32(7874, 3937), [1]))],
+  ])('are made square in %s', async (_, bytes) => expectCard((await read(bytes)).original.bytes));
+
+  test('are stretched the right way in a turned photo', async () => {
+    const { original } = await read(atDpi(cardStoredAs(6), 200, 100));
+    await expectCard(original.bytes, { size: { width: 640, height: 240 } });
+  });
+
+  test.each([
+    [72, 1],
+    [72, 0],
+    [300, 299],
+    [320, 240, 0],
+  ])('are not believed at %i by %i', async (...stated) =>
+    expectCard((await read(atDpi(JPEG, ...stated))).original.bytes),
+  );
+});
+
+test('a shot from our own camera costs one job', async () => {
+  const run = vi.fn(pixels.run);
+  await readPhoto({ ...onDisk(JPEG), pixels: { run } }, { path: 'file', name: 'Scan', fromCamera: true });
+  expect(run.mock.calls.map(([job]) => job)).toEqual(['makeOriginal']);
+});
+
 describe('the day a photo was taken', () => {
   test.each(['Pacific/Kiritimati', 'UTC', 'Pacific/Pago_Pago'])('is the same in %s', async (zone) => {
     vi.stubEnv('TZ', zone);
@@ -124,7 +178,8 @@ describe('the day a photo was taken', () => {
 describe('refusals', () => {
   /** Nothing can be decoded with these services, so the refusal comes from the file's structure alone. */
   async function expectRefused({ files }, cause) {
-    const error = await readWith({ files }).catch((reason) => reason);
+    const run = (job, input) => job === 'inspectPhoto' && pixels.run(job, input);
+    const error = await readWith({ files, pixels: { run } }).catch((reason) => reason);
     expect(error).toBeInstanceOf(UnreadablePhotoError);
     expect(error.message).toContain(`“Cat.jpg” ${cause}`);
   }
@@ -163,6 +218,17 @@ describe('refusals', () => {
     const photo = withExif(JPEG, { thumbnail: JPEG });
     await expectRefused(onDisk(photo.subarray(0, 2 - JPEG.length)), 'is cut off');
     await expectRefused(onDisk(photo.fill(0, photo.length - 500)), 'is cut off');
+  });
+
+  test.each([
+    ['JPEG', JPEG],
+    ['PNG', PNG],
+    ['transparent PNG', card({ ground: 'transparent' }).encodeSync('png')],
+  ])('a %s with a damaged middle', async (_, bytes) => {
+    const at = Math.floor(0.6 * bytes.length);
+    for (const filler of [0, 0x5a, 0xff])
+      await expectRefused(onDisk(joined(bytes).fill(filler, at, at + 300)), 'is damaged');
+    await expectRefused(onDisk(joined(bytes.subarray(0, at), bytes.subarray(at + 300))), 'is damaged');
   });
 
   test('HEIC is named where the system can’t decode it, and opens where it can', async () => {
