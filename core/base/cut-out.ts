@@ -16,6 +16,9 @@ export const cutOutSchema = z.object({
 export type CutOut = z.infer<typeof cutOutSchema>;
 export type Ring = Point[];
 
+/** The size to give for rings in fractions of the photo. */
+export const FRACTIONS: Size = { width: 1, height: 1 };
+
 /** The rings on a photo of that size. */
 export function ringsOf({ rings }: CutOut, { width, height }: Size): Ring[] {
   'worklet';
@@ -57,6 +60,6 @@ export function svgShape(rings: Ring[]): string {
 
 /** The silhouette without its holes, as one polygon in fractions. Separate parts are joined by lines of no width. */
 export function silhouetteOf(cutOut: CutOut): [x: number, y: number][] {
-  const [first, ...others] = ringsOf(cutOut, { width: 1, height: 1 }).filter((ring) => ringArea(ring) > 0);
+  const [first, ...others] = ringsOf(cutOut, FRACTIONS).filter((ring) => ringArea(ring) > 0);
   return [...first, ...others.flatMap((ring) => [first[0], ...ring, ring[0]])].map(({ x, y }) => [x, y]);
 }

@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { cutOutFrom, type CutOut } from '../base/cut-out';
+import { cutOutFrom, FRACTIONS, type CutOut } from '../base/cut-out';
 import { UserError } from '../base/errors';
 import { WHOLE_PHOTO, type Point } from '../base/geometry';
 import { createQueue, type Queue } from '../base/queue';
 import type { Recipe } from '../base/recipe';
-import { OUTLINE_LONG_SIDE, type FoundCraft } from '../pixels/cut-out/jobs';
+import type { FoundCraft } from '../pixels/cut-out/find-craft';
 import type { Mark, Stroke } from '../pixels/cut-out/marks';
+import { OUTLINE_LONG_SIDE } from '../pixels/cut-out/study';
 import type { Storage } from '../storage/storage';
 import { adjustPiece } from './adjustments';
 
@@ -40,8 +41,7 @@ export interface CuttingOut {
   finish(): Promise<void>;
 }
 
-const UNIT = { width: 1, height: 1 };
-const EVERYTHING = cutOutFrom([WHOLE_PHOTO], UNIT);
+const EVERYTHING = cutOutFrom([WHOLE_PHOTO], FRACTIONS);
 
 const freshStep = (cutOut: CutOut | null): Step => ({ start: cutOut, marks: [], result: cutOut });
 

@@ -104,6 +104,7 @@ export function CutOutEditor({ piece, onClose }: Props): ReactNode {
               onPress={() => setZoom(zoomed ? NO_ZOOM : CLOSE_ZOOM)}
             />
             <Tool
+              instant
               icon="arrow-undo-outline"
               label="Undo"
               disabled={!canUndo}

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { PALETTES } from '@/constants/theme';
-import { ringsOf, svgLine, svgShape } from '@/core/base/cut-out';
+import { FRACTIONS, ringsOf, svgLine, svgShape } from '@/core/base/cut-out';
 import {
   invert,
   project,
@@ -83,7 +83,7 @@ export function CuttingBoard({
     },
   });
 
-  const rings = cutOut ? ringsOf(cutOut, { width: 1, height: 1 }) : [];
+  const rings = cutOut ? ringsOf(cutOut, FRACTIONS) : [];
   const outline = svgShape(rings.map((ring) => ring.map((point) => project(toRoom, point))));
   const strokes = [...waiting, line]
     .filter((points) => points.length > 0)

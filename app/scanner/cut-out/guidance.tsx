@@ -32,6 +32,7 @@ export function Arrows({ onZoom }: { onZoom(change: (zoom: Zoom) => Zoom): void 
       {Object.entries(DIRECTIONS).map(([direction, { icon, shift }]) => (
         <IconButton
           key={direction}
+          instant
           icon={icon}
           label={`Look ${direction}`}
           ground="inset"

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { toast } from '@/components/ui/toast';
 import { useAction, useReportError } from '@/components/use-action';
 import type { Recipe } from '@/core/base/recipe';
-import type { FoundCraft } from '@/core/pixels/cut-out/jobs';
+import type { FoundCraft } from '@/core/pixels/cut-out/find-craft';
 import { startCuttingOut, type CuttingOut } from '@/core/scanning/cutting-out';
 import { useAnnouncement } from '@/hooks/announcement';
 import { usePegline } from '@/hooks/pegline';

@@ -1,5 +1,6 @@
 import type { Size } from '../../base/geometry';
 import type { Pixels } from '../skia';
+import type { Mask } from './rings';
 
 /** A small photo, divided into about a thousand patches that no edge runs through. */
 export interface Patches extends Size {
@@ -31,7 +32,7 @@ export interface Borders {
 }
 
 export const PATCHES_LONG_SIDE = 320;
-const LEAST_AREA = 22;
+const LEAST_AREA = 14;
 /** Perfectly flat ground breaks along this grid, so that no patch can leak far through a gap in an edge. */
 const GRID = 12;
 const STEEPEST = 1023;
@@ -216,4 +217,12 @@ export function patchesOf(photo: Pixels): Patches {
     ),
     grain: grains.map((sum, patch) => sum / weights[patch]),
   };
+}
+
+/** How much of each patch a mask of the same size covers, from 0 to 1. */
+export function coverOf({ labels, area }: Patches, { cover }: Mask): Float32Array {
+  'worklet';
+  const sums = new Float32Array(area.length);
+  for (let at = 0, end = labels.length; at < end; at++) sums[labels[at]] += cover[at];
+  return sums.map((sum, patch) => sum / 255 / area[patch]);
 }

@@ -1,13 +1,6 @@
 import type { Patches } from './patches';
 
-export interface Walks {
-  /** What the cheapest walk to each patch costs. */
-  cost: Float32Array;
-  /** The patch that it starts from. */
-  start: Int32Array;
-}
-
-/** The cost of a patch that no walk starts from, or reaches. */
+/** The cost of a patch that no walk reaches. */
 export const FAR = 1e4;
 
 /** A value for each border, from the patches on its two sides. */
@@ -20,18 +13,20 @@ export function perBorder(
   return borders.slope.map((slope, border) => value(from[border], to[border], slope));
 }
 
-/** The cheapest walks from patch to patch. A walk pays the `sum` of its borders' tolls, or only the `highest`. */
+/**
+ * What the cheapest walk to each patch costs, from any patch whose `starts` isn't zero. A walk pays the `sum` of its
+ * borders' tolls, or only the `highest`.
+ */
 export function cheapestWalks(
-  { count, borders: { first, to } }: Patches,
-  startCosts: Float32Array,
+  { borders: { first, to } }: Patches,
+  starts: Float32Array,
   tolls: Float32Array,
   pays: 'sum' | 'highest',
-): Walks {
+): Float32Array {
   'worklet';
-  const cost = Float64Array.from(startCosts);
-  const start = new Int32Array(count).map((_, patch) => patch);
-  const waiting = new Uint8Array(count).map((_, patch) => (cost[patch] < FAR ? 1 : 0));
-  const queue = Array.from(start).filter((patch) => waiting[patch]);
+  const cost = new Float64Array(starts).map((start) => (start ? 0 : FAR));
+  const waiting = starts.map(Math.sign);
+  const queue = Array.from(starts.keys()).filter((patch) => waiting[patch]);
   const adds = pays === 'sum';
   for (let head = 0; head < queue.length; head++) {
     const patch = queue[head];
@@ -43,12 +38,11 @@ export function cheapestWalks(
       const total = adds ? paid + toll : paid > toll ? paid : toll;
       if (total >= cost[next]) continue;
       cost[next] = total;
-      start[next] = start[patch];
       if (!waiting[next]) queue.push(next);
       waiting[next] = 1;
     }
   }
-  return { cost: Float32Array.from(cost), start };
+  return new Float32Array(cost);
 }
 
 /** The groups of touching patches that have the same value. */
