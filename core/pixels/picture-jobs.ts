@@ -1,7 +1,7 @@
 import { JPEG_QUALITY, render } from './render';
 import { shrink } from './resample';
 import { decode, toJpeg, withScope, type Jpeg, type SkiaApi } from './skia';
-import { findPieces, makeOriginal } from './take-in';
+import { findBends, findPieces, makeOriginal } from './take-in';
 
 export { JPEG_QUALITY };
 export { ORIGINAL_LONG_SIDE } from './take-in';
@@ -13,4 +13,4 @@ function resize(skia: SkiaApi, input: { picture: Uint8Array; longSide: number })
   );
 }
 
-export const PICTURE_JOBS = { makeOriginal, findPieces, render, resize };
+export const PICTURE_JOBS = { makeOriginal, findPieces, findBends, render, resize };

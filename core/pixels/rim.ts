@@ -12,6 +12,9 @@ const STEP = 0.001;
 const STEPS_OUTSIDE = 4;
 /** The widest sliver that is cut away. Beyond it, too much art would go along. */
 const MAX_SLIVER_STEPS = 15;
+const MAX_TRACED_STEPS = 3;
+/** The deepest few slivers are tears, or strokes that run off the sheet. */
+const STRAYS = 3;
 const STEPS_INSIDE = 28;
 /** The colour distance at which table and sheet can be told apart. */
 const MIN_CONTRAST = 30;
@@ -40,25 +43,28 @@ function sliverAt(samples: Uint8Array, station: number): number {
 }
 
 /** The share of the sheet to cut from the side between its first two corners. */
-function trimOf(scope: SkiaScope, photo: SkImage, corners: Quad, bend: Bend): number {
+function trimOf(scope: SkiaScope, photo: SkImage, corners: Quad, bend: Bend | undefined): number {
   'worklet';
   if (liesOnFrame(corners, sizeOf(photo))) return 0;
   const { data } = readBand(scope, photo, {
     corners,
-    curve: (along) => bendAt(bend, along),
+    curve: (along) => bendAt(bend ?? [], along),
     stations: STATIONS,
     step: STEP,
     inside: STEPS_INSIDE,
     outside: STEPS_OUTSIDE,
   });
   const slivers = Array.from({ length: STATIONS }, (_, station) => sliverAt(data, station));
-  // The deepest few are tears, or strokes that run off the sheet.
-  const sliver = slivers.sort((one, other) => other - one)[3];
+  slivers.sort((one, other) => other - one);
+  // A traced side is on the edge already, so a deep sliver along only a part of it is paint of the table's colour.
+  const sliver = bend
+    ? Math.max(slivers[STATIONS / 3], Math.min(slivers[STRAYS], MAX_TRACED_STEPS))
+    : slivers[STRAYS];
   return (sliver + 1) * STEP + Math.min(BLUR_PIXELS / depthOf(corners), 0.01);
 }
 
 /** The share of the sheet to cut from each side, so that no sliver of table is left. The corners are in pixels. */
-export function rimOf(scope: SkiaScope, photo: SkImage, corners: Quad, bends: Bends): number[] {
+export function rimOf(scope: SkiaScope, photo: SkImage, corners: Quad, bends: Bends | null): number[] {
   'worklet';
-  return bends.map((bend, side) => trimOf(scope, photo, startingAt(corners, side), bend));
+  return corners.map((_, side) => trimOf(scope, photo, startingAt(corners, side), bends?.[side]));
 }

@@ -41,7 +41,7 @@ export function sheetIn(scope: SkiaScope, photo: SkImage, { cropQuad, bends, cut
     return { ...common, corners, isWholePhoto: !cutOut, mesh: { columns: 2, from: [a, b, d, c], to }, size };
   }
   const corners = scaleQuad(cropQuad, frame);
-  const trims = rimOf(scope, photo, corners, bends ?? STRAIGHT);
+  const trims = rimOf(scope, photo, corners, bends);
   return { ...common, corners, isWholePhoto: false, ...unbend(corners, bends ?? STRAIGHT, trims, frame) };
 }
 

@@ -1,5 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Bends } from '../base/bends';
+import type { Quad } from '../base/geometry';
 import { UNCROPPED, type Crop, type Look } from '../base/recipe';
 import { checkPiece, type PieceChecks } from './checks/check-piece';
 import { findSheet, type Finding } from './finder/find-sheet';
@@ -7,9 +9,11 @@ import { forFinder } from './finder/for-finder';
 import { withoutMetadata } from './jpeg';
 import { JPEG_QUALITY, renderSmall, type Rendered } from './render';
 import { shrink } from './resample';
+import { traceSides } from './sides/trace-sides';
 import {
   decode,
   decodeToSrgb,
+  fromPixels,
   sizeOf,
   toJpeg,
   withScope,
@@ -56,7 +60,8 @@ function search(scope: SkiaScope, photo: SkImage): Pick<TakenIn, 'finding' | 'fo
   'worklet';
   const small = forFinder(scope, photo, 'still');
   const finding = findSheet(small, 'still');
-  const found = finding.pieces.map((cropQuad) => ({ ...UNCROPPED, cropQuad }));
+  const smallImage = fromPixels(scope, small);
+  const found = finding.pieces.map((quad) => traceSides(scope, photo, smallImage, quad));
   return { small, finding, found };
 }
 
@@ -85,4 +90,14 @@ export function makeOriginal(skia: SkiaApi, { photo, plain, keep, start }: Photo
 export function findPieces(skia: SkiaApi, { photo }: { photo: Uint8Array }): Crop[] {
   'worklet';
   return withScope(skia, (scope) => search(scope, decode(scope, photo)).found);
+}
+
+/** An original, and corners set by hand → how the sides bend between them. */
+export function findBends(skia: SkiaApi, input: { photo: Uint8Array; cropQuad: Quad }): Bends | null {
+  'worklet';
+  return withScope(skia, (scope) => {
+    const photo = decode(scope, input.photo);
+    return traceSides(scope, photo, fromPixels(scope, forFinder(scope, photo, 'still')), input.cropQuad)
+      .bends;
+  });
 }

@@ -77,6 +77,7 @@ const CASES = {
   ],
   look: [{ photo, effort: 'live' }],
   findPieces: [{ photo }],
+  findBends: [{ photo, cropQuad: outOfFrame }],
   render: [
     { cropQuad: scene.corners, bends: [[0.02], [], [-0.01], []], rotation: 90, colour: 'auto' },
     { cropQuad: outOfFrame },
