@@ -29,10 +29,14 @@ const linked = memoize(
 
 async function checkBundles(): Promise<void> {
   const out = join(ROOT, '.cache/bundles');
+  const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  if (!hasCompiler)
+    console.log('NOT RUN: compiling the bundles to bytecode. Hermes has no compiler for Arm Linux.');
   await runExpo([
     'export',
     ...PLATFORMS.flatMap((platform) => ['-p', platform]),
     '--source-maps',
+    ...(hasCompiler ? [] : ['--no-bytecode']),
     '--output-dir',
     out,
   ]);

@@ -1,7 +1,7 @@
-import { App } from '@/app/app';
 import { launchOnPhone } from '@/device/launch';
 import { portableServices } from '@/device/portable';
 
 import { createLocalBilling } from '../local-billing';
+import { Root } from './root';
 
-launchOnPhone(App, createLocalBilling(portableServices.keyValues));
+launchOnPhone(Root, createLocalBilling(portableServices.keyValues));

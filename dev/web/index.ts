@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, lazy } from 'react';
 
 import { App } from '@/app/app';
 
@@ -7,6 +7,9 @@ import { DevTools } from './dev-tools';
 import { serveFiles } from './files';
 import { webServices } from './services';
 
-void serveFiles().then(() =>
-  registerRootComponent(() => createElement(App, { services: webServices }, createElement(DevTools))),
-);
+const root =
+  location.search === '?checks'
+    ? createElement(lazy(() => import('./checks')))
+    : createElement(App, { services: webServices }, createElement(DevTools));
+
+void serveFiles().then(() => registerRootComponent(() => root));
