@@ -4,22 +4,22 @@ import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-rean
 import Svg, { Path } from 'react-native-svg';
 
 import { PALETTES, type ColorName } from '@/constants/theme';
-import { scaleQuad, type Quad, type Size } from '@/core/base/geometry';
+import { svgShape } from '@/core/base/cut-out';
+import type { Point, Size } from '@/core/base/geometry';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** It lies on a dimmed photo, so it has the same colours in both themes. */
 const COLOURS = PALETTES.dark;
 
-function trace(quad: Quad, size: Size): string {
+function trace(outline: Point[], { width, height }: Size): string {
   'worklet';
-  const [a, b, c, d] = scaleQuad(quad, size);
-  return `M${a.x} ${a.y}L${b.x} ${b.y}L${c.x} ${c.y}L${d.x} ${d.y}Z`;
+  return svgShape([outline.map(({ x, y }) => ({ x: x * width, y: y * height }))]);
 }
 
 interface Props {
   /** In fractions of `size`. */
-  quad: DerivedValue<Quad>;
+  quad: Pick<DerivedValue<Point[]>, 'get'>;
   size: Size;
   color?: ColorName;
 }
@@ -30,16 +30,25 @@ export function QuadOverlay({ quad, size, color = 'text' }: Props): ReactNode {
     d: `M0 0H${size.width}V${size.height}H0Z${trace(quad.get(), size)}`,
   }));
   const edge = useAnimatedProps(() => ({ d: trace(quad.get(), size) }));
+  // A dark line under the light one shows it on pale paper too.
+  const shadow = useAnimatedProps(() => ({ d: trace(quad.get(), size) }));
   return (
     <View aria-hidden style={styles.overlay}>
       <Svg width={size.width} height={size.height}>
         <AnimatedPath animatedProps={outside} fill={COLOURS.scrim} fillOpacity={0.7} fillRule="evenodd" />
         <AnimatedPath
+          animatedProps={shadow}
+          fill="none"
+          stroke={COLOURS.page}
+          strokeWidth={4.5}
+          strokeLinejoin="round"
+        />
+        <AnimatedPath
           testID="outline"
           animatedProps={edge}
           fill="none"
           stroke={COLOURS[color]}
-          strokeWidth={2.5}
+          strokeWidth={2}
           strokeLinejoin="round"
         />
       </Svg>

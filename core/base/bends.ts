@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { project, squareToQuad, type Point, type Quad } from './geometry';
+import { project, squareToQuad, startingAt, type Point, type Quad } from './geometry';
 
 /** No side strays further than this from the line between its corners, as a fraction of the sheet. */
 export const MAX_BEND = 0.25;
@@ -55,20 +55,19 @@ export function bendsFrom(sides: Bend[]): Bends | null {
   return sides.some((bend) => bend.length > 0) ? (sides as Bends) : null;
 }
 
-/** The point `out` beyond one side of the unit square. */
-export function besideSquare(side: number, along: number, out: number): Point {
+export function pointOnSide(corners: Quad, bends: Bends | null, side: number, along: number): Point {
   'worklet';
-  if (side === 0) return { x: along, y: -out };
-  if (side === 1) return { x: 1 + out, y: along };
-  return side === 2 ? { x: 1 - along, y: 1 + out } : { x: -out, y: 1 - along };
+  return project(squareToQuad(startingAt(corners, side)), {
+    x: along,
+    y: -bendAt(bends?.[side] ?? [], along),
+  });
 }
 
 /** The sheet's edge, as a polygon. */
 export function outlineOf(corners: Quad, bends: Bends | null): Point[] {
   'worklet';
-  const toPhoto = squareToQuad(corners);
-  return (bends ?? STRAIGHT).flatMap((bend, side) => [
-    corners[side],
-    ...bend.map((out, index) => project(toPhoto, besideSquare(side, (index + 1) / (bend.length + 1), out))),
-  ]);
+  return (bends ?? STRAIGHT).flatMap((bend, side) => {
+    const toPhoto = squareToQuad(startingAt(corners, side));
+    return [0, ...bend].map((out, index) => project(toPhoto, { x: index / (bend.length + 1), y: -out }));
+  });
 }

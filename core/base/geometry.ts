@@ -121,10 +121,10 @@ export function isWholePhoto(quad: Quad): boolean {
   return quad.every((corner, index) => distance(corner, WHOLE_PHOTO[index]) < 1e-4);
 }
 
-/** The same corners, listed from another one. */
-export function startingAt(quad: Quad, first: number): Quad {
+/** The same four corners or sides, listed from another one. */
+export function startingAt<Four extends unknown[]>(four: Four, first: number): Four {
   'worklet';
-  return quad.map((_, index) => quad[(first + index) % 4]) as Quad;
+  return four.map((_, index) => four[(first + index) % 4]) as Four;
 }
 
 /** Where a rectangle on the sheet lies in the photo. Its sides are given as fractions of the sheet. */

@@ -47,6 +47,7 @@ export const UNTOUCHED: Look = lookSchema.parse({});
 const LOOK_FIELDS = lookSchema.keyof().options;
 export const RECIPE_FIELDS = recipeSchema.keyof().options;
 
+export const cropOf = ({ cropQuad, bends, cutOut }: Crop): Crop => ({ cropQuad, bends, cutOut });
 export const lookOf = (piece: Look): Look => pick(piece, LOOK_FIELDS);
 export const recipeIn = (piece: Recipe): Recipe => pick(piece, RECIPE_FIELDS);
 

@@ -1,9 +1,22 @@
-import { cropKeyOf, type Recipe } from '../base/recipe';
+import { UserError } from '../base/errors';
+import { cropKeyOf, lookOf, type Recipe } from '../base/recipe';
+import { isWholeJpeg } from '../pixels/jpeg';
 import type { Rendered } from '../pixels/render';
+import type { CoreServices } from '../services';
+import { checksumIn, checksumOf } from '../storage/checksums';
 import type { NewFiles } from '../storage/file-keeper';
 import type { Picture } from '../storage/local-records';
 
 type NewPicture = Omit<Picture, 'id'>;
+
+export async function renderRecipe(services: CoreServices, recipe: Recipe): Promise<Rendered> {
+  const original = await services.files.read(recipe.originalPath);
+  const expected = checksumIn(recipe.originalPath);
+  // Half an original must never replace a whole picture.
+  if (expected ? expected !== (await checksumOf(services, original)) : !isWholeJpeg(original))
+    throw new UserError('The original photo of this piece is damaged.');
+  return services.pixels.run('render', { original, ...lookOf(recipe) });
+}
 
 /** Writes a picture's two files, and gives the record that names them. */
 export async function writePicture(

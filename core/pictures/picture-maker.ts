@@ -1,17 +1,15 @@
 import debounce from 'lodash/debounce';
 import partition from 'lodash/partition';
 
-import { UserError } from '../base/errors';
 import { turned, type Rotation } from '../base/geometry';
 import { createQueue } from '../base/queue';
-import { cropKeyOf, lookOf, type Recipe } from '../base/recipe';
+import { cropKeyOf, type Recipe } from '../base/recipe';
 import { createWorker } from '../base/worker';
 import { isWholeJpeg } from '../pixels/jpeg';
-import { checksumIn, checksumOf } from '../storage/checksums';
 import type { Picture } from '../storage/local-records';
 import type { Snapshot } from '../storage/snapshot';
 import type { Storage } from '../storage/storage';
-import { writePicture } from './picture-files';
+import { renderRecipe, writePicture } from './picture-files';
 
 /** A turn shows at once without its rewrite, so that waits this long for further taps. */
 const TURN_REST_MS = 400;
@@ -58,7 +56,7 @@ function backlogOf({ artworks, drafts, pictures }: Snapshot): string[] {
 }
 
 export function createPictureMaker({ services, store, fileKeeper }: Storage): PictureMaker {
-  const { files, pixels } = services;
+  const { files } = services;
   const enqueue = createQueue();
   /** Recipes that failed in the background. An edit, `finish` or the next start tries them again. */
   let failed = new WeakSet<Recipe>();
@@ -69,12 +67,7 @@ export function createPictureMaker({ services, store, fileKeeper }: Storage): Pi
   const pictureOf = (id: string): Picture | undefined => store.getState().pictures.get(id);
 
   async function render(id: string, recipe: Recipe): Promise<void> {
-    const original = await files.read(recipe.originalPath);
-    const expected = checksumIn(recipe.originalPath);
-    // Half an original must never replace a whole picture.
-    if (expected ? expected !== (await checksumOf(services, original)) : !isWholeJpeg(original))
-      throw new UserError('The original photo of this piece is damaged.');
-    const rendered = await pixels.run('render', { original, ...lookOf(recipe) });
+    const rendered = await renderRecipe(services, recipe);
     const made = { rotation: recipe.rotation, cropKey: cropKeyOf(recipe), preview: false };
 
     const latest = recipeOf(store.getState(), id);

@@ -1,3 +1,4 @@
+import { drawCaptionCard } from './caption-card';
 import { CUT_OUT_JOBS } from './cut-out/jobs';
 import { IMPORT_JOBS } from './import-jobs';
 import { jpegCondition, type Condition } from './jpeg-check';
@@ -23,6 +24,7 @@ export const PIXEL_JOBS = {
   ...CUT_OUT_JOBS,
   ...IMPORT_JOBS,
   checkJpeg,
+  drawCaptionCard,
   drawVoiceCard,
 };
 

@@ -1,4 +1,4 @@
-import { JPEG_QUALITY, render } from './render';
+import { JPEG_QUALITY, render, renderPreview } from './render';
 import { shrink } from './resample';
 import { decode, toJpeg, withScope, type Jpeg, type SkiaApi } from './skia';
 import { findBends, findPieces, makeOriginal } from './take-in';
@@ -13,4 +13,4 @@ function resize(skia: SkiaApi, input: { picture: Uint8Array; longSide: number })
   );
 }
 
-export const PICTURE_JOBS = { makeOriginal, findPieces, findBends, render, resize };
+export const PICTURE_JOBS = { makeOriginal, findPieces, findBends, render, renderPreview, resize };

@@ -1,16 +1,27 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { LightReport } from '../base/colour';
+import type { Size } from '../base/geometry';
 import type { Look } from '../base/recipe';
 import { jpegFrame, withoutMetadata } from './jpeg';
 import { LIGHT_LONG_SIDE } from './light/measure';
 import { shrink } from './resample';
 import { sheetIn, smallCopy } from './sheet';
-import { decode, sizeOf, toJpeg, withScope, type Jpeg, type SkiaApi, type SkiaScope } from './skia';
+import {
+  decode,
+  sizeOf,
+  toDataUri,
+  toJpeg,
+  withScope,
+  type Jpeg,
+  type SkiaApi,
+  type SkiaScope,
+} from './skia';
 import { lightOn, straighten } from './straighten';
 
 export const JPEG_QUALITY = 92;
 const PICTURE_LONG_SIDE = 3000;
+const PREVIEW_LONG_SIDE = 1200;
 const THUMB_LONG_SIDE = 400;
 const THUMB_QUALITY = 85;
 
@@ -47,4 +58,15 @@ export function renderSmall(scope: SkiaScope, photo: SkImage, look: Look): Rende
   const picture = straighten(scope, sheet, { rotation: look.rotation, longSide: LIGHT_LONG_SIDE, light });
   const image = toJpeg(picture, THUMB_QUALITY);
   return { image, thumb: image, light: light?.report ?? null };
+}
+
+/** An original → the picture at about a screen's size, unturned. */
+export function renderPreview(skia: SkiaApi, input: Look & { original: Uint8Array }): Size & { uri: string } {
+  'worklet';
+  return withScope(skia, (scope) => {
+    const sheet = sheetIn(scope, decode(scope, input.original), input);
+    const finish = { rotation: 0, longSide: PREVIEW_LONG_SIDE, light: lightOn(scope, sheet, input) } as const;
+    const picture = straighten(scope, smallCopy(scope, sheet, PREVIEW_LONG_SIDE), finish);
+    return { ...sizeOf(picture), uri: toDataUri(picture, JPEG_QUALITY) };
+  });
 }

@@ -181,3 +181,9 @@ export function toJpeg(image: SkImage, quality: number): Jpeg {
   if (!bytes) throw new Error(NO_MEMORY);
   return { bytes, width: image.width(), height: image.height() };
 }
+
+/** For a picture that is only shown, and never stored. */
+export function toDataUri(image: SkImage, quality: number): string {
+  'worklet';
+  return `data:image/jpeg;base64,${image.encodeToBase64(FORMAT_JPEG, quality)}`;
+}

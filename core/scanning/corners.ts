@@ -1,4 +1,20 @@
-import { distance, isConvex, WHOLE_PHOTO, type Point, type Quad, type Rotation } from '../base/geometry';
+import { bendAt, bendFrom, bendsFrom, pointOnSide, STRAIGHT, type Bend } from '../base/bends';
+import {
+  distance,
+  invert,
+  isConvex,
+  project,
+  squareToQuad,
+  startingAt,
+  turnPoint,
+  WHOLE_PHOTO,
+  type Point,
+  type Quad,
+  type Rotation,
+} from '../base/geometry';
+import type { Crop } from '../base/recipe';
+
+export type Outline = Pick<Crop, 'cropQuad' | 'bends'>;
 
 /** A box in fractions of the photo. */
 export interface Reach {
@@ -14,12 +30,11 @@ const HALVINGS = 10;
 
 /** The same outline on a photo that has been turned clockwise, again starting from the top left. */
 export function turnQuad(quad: Quad, rotation: Rotation): Quad {
-  let corners = quad;
-  for (let angle = 0; angle < rotation; angle += 90) {
-    const [a, b, c, d] = corners;
-    corners = [d, a, b, c].map(({ x, y }) => ({ x: 1 - y, y: x })) as Quad;
-  }
-  return corners;
+  return startingAt(quad, 4 - rotation / 90).map((corner) => turnPoint(corner, rotation)) as Quad;
+}
+
+export function turnOutline({ cropQuad, bends }: Outline, rotation: Rotation): Outline {
+  return { cropQuad: turnQuad(cropQuad, rotation), bends: bends && startingAt(bends, 4 - rotation / 90) };
 }
 
 /** The photo, widened to take in any corner that lies outside it. */
@@ -59,4 +74,32 @@ export function moveCorners(quad: Quad, indexes: number[], shift: Point, reach: 
     share += (allowed ? 1 : -1) / 2 ** halving;
   }
   return best;
+}
+
+export function withBend({ cropQuad, bends }: Outline, side: number, bend: Bend): Outline {
+  'worklet';
+  return {
+    cropQuad,
+    bends: bendsFrom((bends ?? STRAIGHT).map((old, index) => (index === side ? bend : old))),
+  };
+}
+
+/** Pulls a side in or out. Its middle arches the whole of it, and a quarter point curls only that half. */
+export function bendSide(outline: Outline, at: { side: number; along: number }, shift: Point): Outline {
+  'worklet';
+  const { cropQuad, bends } = outline;
+  const bend = bends?.[at.side] ?? [];
+  const toSheet = invert(squareToQuad(startingAt(cropQuad, at.side)));
+  const held = pointOnSide(cropQuad, bends, at.side, at.along);
+  const pull = project(toSheet, held).y - project(toSheet, { x: held.x + shift.x, y: held.y + shift.y }).y;
+  const share = (along: number): number => {
+    if (at.along === 0.5) return 4 * along * (1 - along);
+    const fromCorner = Math.min(1, 2 * (at.along < 0.5 ? along : 1 - along));
+    return 8 * fromCorner * (1 - fromCorner) ** 2;
+  };
+  return withBend(
+    outline,
+    at.side,
+    bendFrom((along) => bendAt(bend, along) + pull * share(along)),
+  );
 }

@@ -83,6 +83,8 @@ const CASES = {
     { cropQuad: outOfFrame },
     { cutOut: SOME_CUT_OUT, colour: 'white' },
   ].map((look) => ({ ...UNTOUCHED, ...look, original: photo })),
+  renderPreview: [{ ...UNTOUCHED, original: photo, cropQuad: scene.corners }],
+  drawCaptionCard: [{ picture: photo, caption: photo, ground: '#F5F0EB' }],
   previewColours: [{ ...UNTOUCHED, original: photo, cropQuad: scene.corners, rotation: 90 }],
   looksDim: [{ thumb: photo }],
   ...cutOutCases(photo),

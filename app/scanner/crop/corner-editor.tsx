@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
-import { GUTTER, TOUCH } from '@/constants/theme';
-import { turned, type Point, type Quad } from '@/core/base/geometry';
+import { TOUCH } from '@/constants/theme';
+import { outlineOf } from '@/core/base/bends';
+import { turned, type Point } from '@/core/base/geometry';
 import type { Recipe } from '@/core/base/recipe';
-import { moveCorners, reachOf, turnQuad } from '@/core/scanning/corners';
+import { reachOf, turnOutline, turnQuad, withBend, type Outline } from '@/core/scanning/corners';
 
 import { Measured } from '../measured';
 import { QuadOverlay } from '../quad-overlay';
-import { DIRECTIONS, GRIPS, type Direction, type Grip } from './grips';
+import { BEND_GRIPS, CORNER_GRIPS, DIRECTIONS, directionsOf, moveGrip, type Grip } from './grips';
 import { Handle } from './handle';
 import { Magnifier } from './magnifier';
 import { OriginalPhoto } from './original-photo';
@@ -19,25 +21,23 @@ import { onStage, stageFor, type Stage } from './stage';
 
 interface BoardProps {
   recipe: Recipe;
-  /** On the turned photo, as are the corners given to `onDrop`. */
-  corners: Quad;
   stage: Stage;
+  grips: Grip[];
   selected: Grip | undefined;
   onSelect(grip: Grip): void;
-  onNudge(grip: Grip, direction: Direction): void;
-  onDrop(corners: Quad): void;
+  onMove(grip: Grip, shift: Point): void;
 }
 
-function Board({ recipe, corners, stage, selected, onSelect, onNudge, onDrop }: BoardProps): ReactNode {
-  const quad = useSharedValue(corners);
+function Board({ recipe, stage, grips, selected, onSelect, onMove }: BoardProps): ReactNode {
+  const outline = useSharedValue(turnOutline(recipe, recipe.rotation));
   const held = useSharedValue<Point | null>(null);
-  useLayoutEffect(() => quad.set(corners), [quad, corners]);
-  const outline = useDerivedValue(
-    () =>
-      quad.get().map((corner) => {
-        const { x, y } = onStage(corner, stage);
-        return { x: x / stage.width, y: y / stage.height };
-      }) as Quad,
+  useLayoutEffect(() => outline.set(turnOutline(recipe, recipe.rotation)), [outline, recipe]);
+  const edge = useDerivedValue(() => outlineOf(outline.get().cropQuad, outline.get().bends));
+  const edgeOnStage = useDerivedValue(() =>
+    edge.get().map((point) => {
+      const { x, y } = onStage(point, stage);
+      return { x: x / stage.width, y: y / stage.height };
+    }),
   );
   const origin = onStage({ x: 0, y: 0 }, stage);
 
@@ -48,21 +48,17 @@ function Board({ recipe, corners, stage, selected, onSelect, onNudge, onDrop }: 
         <View style={[styles.photo, { left: origin.x, top: origin.y }]}>
           <OriginalPhoto recipe={recipe} size={stage.photo} />
         </View>
-        <QuadOverlay quad={outline} size={stage} color="rose" />
-        {GRIPS.map((grip) => (
+        <QuadOverlay quad={edgeOnStage} size={stage} />
+        {grips.map((grip) => (
           <Handle
             key={grip.name}
-            {...{ grip, quad, held, stage }}
+            {...{ grip, outline, held, stage }}
             selected={grip === selected}
             onSelect={() => onSelect(grip)}
-            onNudge={(direction) => onNudge(grip, direction)}
-            onDrop={(dropped) => {
-              onSelect(grip);
-              onDrop(dropped);
-            }}
+            onMove={(shift) => onMove(grip, shift)}
           />
         ))}
-        <Magnifier {...{ recipe, quad, held, stage }} />
+        <Magnifier {...{ recipe, edge, held, stage }} />
       </View>
     </View>
   );
@@ -71,49 +67,72 @@ function Board({ recipe, corners, stage, selected, onSelect, onNudge, onDrop }: 
 interface Props {
   recipe: Recipe;
   /** Outlines whose corners stay within reach, though they may lie outside the photo. */
-  within: Quad[];
-  onChange(change: (cropQuad: Quad) => Quad): void;
+  within: Outline[];
+  onChange(change: (outline: Outline) => Outline): void;
 }
 
 /** The original with the crop on it, and arrows that move the chosen handle a little at a time. */
 export function CornerEditor({ recipe, within, onChange }: Props): ReactNode {
-  const { cropQuad, rotation } = recipe;
+  const { rotation } = recipe;
+  const [bending, setBending] = useState(false);
   const [selected, setSelected] = useState<Grip>();
-  const corners = turnQuad(cropQuad, rotation);
-  const reach = reachOf([cropQuad, ...within].map((quad) => turnQuad(quad, rotation)));
-  const change = (move: (shown: Quad) => Quad): void =>
-    onChange((current) => turnQuad(move(turnQuad(current, rotation)), turned(0, -rotation)));
-  const nudge = (grip: Grip, direction: Direction): void =>
-    change((shown) => moveCorners(shown, grip.corners, DIRECTIONS[direction].shift, reach));
+  const reach = reachOf([recipe, ...within].map(({ cropQuad }) => turnQuad(cropQuad, rotation)));
+  const change = (how: (shown: Outline) => Outline): void =>
+    onChange((current) => turnOutline(how(turnOutline(current, rotation)), turned(0, -rotation)));
+  const move = (grip: Grip, shift: Point): void => {
+    setSelected(grip);
+    change((shown) => moveGrip(shown, grip, shift, reach));
+  };
+  const switchGrips = (): void => {
+    setBending(!bending);
+    setSelected(undefined);
+  };
 
   return (
     <>
       <Measured>
         {(room) => (
           <Board
-            {...{ recipe, corners, selected }}
+            {...{ recipe, selected }}
             stage={stageFor(recipe, reach, room)}
+            grips={bending ? BEND_GRIPS : CORNER_GRIPS}
             onSelect={setSelected}
-            onNudge={nudge}
-            onDrop={(dropped) => change(() => dropped)}
+            onMove={move}
           />
         )}
       </Measured>
-      <View style={styles.arrows}>
+      <View style={styles.row}>
+        <Chip
+          role="checkbox"
+          label="Bend"
+          spokenLabel="Bend the sides"
+          selected={bending}
+          onPress={switchGrips}
+        />
         {selected ? (
-          (Object.keys(DIRECTIONS) as Direction[]).map((direction) => (
+          directionsOf(selected).map((direction) => (
             <IconButton
+              instant
               key={direction}
               icon={DIRECTIONS[direction].icon}
               label={`Move ${direction}`}
               ground="inset"
-              onPress={() => nudge(selected, direction)}
+              onPress={() => move(selected, DIRECTIONS[direction].shift)}
             />
           ))
         ) : (
-          <Text variant="small" color="secondary" centred>
-            Drag the corners to fit the paper.
+          <Text variant="small" color="secondary" style={styles.hint}>
+            {bending
+              ? 'Drag a dot to follow a curl. Tap one to straighten its side.'
+              : 'Drag the corners to fit the paper.'}
           </Text>
+        )}
+        {bending && selected && (
+          <Chip
+            label="Straighten"
+            spokenLabel="Straighten this side"
+            onPress={() => change((shown) => withBend(shown, selected.side, []))}
+          />
         )}
       </View>
     </>
@@ -123,12 +142,16 @@ export function CornerEditor({ recipe, within, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   board: { padding: TOUCH / 2 },
   photo: { position: 'absolute' },
-  arrows: {
-    minHeight: TOUCH,
+  row: {
+    width: '100%',
+    maxWidth: 350,
+    alignSelf: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-    paddingHorizontal: GUTTER,
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: 16,
   },
+  hint: { flex: 1, paddingLeft: 4 },
 });

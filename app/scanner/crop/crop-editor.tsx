@@ -1,62 +1,55 @@
-import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { pickColour } from '@/components/colour/colour-sheet';
 import { ButtonRow } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
-import { toast } from '@/components/ui/toast';
 import { Tool, Tools } from '@/components/ui/tools';
-import { useAction, useReportError } from '@/components/use-action';
-import { GUTTER } from '@/constants/theme';
-import { isWholePhoto, WHOLE_PHOTO, type Quad } from '@/core/base/geometry';
-import { createQueue } from '@/core/base/queue';
-import type { Recipe } from '@/core/base/recipe';
-import { adjustPiece, findSheetIn, type Adjustment } from '@/core/scanning/adjustments';
-import type { Draft } from '@/core/storage/local-records';
-import type { Artwork } from '@/core/storage/records';
-import { usePegline } from '@/hooks/pegline';
+import { useAction } from '@/components/use-action';
+import { isWholePhoto, turned } from '@/core/base/geometry';
+import { UNCROPPED, type Crop, type Look, type Recipe } from '@/core/base/recipe';
+import { changesTo } from '@/core/scanning/recrop';
 
-import { Measured } from '../measured';
-import { BrightenTool, RotateTool } from '../piece-tools';
-import { ResultPicture } from '../result-picture';
 import { CornerEditor } from './corner-editor';
+import { CropPreview } from './crop-preview';
+import { useCropping } from './use-cropping';
+
+export type NextStep = 'done' | 'cutOut' | 'another';
 
 interface Props {
-  piece: Draft | Artwork;
+  start: Recipe;
+  /** The pieces in its photo. Without them, the photo is searched when Auto is first asked for. */
+  found: Crop[] | undefined;
   title: string;
   subtitle?: string;
   doneLabel: string;
-  onDone(): void;
+  onKeep(changes: Partial<Look>, next: NextStep): Promise<void>;
   onCancel(): void;
 }
 
-/** Each change is saved as it is made. Cancel puts back what was there before. */
-export function CropEditor({ piece, title, subtitle, doneLabel, onDone, onCancel }: Props): ReactNode {
-  const pegline = usePegline();
-  const reportError = useReportError();
-  const leaving = useAction();
-  const search = useAction();
-  const [before] = useState(piece);
-  // A saved piece is searched again when Auto is first asked for.
-  const [found, setFound] = useState('foundQuad' in piece ? piece.foundQuad : undefined);
-  const [previewing, setPreviewing] = useState(false);
+/** Nothing is saved until the user moves on, so Cancel and Back both leave the piece as it was. */
+export function CropEditor({ start, found, title, subtitle, doneLabel, onKeep, onCancel }: Props): ReactNode {
+  const [before] = useState(start);
+  const { cropping, recipe, auto } = useCropping(before, found);
+  const keeping = useAction();
+  const [heading, setHeading] = useState<NextStep>();
+  const [previewing, setPreviewing] = useState(!!before.cutOut);
 
-  // The search takes a moment, and whatever is tapped meanwhile must come after it.
-  const [inTurn] = useState(createQueue);
-  const adjust = (how: (current: Recipe) => Adjustment): Promise<void> =>
-    inTurn(() => adjustPiece(pegline, piece.id, how));
-  const crop = (how: (cropQuad: Quad) => Quad): void =>
-    void adjust(({ cropQuad }) => ({ cropQuad: how(cropQuad) })).catch(reportError);
-  const cropToSheet = async (): Promise<void> => {
-    const cropQuad = found === undefined ? await findSheetIn(pegline, piece) : found;
-    setFound(cropQuad);
-    if (cropQuad) await adjustPiece(pegline, piece.id, () => ({ cropQuad }));
-    else toast('No sheet was found in this photo. Drag the corners to crop it.', { tone: 'info' });
+  const keepAnd = (next: NextStep): { busy: boolean; onPress(): void } => ({
+    busy: keeping.busy && heading === next,
+    onPress: () =>
+      keeping.run(async () => {
+        setHeading(next);
+        await onKeep(changesTo(before, await cropping.settled()), next);
+      }),
+  });
+  const recolour = async (): Promise<void> => {
+    const colour = await pickColour(recipe);
+    if (!colour || colour === recipe.colour) return;
+    cropping.change({ colour });
+    setPreviewing(true);
   };
-  const cancel = (): Promise<void> =>
-    adjust(() => pick(before, 'cropQuad', 'rotation', 'colour', 'doubtful')).then(onCancel);
-  const accept = (): Promise<void> => adjust(() => ({ doubtful: false })).then(onDone);
 
   return (
     <Screen
@@ -74,43 +67,51 @@ export function CropEditor({ piece, title, subtitle, doneLabel, onDone, onCancel
       }
       footer={
         <>
-          <Tools>
-            <Tool
-              role="radio"
-              icon="scan-outline"
-              label="Auto"
-              checked={isEqual(piece.cropQuad, found)}
-              busy={search.busy && found === undefined}
-              onPress={() => search.run(() => inTurn(cropToSheet))}
-            />
-            <Tool
-              role="radio"
-              icon="expand-outline"
-              label="Whole photo"
-              checked={isWholePhoto(piece.cropQuad)}
-              onPress={() => crop(() => WHOLE_PHOTO)}
-            />
-            <RotateTool piece={piece} />
-            <BrightenTool piece={piece} onChange={() => setPreviewing(true)} />
-          </Tools>
+          <View style={styles.tools}>
+            <Tools>
+              <Tool role="radio" icon="scan-outline" label="Auto" {...auto} />
+              <Tool
+                role="radio"
+                icon="expand-outline"
+                label="Whole photo"
+                checked={isWholePhoto(recipe.cropQuad) && !recipe.bends && !recipe.cutOut}
+                onPress={() => cropping.change(UNCROPPED)}
+              />
+              <Tool
+                instant
+                icon="refresh-outline"
+                label="Rotate"
+                onPress={() => cropping.change({ rotation: turned(recipe.rotation, 90) })}
+              />
+              <Tool icon="color-wand-outline" label="Colour" onPress={recolour} />
+              <Tool icon="cut-outline" label="Cut out" {...keepAnd('cutOut')} />
+              <Tool
+                icon="duplicate-outline"
+                label="Another"
+                spokenLabel="Another piece from this photo"
+                {...keepAnd('another')}
+              />
+            </Tools>
+          </View>
           <ButtonRow
             buttons={[
-              { label: 'Cancel', kind: 'quiet', onPress: () => leaving.run(cancel) },
-              { label: doneLabel, onPress: () => leaving.run(accept) },
+              { label: 'Cancel', kind: 'quiet', disabled: keeping.busy, onPress: onCancel },
+              { label: doneLabel, ...keepAnd('done') },
             ]}
           />
         </>
       }
     >
       {previewing ? (
-        <Measured>
-          {({ width, height }) => (
-            <ResultPicture id={piece.id} box={{ width: width - 2 * GUTTER, height: height - GUTTER }} />
-          )}
-        </Measured>
+        <CropPreview recipe={recipe} />
       ) : (
-        <CornerEditor recipe={piece} within={[before.cropQuad, found ?? WHOLE_PHOTO]} onChange={crop} />
+        <CornerEditor recipe={recipe} within={[before, ...(found ?? [])]} onChange={cropping.reshape} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Six tools need some of the gutter on the narrowest phones.
+  tools: { marginHorizontal: -18 },
+});

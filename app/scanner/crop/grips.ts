@@ -1,31 +1,58 @@
 import type { IconName } from '@/components/ui/icon';
-import type { Point, Quad } from '@/core/base/geometry';
+import { pointOnSide } from '@/core/base/bends';
+import type { Point } from '@/core/base/geometry';
+import { bendSide, moveCorners, type Outline, type Reach } from '@/core/scanning/corners';
 
-/** Something to take hold of, and the corners that move with it. */
+/** Something to take hold of, at a place along one side. */
 export interface Grip {
   name: string;
+  side: number;
+  along: number;
+  /** The corners that move with it. With none, it bends its side. */
   corners: number[];
   /** A side is dragged only in or out. */
   only?: 'x' | 'y';
 }
 
+const SIDES = [
+  { name: 'Top', corner: 'Top left', halves: ['left', 'right'], only: 'y' },
+  { name: 'Right', corner: 'Top right', halves: ['upper', 'lower'], only: 'x' },
+  { name: 'Bottom', corner: 'Bottom right', halves: ['right', 'left'], only: 'y' },
+  { name: 'Left', corner: 'Bottom left', halves: ['lower', 'upper'], only: 'x' },
+] as const;
+
 /** Corners come last, to lie on top where handles crowd together. */
-export const GRIPS: Grip[] = [
-  { name: 'Top edge', corners: [0, 1], only: 'y' },
-  { name: 'Right edge', corners: [1, 2], only: 'x' },
-  { name: 'Bottom edge', corners: [2, 3], only: 'y' },
-  { name: 'Left edge', corners: [3, 0], only: 'x' },
-  { name: 'Top left corner', corners: [0] },
-  { name: 'Top right corner', corners: [1] },
-  { name: 'Bottom right corner', corners: [2] },
-  { name: 'Bottom left corner', corners: [3] },
+export const CORNER_GRIPS: Grip[] = [
+  ...SIDES.map(({ name, only }, side) => ({
+    name: `${name} edge`,
+    side,
+    along: 0.5,
+    corners: [side, (side + 1) % 4],
+    only,
+  })),
+  ...SIDES.map(({ corner }, side) => ({ name: `${corner} corner`, side, along: 0, corners: [side] })),
 ];
 
-export function centreOf({ corners }: Grip, quad: Quad): Point {
+/** Likewise each side's middle. */
+export const BEND_GRIPS: Grip[] = SIDES.flatMap(({ name, halves: [first, second], only }, side) =>
+  [
+    { part: `${first} half`, along: 0.25 },
+    { part: `${second} half`, along: 0.75 },
+    { part: 'middle', along: 0.5 },
+  ].map(({ part, along }) => ({ name: `${name} curve, ${part}`, side, along, corners: [], only })),
+);
+
+export function centreOf({ side, along }: Grip, { cropQuad, bends }: Outline): Point {
   'worklet';
-  const first = quad[corners[0]];
-  const last = quad[corners[corners.length - 1]];
-  return { x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 };
+  return pointOnSide(cropQuad, bends, side, along);
+}
+
+export function moveGrip(outline: Outline, grip: Grip, by: Point, reach: Reach): Outline {
+  'worklet';
+  const shift = { x: grip.only === 'y' ? 0 : by.x, y: grip.only === 'x' ? 0 : by.y };
+  return grip.corners.length === 0
+    ? bendSide(outline, grip, shift)
+    : { ...outline, cropQuad: moveCorners(outline.cropQuad, grip.corners, shift, reach) };
 }
 
 /** One nudge, as a fraction of the photo. */
@@ -39,3 +66,6 @@ export const DIRECTIONS = {
 } satisfies Record<string, { icon: IconName; shift: Point }>;
 
 export type Direction = keyof typeof DIRECTIONS;
+
+export const directionsOf = ({ only }: Grip): Direction[] =>
+  (Object.keys(DIRECTIONS) as Direction[]).filter((name) => !only || DIRECTIONS[name].shift[only] !== 0);

@@ -5,55 +5,60 @@ import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 're
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SHADOW, TOUCH } from '@/constants/theme';
-import { WHOLE_PHOTO, type Point, type Quad } from '@/core/base/geometry';
-import { moveCorners } from '@/core/scanning/corners';
+import type { Point } from '@/core/base/geometry';
+import { UNCROPPED } from '@/core/base/recipe';
+import type { Outline } from '@/core/scanning/corners';
 import { themedStyles } from '@/hooks/theme';
 
-import { centreOf, DIRECTIONS, type Direction, type Grip } from './grips';
+import { centreOf, DIRECTIONS, directionsOf, moveGrip, type Direction, type Grip } from './grips';
 import { onStage, type Stage } from './stage';
+
+const UNMOVED: Point = { x: 0, y: 0 };
 
 interface Props {
   grip: Grip;
-  quad: SharedValue<Quad>;
+  outline: SharedValue<Outline>;
   /** The point under the finger, for the magnifier. */
   held: SharedValue<Point | null>;
   stage: Stage;
   selected: boolean;
   onSelect(): void;
-  onNudge(direction: Direction): void;
-  onDrop(quad: Quad): void;
+  /** `shift` is a nudge or a whole drag, in fractions of the photo. */
+  onMove(shift: Point): void;
 }
 
-/** A corner or a side. It is dragged, or tapped and then moved with the arrows. */
-export function Handle({ grip, quad, held, stage, selected, onSelect, onNudge, onDrop }: Props): ReactNode {
+/** A corner, a side or a point on its curve. It is dragged, or tapped and then moved with the arrows. */
+export function Handle({ grip, outline, held, stage, selected, onSelect, onMove }: Props): ReactNode {
   const styles = useStyles();
-  const start = useSharedValue({ quad: WHOLE_PHOTO, x: 0, y: 0 });
+  const start = useSharedValue<Point & { outline: Outline }>({ outline: UNCROPPED, x: 0, y: 0 });
+  const shift = useSharedValue(UNMOVED);
   const drag = Gesture.Pan()
     .minDistance(3)
     .onBegin(({ absoluteX, absoluteY }) => {
       'worklet';
-      start.set({ quad: quad.get(), x: absoluteX, y: absoluteY });
+      start.set({ outline: outline.get(), x: absoluteX, y: absoluteY });
+      shift.set(UNMOVED);
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       'worklet';
       const from = start.get();
-      const shift = {
-        x: grip.only === 'y' ? 0 : (absoluteX - from.x) / stage.photo.width,
-        y: grip.only === 'x' ? 0 : (absoluteY - from.y) / stage.photo.height,
-      };
-      quad.set(moveCorners(from.quad, grip.corners, shift, stage.reach));
-      held.set(centreOf(grip, quad.get()));
+      shift.set({
+        x: (absoluteX - from.x) / stage.photo.width,
+        y: (absoluteY - from.y) / stage.photo.height,
+      });
+      outline.set(moveGrip(from.outline, grip, shift.get(), stage.reach));
+      held.set(centreOf(grip, outline.get()));
     })
     .onEnd(() => {
       'worklet';
-      scheduleOnRN(onDrop, quad.get());
+      scheduleOnRN(onMove, shift.get());
     })
     .onFinalize(() => {
       'worklet';
       held.set(null);
     });
   const place = useAnimatedStyle(() => {
-    const { x, y } = onStage(centreOf(grip, quad.get()), stage);
+    const { x, y } = onStage(centreOf(grip, outline.get()), stage);
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
 
@@ -64,12 +69,20 @@ export function Handle({ grip, quad, held, stage, selected, onSelect, onNudge, o
           role="radio"
           aria-label={grip.name}
           aria-checked={selected}
-          accessibilityActions={Object.keys(DIRECTIONS).map((name) => ({ name, label: `Move ${name}` }))}
-          onAccessibilityAction={({ nativeEvent }) => onNudge(nativeEvent.actionName as Direction)}
+          accessibilityActions={directionsOf(grip).map((name) => ({ name, label: `Move ${name}` }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onMove(DIRECTIONS[nativeEvent.actionName as Direction].shift)
+          }
           onPress={onSelect}
           style={styles.target}
         >
-          <View style={[styles[grip.only ?? 'corner'], styles.mark, selected && styles.selected]} />
+          <View
+            style={[
+              styles[grip.corners.length === 0 ? 'bend' : (grip.only ?? 'corner')],
+              styles.mark,
+              selected && styles.selected,
+            ]}
+          />
         </Pressable>
       </Animated.View>
     </GestureDetector>
@@ -87,6 +100,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: SHADOW.paper,
   },
   corner: { width: 22, height: 22 },
+  bend: { width: 16, height: 16 },
   x: { width: 10, height: 30 },
   y: { width: 30, height: 10 },
   selected: { backgroundColor: colors.success },

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { SHADOW } from '@/constants/theme';
-import type { Point, Quad } from '@/core/base/geometry';
+import type { Point } from '@/core/base/geometry';
 import type { Recipe } from '@/core/base/recipe';
 import { themedStyles } from '@/hooks/theme';
 
@@ -20,13 +25,13 @@ const NOWHERE = { x: 0, y: 0 };
 
 interface Props {
   recipe: Recipe;
-  quad: SharedValue<Quad>;
+  edge: DerivedValue<Point[]>;
   held: SharedValue<Point | null>;
   stage: Stage;
 }
 
 /** Shows what the finger hides: above it, or beside it near the top. */
-export function Magnifier({ recipe, quad, held, stage }: Props): ReactNode {
+export function Magnifier({ recipe, edge, held, stage }: Props): ReactNode {
   const styles = useStyles();
   const enlarged = { width: stage.photo.width * ZOOM, height: stage.photo.height * ZOOM };
 
@@ -45,10 +50,10 @@ export function Magnifier({ recipe, quad, held, stage }: Props): ReactNode {
   });
   const underGlass = useDerivedValue(() => {
     const centre = held.get() ?? NOWHERE;
-    return quad.get().map(({ x, y }) => ({
+    return edge.get().map(({ x, y }) => ({
       x: 0.5 + ((x - centre.x) * enlarged.width) / GLASS.width,
       y: 0.5 + ((y - centre.y) * enlarged.height) / GLASS.height,
-    })) as Quad;
+    }));
   });
 
   return (

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { BEND_STEPS, besideSquare } from '../../base/bends';
+import { BEND_STEPS } from '../../base/bends';
 import { distance, project, squareToQuad, type Quad, type Size } from '../../base/geometry';
 import { drawMesh } from '../mesh';
 import { FILTER, MIPMAP, readDrawing, TILE, type Pixels, type SkiaScope } from '../skia';
@@ -28,7 +28,7 @@ export function readBand(scope: SkiaScope, photo: SkImage, strip: Strip): Pixels
   const places = Array.from({ length: BEND_STEPS + 1 }, (_, index) => index / BEND_STEPS);
   const rows = [-inside, 0, outside];
   const from = rows.flatMap((row) =>
-    places.map((along) => project(toPhoto, besideSquare(0, along, curve(along) + row * step))),
+    places.map((along) => project(toPhoto, { x: along, y: -curve(along) - row * step })),
   );
   const to = rows.flatMap((row) => places.map((along) => ({ x: along * stations, y: row + inside })));
   const shader = photo.makeShaderOptions(TILE.decal, TILE.decal, FILTER.linear, MIPMAP.none);

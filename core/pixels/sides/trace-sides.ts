@@ -104,7 +104,7 @@ function roughEdge(scores: Float32Array, contrasts: Float32Array): Curve {
   const near = bestPath(scores, WIDE.stations, WIDE.costs);
   const free = bestPath(scores, WIDE.stations, { ...WIDE.costs, end: 0 });
   const apart = metOn(free, scores).filter((_, station) => free[station] !== near[station]);
-  const cutOff = metOn(near, contrasts).filter((_, station) => free[station] < near[station] - 1);
+  const cutOff = metOn(near, scores).filter((_, station) => free[station] < near[station] - 1);
   const losesArt = cutOff.length > apart.length / 2 && isEdge(cutOff, PLAIN_EDGE);
   const isBetter = apart.length <= MAX_APART * WIDE.stations && isEdge(apart, SURE_EDGE) && !losesArt;
   const path = isBetter ? free : near;
