@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ import type { DeletedItem } from '@/core/library/recently-deleted';
 import type { Pegline } from '@/core/pegline';
 import { unlessPurged } from '@/core/storage/tables';
 import { formatDuration } from '@/core/voice/voice-notes';
-import { usePegline } from '@/hooks/pegline';
+import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
 const SIDE = 96;
@@ -68,6 +69,8 @@ export function DeletedCard({ item, onRestore, onPurge }: Props): ReactNode {
   const styles = useStyles();
   const pegline = usePegline();
   const { name, detail, icon } = describeDeleted(pegline, item);
+  // A piece that was already deleted when sync brought it has only its photo.
+  const hasPicture = useRecords(({ pictures }) => pictures.has(item.record.id));
   const days = daysLeft(pegline, item);
   const actions = [
     { label: 'Restore', color: 'accent', onPress: onRestore },
@@ -75,12 +78,21 @@ export function DeletedCard({ item, onRestore, onPurge }: Props): ReactNode {
   ] as const;
   return (
     <Card role="group" aria-label={`${name}, ${detail}`} style={styles.card}>
-      {icon ? (
-        <View style={styles.tile}>
-          <Icon name={icon} size={36} color="accent" />
-        </View>
-      ) : (
+      {hasPicture && !icon ? (
         <ArtMount id={item.record.id} side={SIDE} />
+      ) : (
+        <View style={styles.tile}>
+          {icon && <Icon name={icon} size={36} color="accent" />}
+          {item.table === 'artworks' && (
+            <Image
+              source={pegline.services.files.uri(item.record.originalPath)}
+              contentFit="contain"
+              cachePolicy="memory"
+              accessibilityLabel=""
+              style={styles.photo}
+            />
+          )}
+        </View>
       )}
       <View style={styles.words}>
         <Text variant="cardTitle" numberOfLines={2}>
@@ -116,6 +128,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.inset,
   },
+  photo: { width: '86%', height: '86%' },
   words: { flex: 1 },
   actions: {
     flexDirection: 'row',

@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Size } from '@/core/base/geometry';
 
@@ -13,7 +14,7 @@ export interface Hanging {
 }
 
 export function useHanging(): Hanging {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const wall = { width: width - 2 * Math.max(left, right), height: height - 2 * Math.max(top, bottom) };
   return { wall, sideways: width > height };

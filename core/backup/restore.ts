@@ -81,6 +81,9 @@ async function standInFor(
       isUsable,
     );
     if (!copy) continue;
+    // What is left of the original may be the best there is.
+    if (await checkOwnCopy(library, artwork.originalPath))
+      await library.fileKeeper.setAside(artwork.originalPath);
     return {
       ...UNTOUCHED,
       originalPath: await incoming.newFiles.write('originals', 'jpg', copy.bytes),

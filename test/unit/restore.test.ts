@@ -185,6 +185,15 @@ test('a picture stands in for a lost original, until the original turns up', asy
   expect(await contentsOf(pegline)).toEqual(await contentsOf(source.pegline));
 });
 
+test('where both copies of an original are damaged, both are kept', async () => {
+  const { pegline, records, ids, folder, drive, find } = await backedUpLibrary();
+  truncateSync(join(folder, records().artworks.get(ids[0]).originalPath), 700);
+  zero(find(/^Originals.*house/));
+  expect(await restoreFrom(pegline, drive)).toMatchObject({ standIns: 1 });
+  await expectWhole(pegline);
+  expect(await pegline.services.files.folderSize('set-aside')).toBe(700);
+});
+
 test('a stand-in never replaces the real original on another device', async () => {
   const { cloud, a, ids } = await twoDevices();
   const drive = testFolder();
