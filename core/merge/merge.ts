@@ -97,7 +97,12 @@ function takeFromCloud(
   if (!isPurged(merged)) return store(tx, table, merged);
 
   const { purgedWith, updatedAt } = merged;
-  if (purgedWith && linksFrom(table).some(({ to }) => tx.stored(to, purgedWith)))
+  // A recording that never arrived here can't be kept from here.
+  if (
+    purgedWith &&
+    filesOf(held).every(origin.has) &&
+    linksFrom(table).some(({ to }) => tx.stored(to, purgedWith))
+  )
     return spare(tx, table, held, updatedAt, false);
   const dependants = tx.dependants(table, held.id);
   const hasUnseenParts = dependants.some(
