@@ -1,6 +1,6 @@
 import { UserError } from '../base/errors';
 import { isConvex, turned, type Quad, type Rotation } from '../base/geometry';
-import type { Crop, Look, Recipe } from '../base/recipe';
+import { UNCROPPED, type Crop, type Look, type Recipe } from '../base/recipe';
 import type { Draft } from '../storage/local-records';
 import type { Storage } from '../storage/storage';
 import { everyCard, updateCard } from './cards';
@@ -9,7 +9,7 @@ import { everyCard, updateCard } from './cards';
 export type Adjustment = Partial<Look & Pick<Draft, 'doubtful'>>;
 
 /** A crop with straight sides. */
-export const cropAt = (cropQuad: Quad): Crop => ({ cropQuad, bends: null, cutOut: null });
+export const cropAt = (cropQuad: Quad): Crop => ({ ...UNCROPPED, cropQuad });
 
 export const foundCropOf = ({ foundQuad, foundBends }: Draft): Crop | null =>
   foundQuad && { ...cropAt(foundQuad), bends: foundBends };
@@ -50,10 +50,4 @@ export function rotateAll({ store }: Storage, by: Rotation): Promise<void> {
       everyCard(tx).forEach(({ id, rotation }) => updateCard(tx, id, { rotation: turned(rotation, by) })),
     { showAtOnce: true },
   );
-}
-
-/** Searches a piece's original for its sheet. */
-export async function findSheetIn({ services }: Storage, { originalPath }: Recipe): Promise<Quad | null> {
-  const photo = await services.files.read(originalPath);
-  return (await services.pixels.run('look', { photo, effort: 'still' })).finding.quad;
 }

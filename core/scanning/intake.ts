@@ -57,9 +57,10 @@ export function createIntake(storage: Storage): Intake {
   async function read(shot: Shot): Promise<void> {
     await fetchPicked(storage, shot);
     const { rawPath: path, name, rotation, colour } = shot;
+    const fromCamera = shot.source === 'scan';
     const start = { autoCrop: shot.autoCrop && !shot.precropped, rotation, colour, lightHint: null };
-    const photo = await readPhoto(services, { path, name }, start);
-    const sameAsOriginal = shot.source === 'import' ? await findOlderCopy(photo.original) : null;
+    const photo = await readPhoto(services, { path, name, fromCamera }, start);
+    const sameAsOriginal = fromCamera ? null : await findOlderCopy(photo.original);
     await makeDrafts(storage, shot.id, { ...photo, sameAsOriginal });
   }
 

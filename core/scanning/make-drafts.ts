@@ -32,7 +32,6 @@ function piecesFor(tx: Transaction, shot: Shot, found: Crop[]): (Crop | null)[] 
 }
 
 function replaceShot(storage: Storage, tx: Transaction, shot: Shot, photo: Photo, stored: Stored): void {
-  const isScan = shot.source === 'scan';
   const found = shot.precropped ? [] : photo.found;
   // An import that was tidied while it was being read has none.
   const cardIndexOf = ({ cropQuad }: Crop): number =>
@@ -42,7 +41,7 @@ function replaceShot(storage: Storage, tx: Transaction, shot: Shot, photo: Photo
   if (shot.replaces) tx.update('drafts', shot.replaces, { binned: true });
   const earlier = tx.all('drafts').filter(({ binned }) => !binned);
   const faultsIn = (checks: PieceChecks | undefined): Partial<Fields<'drafts'>> =>
-    checks && isScan ? { ...checks, repeatOf: findRepeat(checks.fingerprint, earlier) } : {};
+    checks && shot.source === 'scan' ? { ...checks, repeatOf: findRepeat(checks.fingerprint, earlier) } : {};
 
   const [first, ...others] = piecesFor(tx, shot, found).map((piece) => {
     const crop = (shot.autoCrop && piece) || UNCROPPED;
@@ -54,7 +53,7 @@ function replaceShot(storage: Storage, tx: Transaction, shot: Shot, photo: Photo
     sameAsOriginal: photo.sameAsOriginal,
     foundPieces: found.length > 1 ? found : [],
     doubtful: !shot.precropped && photo.finding.doubtful,
-    takenOn: isScan ? null : photo.takenOn,
+    takenOn: photo.takenOn,
     ...first,
   });
   for (const piece of [draft, ...addSiblings(storage, tx, draft, others)]) {

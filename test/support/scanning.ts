@@ -72,6 +72,13 @@ export const draftsIn = (page: Page) =>
     return drafts.filter(({ binned }) => !binned).sort((a, b) => a.position - b.position);
   });
 
+/** The saved pieces, oldest first. */
+export const artworksIn = (page: Page) =>
+  page.evaluate(async () => {
+    const artworks = await window.dev.pegline.store.write((tx) => tx.all('artworks'));
+    return artworks.sort((a, b) => a.createdAt - b.createdAt);
+  });
+
 export async function handleCentre(page: Page, name: string) {
   const { x, y, width, height } = await page.getByRole('radio', { name }).boundingBox();
   return { x: x + width / 2, y: y + height / 2 };

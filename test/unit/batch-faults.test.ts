@@ -1,18 +1,32 @@
+import { hash } from 'node:crypto';
+import { serialize } from 'node:v8';
+
 import memoize from 'lodash/memoize';
 import { describe, expect, test } from 'vitest';
 
 import { messageOf } from '@/core/base/errors';
 import { isWholePhoto, WHOLE_PHOTO } from '@/core/base/geometry';
 import { adjustPiece, rotateAll } from '@/core/scanning/adjustments';
-import { discardBatch, listCardIds, listDrafts, saveBatch } from '@/core/scanning/batch';
-import { setBinned } from '@/core/scanning/bin';
+import { addPhotos, discardBatch, listCardIds, listDrafts, saveBatch } from '@/core/scanning/batch';
+import { setBinned, undoRetake } from '@/core/scanning/bin';
+import { labelsById, startPile } from '@/core/scanning/labels';
 import { pixels } from '@/dev/node/pixels';
 
-import { backgroundWork, DETAILS, fillBatch, incoming, smallPhoto, widthOfPhoto } from '../support/batch';
+import {
+  addPhoto,
+  backgroundWork,
+  DETAILS,
+  fillBatch,
+  IMPORT,
+  incoming,
+  NOT_A_PICTURE,
+  smallPhoto,
+  widthOfPhoto,
+} from '../support/batch';
 import { atEveryStep, FAULTS } from '../support/faults';
 
 // Every trial repeats the same pixel jobs, so each is run once.
-const run = memoize(pixels.run, (...job) => JSON.stringify(job));
+const run = memoize(pixels.run, (...job) => hash('sha1', serialize(job)));
 const library = { wrap: () => ({ pixels: { run } }) };
 
 const widthsIn = (records) => listDrafts(records()).map(({ originalWidth }) => originalWidth);
@@ -33,6 +47,37 @@ describe.each(FAULTS)('with a fault (%s) at each step', (fault) => {
       act: ({ pegline }, [replaces]) => pegline.intake.add(incoming(smallPhoto(7), { replaces })),
       check: ({ records }, { error }) =>
         expect(widthsIn(records)).toEqual([error ? 0 : 7, 1].map(widthOfPhoto)),
+    }));
+
+  test('a pick is recorded wholly or not at all, and each of its files then arrives', () =>
+    atEveryStep(fault, {
+      act: ({ pegline }) =>
+        addPhotos(
+          pegline,
+          ['a', 'b'].map((name) => incoming(NOT_A_PICTURE, { ...IMPORT, name })),
+        ).then(pegline.intake.settled),
+      check: ({ pegline }, { error }) =>
+        expect(Object.values(pegline.intake.problems.getState())).toEqual(
+          error ? [] : ['“a” is not a picture.', '“b” is not a picture.'],
+        ),
+    }));
+
+  test('undoing a retake leaves one of its two photos', () =>
+    atEveryStep(fault, {
+      library,
+      prepare: async ({ pegline }) =>
+        addPhoto(pegline, smallPhoto(7), { replaces: await addPhoto(pegline, smallPhoto(0)) }),
+      act: ({ pegline }, retake) => undoRetake(pegline, retake),
+      check: ({ records }, { error }) => expect(widthsIn(records)).toEqual([widthOfPhoto(error ? 7 : 0)]),
+    }));
+
+  test('a new pile never moves the date of the cards before it', () =>
+    atEveryStep(fault, {
+      library,
+      prepare: ({ pegline }) => startPile(pegline, { madeOn: '2020' }).then(() => fillBatch(pegline, 1)),
+      act: ({ pegline }) => startPile(pegline, { madeOn: '2021' }),
+      check: ({ pegline, records }, { prepared: [id] }) =>
+        expect(labelsById(pegline, records(), id).madeOn).toBe('2020'),
     }));
 
   test('saving leaves each piece either saved whole or still in the batch', () =>

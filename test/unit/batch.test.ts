@@ -2,44 +2,35 @@ import { describe, expect, test } from 'vitest';
 
 import { isWholePhoto, WHOLE_PHOTO } from '@/core/base/geometry';
 import { toMadeOn } from '@/core/base/made-on';
+import { cropKeyOf } from '@/core/base/recipe';
 import { CancelledError } from '@/core/base/work';
 import { ALBUM } from '@/core/library/collections';
 import { setColour } from '@/core/pictures/colour';
-import { adjustPiece, findSheetIn, rotateAll } from '@/core/scanning/adjustments';
-import {
-  addPhotos,
-  discardBatch,
-  discardCards,
-  listCardIds,
-  listDrafts,
-  saveBatch,
-} from '@/core/scanning/batch';
+import { adjustPiece, rotateAll } from '@/core/scanning/adjustments';
+import { addPhotos, discardBatch, listCardIds, listDrafts, saveBatch } from '@/core/scanning/batch';
 import { setBinned } from '@/core/scanning/bin';
 import { choicesOf, chooseForBatch } from '@/core/scanning/choices';
 import { marksOf } from '@/core/scanning/marks';
+import { findPiecesIn } from '@/core/scanning/outline-search';
 import { createShutter } from '@/core/scanning/shutter';
-import { isCropOffered, tidyImports } from '@/core/scanning/tidy';
+import { isCropOffered, isUntidy, tidyImports } from '@/core/scanning/tidy';
+import { photographOnTable } from '@/dev/art/table-photo';
 
-import { backgroundWork, DETAILS, fillBatch, incoming, smallPhoto, widthOfPhoto } from '../support/batch';
+import {
+  addPhoto,
+  backgroundWork,
+  DETAILS,
+  fillBatch,
+  heldLibrary,
+  IMPORT,
+  incoming,
+  NOT_A_PICTURE,
+  smallPhoto,
+  widthOfPhoto,
+} from '../support/batch';
 import { expectWhole, openLibrary } from '../support/library';
 import { withExif } from '../support/photo-files';
-
-const IMPORT = { source: 'import' };
-const NOT_A_PICTURE = new TextEncoder().encode('Dear Grandma');
-
-/** A library whose pixel work stands still until `release`, and whose free space can be set. */
-async function heldLibrary() {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  const disk = { free: null };
-  const library = await openLibrary({
-    wrap: ({ pixels, files }) => ({
-      pixels: { run: (name, input) => released.then(() => pixels.run(name, input)) },
-      files: { ...files, freeSpace: async () => disk.free },
-    }),
-  });
-  return { ...library, release, disk };
-}
+import { jpegOf } from '../support/pictures';
 
 describe('the shutter', () => {
   test('puts every press on disk, in order, while no earlier shot has been looked at', async () => {
@@ -73,16 +64,48 @@ describe('the shutter', () => {
 });
 
 describe('cards', () => {
-  test('a scan arrives cropped, an import with its crop on offer, and the system scanner’s page as it is', async () => {
+  test('a scan arrives tidied, an import untouched with its crop on offer, and the system scanner’s page whole', async () => {
     const { pegline, records } = await openLibrary();
     for (const kind of [{}, IMPORT, { precropped: true }]) await fillBatch(pegline, 1, kind);
     expect(
-      listDrafts(records()).map((draft) => [isWholePhoto(draft.cropQuad), isCropOffered(draft)]),
+      listDrafts(records()).map((draft) => [
+        isWholePhoto(draft.cropQuad),
+        isCropOffered(draft),
+        draft.colour,
+      ]),
     ).toEqual([
-      [false, false],
-      [true, true],
-      [true, false],
+      [false, false, 'auto'],
+      [true, true, 'asShot'],
+      [true, false, 'auto'],
     ]);
+  });
+
+  test('a card has a finished-looking picture from its first moment, and the full one by Save', async () => {
+    const { pegline, records } = await openLibrary();
+    const seen = [];
+    pegline.store.subscribe(({ drafts, pictures }) =>
+      drafts.forEach((draft) => seen.push({ ...pictures.get(draft.id), wanted: cropKeyOf(draft) })),
+    );
+    const id = await pegline.intake.add(incoming(smallPhoto(0)));
+    await saveBatch(pegline, DETAILS);
+    expect(seen[0]).toMatchObject({ preview: true, cropKey: seen[0].wanted });
+    expect(records().pictures.get(id).preview).toBe(false);
+    await expectWhole(pegline);
+  });
+
+  test('a sheet that is shot again is marked, for as long as its first card stays', async () => {
+    const { pegline, records } = await openLibrary();
+    const ids = [];
+    for (const [seed, width] of [
+      [0, 600],
+      [2, 600],
+      [0, 640],
+    ])
+      ids.push(await addPhoto(pegline, jpegOf(photographOnTable(seed, { width, height: 800 }).photo)));
+    const repeats = () => ids.map((id) => marksOf(records(), id).includes('repeat'));
+    expect(repeats()).toEqual([false, false, true]);
+    await setBinned(pegline, [ids[0]], true);
+    expect(repeats()).toEqual([false, false, false]);
   });
 
   test('commands for the whole batch also reach the photos that are still waiting', async () => {
@@ -93,6 +116,21 @@ describe('cards', () => {
     await backgroundWork(pegline);
     const [draft] = listDrafts(records());
     expect(draft).toMatchObject({ cropQuad: draft.foundQuad, rotation: 270, colour: 'white' });
+  });
+
+  test('Tidy all leaves a card that was set to Whole photo, and a colour that was chosen', async () => {
+    const { pegline, records } = await openLibrary();
+    const ids = await fillBatch(pegline, 3, IMPORT);
+    await tidyImports(pegline, ids.slice(0, 2));
+    await adjustPiece(pegline, ids[0], () => ({ cropQuad: WHOLE_PHOTO }));
+    await setColour(pegline, [ids[1]], 'asShot');
+    await tidyImports(pegline, ids);
+    expect(listDrafts(records()).map(({ cropQuad, colour }) => [isWholePhoto(cropQuad), colour])).toEqual([
+      [true, 'auto'],
+      [false, 'asShot'],
+      [false, 'auto'],
+    ]);
+    expect(listDrafts(records()).some(isUntidy)).toBe(false);
   });
 
   test('a doubt outlasts a turn, and ends with a crop by hand', async () => {
@@ -120,17 +158,6 @@ describe('cards', () => {
     const later = await reopen();
     expect(later.records().drafts.size).toBe(2);
     await expectWhole(later.pegline);
-  });
-
-  test('a retake that can’t be read gives the old shot back', async () => {
-    const { pegline, records } = await openLibrary();
-    const ids = await fillBatch(pegline, 2);
-    const retake = await pegline.intake.add(incoming(NOT_A_PICTURE, { replaces: ids[0] }));
-    await backgroundWork(pegline);
-    expect(listCardIds(records())).toEqual([retake, ids[1]]);
-    await discardCards(pegline, [retake]);
-    expect(listCardIds(records())).toEqual(ids);
-    await expectWhole(pegline);
   });
 
   test('a batch discarded in the middle of the background work leaves nothing behind', async () => {
@@ -236,7 +263,7 @@ describe('saving', () => {
     await fillBatch(pegline, 1);
     const [id] = await saveBatch(pegline, DETAILS);
     const artwork = records().artworks.get(id);
-    expect(await findSheetIn(pegline, artwork)).toEqual(
+    expect((await findPiecesIn(pegline, artwork))[0].cropQuad).toEqual(
       artwork.cropQuad.map(({ x, y }) => ({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) })),
     );
   });

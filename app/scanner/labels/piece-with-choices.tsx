@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ChildPicker } from '@/components/pickers/child-picker';
 import { DatePicker } from '@/components/pickers/date-picker';
-import { Chip } from '@/components/ui/chip';
+import { Chip, Chips } from '@/components/ui/chip';
 import { useReportError } from '@/components/use-action';
 import { COLUMN_WIDTH, GAP, GUTTER, RADIUS } from '@/constants/theme';
 import { counted } from '@/core/base/words';
@@ -18,8 +18,8 @@ import { SideScroller } from '../side-scroller';
 import { useOfferUndo } from '../use-offer-undo';
 import { ChildAndDateChoices } from './child-and-date';
 
-/** With less height than this, as with the keyboard up, the choices fold into chips, and then leave it all to the picture. */
-const ROOM_FOR = { choices: 470, chips: 190 };
+/** As the height shrinks, as with the keyboard up, the choices fold into chips, then onto one line, and then go. */
+const HEIGHT_FOR = { choices: 470, chips: 330, line: 190 };
 
 interface Props {
   id: string;
@@ -45,29 +45,38 @@ export function PieceWithChoices({ id, labels, rest }: Props): ReactNode {
   const sameForRest = rest.length > 0 && (
     <Chip label="Same for the rest" onPress={() => passOn().catch(reportError)} />
   );
+  const chips = (
+    <>
+      <ChildPicker value={labels.childId} onChange={(childId) => change({ childId })} />
+      <DatePicker value={labels.madeOn} childId={labels.childId} onChange={(madeOn) => change({ madeOn })} />
+      {sameForRest}
+    </>
+  );
+
+  function choices(): ReactNode {
+    if (room >= HEIGHT_FOR.choices) {
+      return (
+        <ChildAndDateChoices value={labels} onChange={change}>
+          {sameForRest}
+        </ChildAndDateChoices>
+      );
+    }
+    if (room >= HEIGHT_FOR.chips) return <Chips>{chips}</Chips>;
+    return (
+      height >= HEIGHT_FOR.line && (
+        <SideScroller bleed={GUTTER} gap={8}>
+          {chips}
+        </SideScroller>
+      )
+    );
+  }
 
   return (
     <View style={styles.body} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View testID="label-picture" style={styles.mount}>
         <Measured>{(box) => <ResultPicture id={id} box={box} />}</Measured>
       </View>
-      {room >= ROOM_FOR.choices ? (
-        <ChildAndDateChoices value={labels} onChange={change}>
-          {sameForRest}
-        </ChildAndDateChoices>
-      ) : (
-        height >= ROOM_FOR.chips && (
-          <SideScroller bleed={GUTTER} gap={8}>
-            <ChildPicker value={labels.childId} onChange={(childId) => change({ childId })} />
-            <DatePicker
-              value={labels.madeOn}
-              childId={labels.childId}
-              onChange={(madeOn) => change({ madeOn })}
-            />
-            {sameForRest}
-          </SideScroller>
-        )
-      )}
+      {choices()}
     </View>
   );
 }

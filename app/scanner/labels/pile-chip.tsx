@@ -6,12 +6,11 @@ import { present } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useReportError } from '@/components/use-action';
-import { bylineOf, childOf } from '@/core/library/captions';
 import { startPile, type ChildAndDate } from '@/core/scanning/labels';
-import { usePegline, useRecords } from '@/hooks/pegline';
+import { usePegline } from '@/hooks/pegline';
 
 import { ChildAndDateChoices } from './child-and-date';
-import { useBatchDetails } from './use-labels';
+import { useBatchDetails, useBriefByline } from './use-labels';
 
 function PileSheet({ close }: { close(): void }): ReactNode {
   const pegline = usePegline();
@@ -34,12 +33,12 @@ function PileSheet({ close }: { close(): void }): ReactNode {
 /** In the scanner: the child and date that the next pieces get. */
 export function PileChip(): ReactNode {
   const details = useBatchDetails();
-  const child = useRecords((records) => childOf(records, details));
+  const { byline, dot } = useBriefByline(details);
   return (
     <Chip
-      label={`Next: ${bylineOf(details, child)}`}
+      label={`Next: ${byline}`}
       icon="pricetag-outline"
-      dot={child?.colour}
+      dot={dot}
       trailingIcon="chevron-down"
       onPress={() => present((close) => <PileSheet close={close} />)}
     />

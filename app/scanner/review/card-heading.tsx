@@ -6,24 +6,28 @@ import { Dot } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { bylineOf, childOf } from '@/core/library/captions';
 import { listCardIds } from '@/core/scanning/batch';
-import { usePegline, useRecords } from '@/hooks/pegline';
+import type { Labels } from '@/core/scanning/labels';
+import { usePegline } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
-import { useLabels } from '../labels/use-labels';
+import { useBriefByline } from '../labels/use-labels';
 
 /** A card's number, title, child and date. A tap goes to label it, and the cards after it. */
-export function CardHeading({ id, number }: { id: string; number: number }): ReactNode {
+export function CardHeading({
+  id,
+  number,
+  labels,
+}: {
+  id: string;
+  number: number;
+  labels: Labels;
+}): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { store, intake } = usePegline();
-  const labels = useLabels(id);
-  const child = useRecords((records) => labels && childOf(records, labels));
-  if (!labels) return null;
-
+  const { byline, dot } = useBriefByline(labels);
   const title = labels.title || 'Add a title';
-  const byline = bylineOf(labels, child);
   const label = (): void => {
     const ids = listCardIds(store.getState()).filter((each) => !(each in intake.problems.getState()));
     navigation.navigate('Label', { ids, startAt: id });
@@ -36,11 +40,19 @@ export function CardHeading({ id, number }: { id: string; number: number }): Rea
         </Text>
       </View>
       <View style={styles.words}>
-        <Text variant="cardTitle" color={labels.title ? 'title' : 'secondary'} numberOfLines={1}>
-          {title}
-        </Text>
-        <View style={styles.byline}>
-          {child && <Dot colour={child.colour} size={8} />}
+        <View style={styles.line}>
+          <Text
+            variant="cardTitle"
+            color={labels.title ? 'title' : 'secondary'}
+            numberOfLines={1}
+            style={styles.words}
+          >
+            {title}
+          </Text>
+          <Icon name="create-outline" size={20} />
+        </View>
+        <View style={styles.line}>
+          {dot && <Dot colour={dot} size={8} />}
           <Text
             variant="meta"
             color="secondary"
@@ -52,7 +64,6 @@ export function CardHeading({ id, number }: { id: string; number: number }): Rea
           </Text>
         </View>
       </View>
-      <Icon name="create-outline" size={20} />
     </Touchable>
   );
 }
@@ -75,5 +86,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.inset,
   },
   words: { flex: 1 },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 }));

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +36,7 @@ export function OwnLabelsNote({ changed }: { changed?: keyof ChildAndDate }): Re
         <Shortcut
           label="Set for all"
           onPress={() =>
-            run(async () => offerUndo(`All have the same ${what}`, await followBatch(pegline, field)))
+            run(async () => offerUndo(`${upperFirst(what)} set for all`, await followBatch(pegline, field)))
           }
         />
       )}

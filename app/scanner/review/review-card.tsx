@@ -13,6 +13,7 @@ import { rotatePieces } from '@/core/library/artworks';
 import { usePegline, useRecords } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
+import { useLabels } from '../labels/use-labels';
 import { ResultPicture } from '../result-picture';
 import { CardHeading } from './card-heading';
 import { CardLine } from './card-line';
@@ -54,13 +55,14 @@ export function ReviewCard({ id, number, width }: { id: string; number: number; 
   const styles = useStyles();
   const navigation = useNavigation();
   const draft = useRecords(({ drafts }) => drafts.get(id));
+  const labels = useLabels(id);
   const inner = width - 2 * (PADDING + GAP + 1);
   const box = { width: inner, height: Math.min(inner, TALLEST_PICTURE) };
   const crop = (): void => navigation.navigate('Crop', { ids: [id] });
 
   return (
     <Card role="group" aria-label={`Piece ${number}`} style={[styles.card, { width }]}>
-      <CardHeading id={id} number={number} />
+      {labels && <CardHeading id={id} number={number} labels={labels} />}
       <Touchable
         role="none"
         accessible={false}

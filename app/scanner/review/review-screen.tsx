@@ -13,7 +13,7 @@ import { listCardIds } from '@/core/scanning/batch';
 import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { useLeaveQuestion } from '../use-leave-question';
-import { BatchDetailChips } from './batch-details';
+import { BatchDetailsPanel } from './batch-details';
 import { BatchMenu } from './batch-menu';
 import { CardList } from './card-list';
 import { BatchMarks } from './marks';
@@ -87,7 +87,7 @@ export function ReviewScreen(): ReactNode {
           onOpen={(startAt) => setView({ overview: false, startAt })}
           header={
             <>
-              <BatchDetailChips ids={ids} />
+              {ids.length > 0 && <BatchDetailsPanel ids={ids} />}
               <ProblemNotices ids={failed} />
               {ids.length > 1 && <TidyAllRow ids={ids} />}
               {ids.length > 1 && <BatchMarks />}

@@ -68,5 +68,11 @@ export function useOffers(draft: Draft): Offer[] {
       icon: 'expand-outline',
       take: () => adjustPiece(pegline, id, () => ({ cropQuad: WHOLE_PHOTO })),
     },
+    {
+      label: 'Another piece from this photo',
+      icon: 'duplicate-outline',
+      menuOnly: true,
+      take: () => navigation.navigate('Crop', { ids: [id], another: true }),
+    },
   ]);
 }

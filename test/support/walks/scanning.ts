@@ -3,7 +3,7 @@ import type { Visitor } from './visitor';
 export const SCANNING_WALKS = {
   scanning: {
     start: { samples: { pieces: 0 } },
-    async walk({ tap, look }: Visitor) {
+    async walk({ tap, type, look }: Visitor) {
       await tap('Add');
       await look('add', 'Add artwork');
       await tap(/^Batch scan/);
@@ -14,6 +14,14 @@ export const SCANNING_WALKS = {
       await look('date', /^Not sure of the day/);
       await tap('Cancel');
       await look('review', 'Save 3 pieces');
+      await tap(/^Label:/);
+      await type('Title', 'Our cat');
+      await tap(/^Age 4/, 'radio');
+      await look('label', 'How old was Zoë?');
+      await tap('Back');
+      await tap('More for this photo');
+      await look('card-menu', 'This photo');
+      await tap('Close');
       await tap('Crop');
       await look('crop', 'Cancel');
       await tap('Cancel');
