@@ -52,7 +52,7 @@ export function Slide({ id, shown, captioned, fadeMs }: Props): ReactNode {
           style={[styles.caption, sideways ? styles.beside : styles.under]}
         >
           {!!caption.title && (
-            <Text variant="sheetTitle" centred numberOfLines={sideways ? 4 : 3}>
+            <Text variant="sheetTitle" centred numberOfLines={sideways ? 6 : 4}>
               {caption.title}
             </Text>
           )}

@@ -8,6 +8,9 @@ import { themedStyles, useColors } from '@/hooks/theme';
 
 import { Text } from './text';
 
+/** Text edited in place lines up with its neighbours, and its field reaches a little further. */
+const OVERHANG = 8;
+
 export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
@@ -22,7 +25,7 @@ export function Field({ label, error, inPlace, ...input }: FieldProps): ReactNod
   useAnnouncement(error);
   const asText = inPlace && {
     ...TYPE[inPlace],
-    paddingHorizontal: 0,
+    paddingHorizontal: OVERHANG,
     paddingVertical: (TOUCH - TYPE[inPlace].lineHeight) / 2,
     color: colors['fontFamily' in TYPE[inPlace] ? 'title' : 'text'],
   };
@@ -33,7 +36,7 @@ export function Field({ label, error, inPlace, ...input }: FieldProps): ReactNod
           {label}
         </Text>
       )}
-      <View>
+      <View style={asText && styles.overhanging}>
         {/* An unseen copy of the text gives the field its height. */}
         {asText && (
           <Text
@@ -105,7 +108,16 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  over: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden', textAlignVertical: 'top' },
+  over: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    borderRadius: OVERHANG,
+    outlineColor: colors.outline,
+    textAlignVertical: 'top',
+  },
+  overhanging: { marginHorizontal: -OVERHANG },
   unseen: { opacity: 0 },
   tall: { minHeight: 104, textAlignVertical: 'top' },
   wrong: { borderColor: colors.danger },

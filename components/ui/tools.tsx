@@ -90,7 +90,7 @@ const useStyles = themedStyles((colors) => ({
   },
   tools: { flexDirection: 'row', flexWrap: 'wrap' },
   tool: { flexGrow: 1, minWidth: TOUCH, alignItems: 'center', padding: 2 },
-  pill: { width: TOUCH, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
+  pill: { width: TOUCH - 4, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
   lit: { backgroundColor: colors.rose },
   dimmed: { opacity: 0.35 },
 }));
