@@ -13,6 +13,8 @@ const MAX_MEGAPIXELS = 250;
 const MAX_MEGABYTES = 200;
 /** A camera's top quality setting triples the file and shows nothing more, so a larger one is compressed again. */
 const MAX_KEPT_BYTES = 6e6;
+/** Skia can't decode at a smaller size, as the system's decoder does. */
+const MAX_SKIA_PIXELS = 60e6;
 const CUT_OFF = 'is cut off. Download or copy it again.';
 const DAMAGED = 'is damaged. Download or copy it again.';
 const SAVE_AS_JPEG = 'Save it as a JPEG, then import that.';
@@ -99,10 +101,15 @@ export async function readPhoto(
     !file.format.systemOnly &&
     Math.max(file.width, file.height) <= ORIGINAL_LONG_SIDE &&
     (keepTransparency || (await isPlainJpeg(bytes)));
+  // Some system decoders refuse a file with no end marker, and Skia reads the mended one.
+  const orMended = (error: unknown): Uint8Array => {
+    if (bytes === asItCame || file.width * file.height > MAX_SKIA_PIXELS) throw error;
+    return bytes;
+  };
   try {
     const decoded = skiaCanTakeIt
       ? bytes
-      : await decoder.decode(path, { longSide: ORIGINAL_LONG_SIDE, keepTransparency });
+      : await decoder.decode(path, { longSide: ORIGINAL_LONG_SIDE, keepTransparency }).catch(orMended);
     const reshaping = fromCamera ? null : await readReshaping(bytes, decoded);
     const photo = reshaping ? await pixels.run('reshapePhoto', { photo: decoded, ...reshaping }) : decoded;
     const plain = await isPlainJpeg(photo);

@@ -146,6 +146,12 @@ describe('pixels that aren’t square', () => {
   );
 });
 
+test('a JPEG with no end marker opens even where the system’s decoder refuses it', async () => {
+  const services = onDisk(joined(cardStoredAs(6).subarray(0, -2), MAKERS_TRAILER));
+  const decoder = { decode: () => Promise.reject(new Error('Incomplete image')) };
+  await expectCard((await readWith({ ...services, decoder })).original.bytes);
+});
+
 test('a shot from our own camera costs one job', async () => {
   const run = vi.fn(pixels.run);
   await readPhoto({ ...onDisk(JPEG), pixels: { run } }, { path: 'file', name: 'Scan', fromCamera: true });
