@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { cutOutFrom, FRACTIONS, type CutOut } from '../base/cut-out';
@@ -61,6 +62,7 @@ export function startCuttingOut(storage: Storage, piece: Recipe & { id: string }
   };
   const steps = (): Step[] => state.getState().steps;
   const latest = (): Step => steps()[steps().length - 1];
+  const card = storage.store.getState().drafts.get(piece.id);
   let smallCopy: Uint8Array | undefined;
 
   async function save(next: Step[]): Promise<void> {
@@ -113,7 +115,14 @@ export function startCuttingOut(storage: Storage, piece: Recipe & { id: string }
       }),
     brush: (stroke, keep) => inTurn(() => add({ keep, ...stroke })),
     undo: () => inTurn(() => save(steps().slice(0, Math.max(1, steps().length - 1)))),
-    cancel: () => inTurn(() => save(steps().slice(0, 1))),
+    cancel: () =>
+      inTurn(async () => {
+        if (steps().length > 1) await save(steps().slice(0, 1));
+        if (card)
+          await storage.store.write((tx) =>
+            tx.update('drafts', card.id, pick(card, 'doubtful', 'cropChosen')),
+          );
+      }),
     finish: () =>
       inTurn(async () => {
         if (latest().result) await adjustPiece(storage, piece.id, () => ({ doubtful: false }));

@@ -21,7 +21,7 @@ import type { Score } from './accuracy';
 import { addExample, fitNetwork, type Examples } from './fit';
 import { makeLessons, scoreOf, type Lesson } from './lessons';
 
-/** Holds the generated lessons. Delete it after changing the scenes or the patches. */
+/** Holds the work so far, so that an interrupted run carries on. Delete it to start afresh. */
 const FOLDER = join(__dirname, '../../.cache/crafts');
 const WEIGHTS_FILE = join(__dirname, '../../core/pixels/cut-out/weights.ts');
 const HEADER = `// Written by \`npx tsx dev/crafts/train.ts\`.
@@ -53,7 +53,7 @@ function sample(
   if (random.chance(chance)) addExample(examples, features, at, answer, weight / Math.min(1, chance));
 }
 
-function trainRound(pupils: Pupil[]): Round {
+function trainRound(pupils: Pupil[]): { round: Round; opinions: Float32Array[] } {
   const grounds = pupils.map((pupil) => likenessToGround(pupil.survey, lastOpinion(pupil)));
   const steps: Examples = { names: [], rows: [] };
   pupils.forEach(({ survey, truth, patches: { borders } }, index) => {
@@ -85,8 +85,7 @@ function trainRound(pupils: Pupil[]): Round {
     return features;
   });
   const patches = fitNetwork(places, [30, 12], STEPS.patches);
-  pupils.forEach(({ opinions }, index) => opinions.push(chancesBy(patches, described[index])));
-  return { borders, patches };
+  return { round: { borders, patches }, opinions: described.map((features) => chancesBy(patches, features)) };
 }
 
 /** A little short of the product's own measure, since fitting the outline to the edges gains some more. */
@@ -119,14 +118,16 @@ command(async () => {
     pupils.push(...lessons.map((lesson) => ({ ...lesson, survey: surveyOf(lesson.patches), opinions: [] })));
     console.log(`${pupils.length} lessons`);
   }
-  const rounds = range(ROUNDS).map((index) => {
-    const round = trainRound(pupils);
+  const rounds: Round[] = [];
+  for (const index of range(ROUNDS)) {
+    const { round, opinions } = await kept(join(FOLDER, `round-${index}`), async () => trainRound(pupils));
+    rounds.push(round);
+    pupils.forEach((pupil, at) => pupil.opinions.push(opinions[at]));
     const right = meanBy(pupils, (pupil) =>
       isRight(scoreOf(pupil, chosenBy(pupil.patches, lastOpinion(pupil), LEAST_CHANCES[0]))),
     );
     console.log(`round ${index + 1} of ${ROUNDS}: ${(100 * right).toFixed(1)}% right`);
-    return round;
-  });
+  }
   const weights: CraftWeights = { rounds, trust: trainTrust(pupils) };
   writeFileSync(WEIGHTS_FILE, `${HEADER}${JSON.stringify(weights)};\n`);
 });

@@ -1,19 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Tool, Tools } from '@/components/ui/tools';
-import { COLUMN_WIDTH, GUTTER } from '@/constants/theme';
+import { GUTTER } from '@/constants/theme';
 import type { Recipe } from '@/core/base/recipe';
 
 import { Measured } from '../measured';
 import { ResultPicture } from '../result-picture';
 import { CuttingBoard } from './cutting-board';
-import { Arrows, Hint } from './guidance';
+import { Arrows, Hint, Warning } from './guidance';
 import { CANT_CUT_OUT, useCuttingOut } from './use-cutting-out';
 import { CLOSE_ZOOM, NO_ZOOM } from './zoom';
 
@@ -43,13 +41,8 @@ export function CutOutEditor({ piece, onClose }: Props): ReactNode {
   function guidance(): ReactNode {
     if (previewing) return <Hint busy={busy} words="This is how it will be kept." />;
     if (zoomed) return <Arrows onZoom={setZoom} />;
-    if (busy) return <Hint busy words="Cutting out…" />;
-    if (!failed || piece.cutOut) return <Hint busy={false} words={HINTS[mode]} />;
-    return (
-      <View style={styles.notice}>
-        <Notice message={CANT_CUT_OUT} />
-      </View>
-    );
+    if (failed && !piece.cutOut) return <Warning message={CANT_CUT_OUT} />;
+    return <Hint busy={busy} words={busy ? 'Cutting out…' : HINTS[mode]} />;
   }
 
   return (
@@ -149,13 +142,3 @@ export function CutOutEditor({ piece, onClose }: Props): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: GUTTER,
-    paddingTop: 4,
-  },
-});

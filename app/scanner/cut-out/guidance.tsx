@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { GUTTER, TOUCH } from '@/constants/theme';
+import { COLUMN_WIDTH, GUTTER, TOUCH } from '@/constants/theme';
 import { useColors } from '@/hooks/theme';
 
 import { DIRECTIONS } from '../crop/grips';
@@ -22,6 +23,15 @@ export function Hint({ words, busy }: { words: string; busy: boolean }): ReactNo
         {words}
       </Text>
     </View>
+  );
+}
+
+/** In large text it scrolls, and leaves the photo its room. */
+export function Warning({ message }: { message: string }): ReactNode {
+  return (
+    <ScrollView style={styles.warning}>
+      <Notice message={message} />
+    </ScrollView>
   );
 }
 
@@ -62,4 +72,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   words: { flexShrink: 1 },
+  warning: {
+    flexGrow: 0,
+    maxHeight: '45%',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: GUTTER,
+    marginTop: 4,
+  },
 });

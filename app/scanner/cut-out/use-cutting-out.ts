@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/hooks/announcement';
 import { usePegline } from '@/hooks/pegline';
 
 export const CANT_CUT_OUT =
-  'The craft’s edge isn’t clear, so the photo is kept as it is. Tap or brush over the craft, or try a plainer table.';
+  'The craft’s edge isn’t clear, so the photo is kept. Tap or brush over the craft to cut it out.';
 
 interface Editing {
   cutting: CuttingOut;

@@ -10,6 +10,8 @@ const ROOM = 0.06;
 const SOFTNESS = 0.0009;
 const LEAST_SOFTNESS = 0.6;
 const LEAST_ROOM = 4;
+/** Without a trace of shade under its edge, a white plate would have no shape on a white page. */
+const SHADE = { depth: 0.25, reach: 2.2 };
 const NORMAL_BLUR = 0;
 
 export function pathOf({ skia, own }: SkiaScope, svg: string): SkPath {
@@ -45,9 +47,14 @@ export function onWhite(
   const shader = picture.makeShaderOptions(TILE.clamp, TILE.clamp, FILTER.nearest, MIPMAP.none);
   const brush = brushOf(scope, shader, BLEND.over);
   const softness = Math.max(LEAST_SOFTNESS, SOFTNESS * Math.max(size.width, size.height));
+  const shade = scope.own(scope.skia.Paint());
+  shade.setColor(Float32Array.of(0, 0, 0, SHADE.depth));
+  shade.setMaskFilter(scope.own(scope.skia.MaskFilter.MakeBlur(NORMAL_BLUR, SHADE.reach * softness, true)));
   brush.setMaskFilter(scope.own(scope.skia.MaskFilter.MakeBlur(NORMAL_BLUR, softness, true)));
+  const silhouette = pathOf(scope, svgShape(rings));
   return paint(scope, size, (canvas) => {
     canvas.clear(Float32Array.of(1, 1, 1, 1));
-    canvas.drawPath(pathOf(scope, svgShape(rings)), brush);
+    canvas.drawPath(silhouette, shade);
+    canvas.drawPath(silhouette, brush);
   });
 }

@@ -4,8 +4,9 @@ import type { Pixels } from '../skia';
 import type { Patches } from './patches';
 import { smoothed, traceRings } from './rings';
 
-/** How many pixels a point may move, in or out. */
+/** How many steps a point may move, in or out, and how long a step is in pixels of the patches. */
 const REACH = 5;
+const STEP = 0.32;
 const PLACES = 2 * REACH + 1;
 /** What a pixel's move costs against its neighbour's, and against staying, where the strongest edge in reach earns 1. */
 const BEND_COST = 0.1;
@@ -13,11 +14,11 @@ const MOVE_COST = 0.05;
 /** An edge well above this strength is as good as any, so a bold mark just inside can't draw the cut to itself. */
 const CLEAR_EDGE = 40;
 
-function outwardAt(ring: Ring, index: number): Point {
+function outwardAt(ring: Ring, index: number, step: number): Point {
   'worklet';
   const before = ring[(index + ring.length - 2) % ring.length];
   const after = ring[(index + 2) % ring.length];
-  const length = Math.hypot(after.x - before.x, after.y - before.y) || 1;
+  const length = Math.hypot(after.x - before.x, after.y - before.y) / step || 1;
   return { x: (after.y - before.y) / length, y: (before.x - after.x) / length };
 }
 
@@ -42,9 +43,9 @@ function edgesAcross({ data, width, height }: Pixels, point: Point, outward: Poi
 }
 
 /** Moves a rough ring onto the smoothest strong edge beside it. */
-function snapped(ring: Ring, photo: Pixels): Ring {
+function snapped(ring: Ring, photo: Pixels, step: number): Ring {
   'worklet';
-  const outwards = ring.map((_, index) => outwardAt(ring, index));
+  const outwards = ring.map((_, index) => outwardAt(ring, index, step));
   const cameFrom = new Uint8Array(ring.length * PLACES);
   let totals: Float32Array = new Float32Array(PLACES);
   for (let index = 0; index < ring.length; index++) {
@@ -77,6 +78,6 @@ export function ringsRound({ labels, width, height }: Patches, chosen: Uint8Arra
   for (let at = 0, end = cover.length; at < end; at++) if (chosen[labels[at]]) cover[at] = 255;
   return traceRings({ cover, width, height }).map((ring) => {
     const rough = ring.map(({ x, y }) => ({ x: (x * photo.width) / width, y: (y * photo.height) / height }));
-    return smoothed(snapped(smoothed(rough, 5), photo), 3);
+    return smoothed(snapped(smoothed(rough, 5), photo, (STEP * photo.width) / width), 3);
   });
 }
