@@ -35,7 +35,8 @@ export interface CuttingOut {
   auto(): Promise<boolean>;
   /** Null gives the piece its crop back. */
   startFrom(cutOut: CutOut | null): Promise<void>;
-  tap(point: Point, keep: boolean): Promise<void>;
+  /** Resolves with false where that place is already as the tap wants it. */
+  tap(point: Point, keep: boolean): Promise<boolean>;
   brush(stroke: Stroke, keep: boolean): Promise<void>;
   undo(): Promise<void>;
   cancel(): Promise<void>;
@@ -112,6 +113,7 @@ export function startCuttingOut(storage: Storage, piece: Recipe & { id: string }
         const kept = stepToMark(keep).result;
         const area = await pixels.run('findTapped', { photo: smallCopy, kept, point, keep });
         if (area) await add({ keep, area });
+        return !!area;
       }),
     brush: (stroke, keep) => inTurn(() => add({ keep, ...stroke })),
     undo: () => inTurn(() => save(steps().slice(0, Math.max(1, steps().length - 1)))),

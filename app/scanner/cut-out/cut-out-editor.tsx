@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
 import { ButtonRow } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Tool, Tools } from '@/components/ui/tools';
@@ -9,6 +8,7 @@ import { GUTTER } from '@/constants/theme';
 import type { Recipe } from '@/core/base/recipe';
 
 import { Measured } from '../measured';
+import { PreviewChip } from '../preview-chip';
 import { ResultPicture } from '../result-picture';
 import { CuttingBoard } from './cutting-board';
 import { Arrows, Hint, Warning } from './guidance';
@@ -29,7 +29,7 @@ interface Props {
 
 /** Each change is saved as it is made. Cancel puts back what was there before. */
 export function CutOutEditor({ piece, onClose }: Props): ReactNode {
-  const { cutting, found, busy, canUndo, auto, run, leave } = useCuttingOut(piece, onClose);
+  const { cutting, found, busy, canUndo, auto, tap, run, leave } = useCuttingOut(piece, onClose);
   const [mode, setMode] = useState<keyof typeof MODES>('keep');
   const [fine, setFine] = useState(false);
   const [zoom, setZoom] = useState(NO_ZOOM);
@@ -49,15 +49,7 @@ export function CutOutEditor({ piece, onClose }: Props): ReactNode {
     <Screen
       fill
       title="Cut out"
-      actions={
-        <Chip
-          role="checkbox"
-          label="Preview"
-          icon="eye-outline"
-          selected={previewing}
-          onPress={() => setPreviewing(!previewing)}
-        />
-      }
+      actions={<PreviewChip on={previewing} onChange={setPreviewing} />}
       footer={
         <>
           <Segments
@@ -132,7 +124,7 @@ export function CutOutEditor({ piece, onClose }: Props): ReactNode {
               recipe={piece}
               brushWidth={BRUSH_WIDTH[fine ? 'fine' : 'broad']}
               onZoom={setZoom}
-              onTap={(point) => run(cutting.tap(point, keep))}
+              onTap={(point) => tap(point, keep)}
               onStroke={(stroke) => run(cutting.brush(stroke, keep))}
             />
           )
