@@ -1,57 +1,81 @@
-import { distance } from '../base/geometry';
-import type { Sighting } from '../pixels/viewfinder-jobs';
-import { looksAlike } from './likeness';
+import { staysWithin, type Seen, type Sighting } from '../pixels/viewfinder-jobs';
+import { followPieces, isHeld, type Follower } from './follow-pieces';
+import { findAlike, isSameView, type Fingerprinted } from './likeness';
 
-/** `none`: no sheet in view. `taken`: the sheet in view is the one that was shot last. */
-export type Aim = 'none' | 'moving' | 'steady' | 'taken';
+/**
+ * `none`: no sheet in view, and `edgeless` once that has lasted. `steady` is the moment to shoot. `taken`: this has
+ * just been shot. `known`: it looks like something that was shot before.
+ */
+export type Aim = 'none' | 'edgeless' | 'moving' | 'fingers' | 'steady' | 'taken' | 'known';
 
 /** How far a corner may stray, as a fraction of the frame. The hand trembles, and the quick search wavers. */
 const TREMOR = 0.05;
 const STEADY_MS = 700;
-/** A sheet that is out of view this long was taken away, so the next is new however alike it looks. */
-const GONE_MS = 1200;
-/** A sheet looks a little different as its outline wavers, so it is known by several views. */
-const VIEWS_KEPT = 6;
+const EDGELESS_MS = 3000;
 
-/** The frames since the view last changed. */
+/** The frames since the view last moved, or a hand let go. */
 interface SteadyRun {
   first: Sighting;
   since: number;
-  views: Sighting[];
+  /** It has been compared with what was scanned before. */
+  provedNew: boolean;
 }
 
-function holdsStill({ finding: { quad: from } }: Sighting, { finding: { quad: to } }: Sighting): boolean {
-  return from && to ? from.every((corner, index) => distance(corner, to[index]) <= TREMOR) : from === to;
+/** On a pile the outline may jump from sheet to sheet while nothing moves. */
+function holdsStill(from: Sighting, to: Sighting): boolean {
+  if (from.pieces.length === 0 || to.pieces.length === 0) return from.pieces.length === to.pieces.length;
+  const stayed = (old: Seen): boolean => to.pieces.some(({ quad }) => staysWithin(old.quad, quad, TREMOR));
+  return (from.pieces.length === to.pieces.length && from.pieces.every(stayed)) || isSameView(from, to);
 }
 
 export interface AutoShutter {
-  /** Judges the next frame, seen at the given time. `steady` is the moment to shoot. */
+  /** Judges the next frame, seen at the given time. */
   see(sighting: Sighting, at: number): Aim;
-  /** Notes that the sheet last seen has been shot, by hand or not. */
-  noteShot(): void;
+  /** Notes that the pieces last seen have been shot, by hand or not, and returns them. */
+  noteShot(): Seen[];
 }
 
-export function createAutoShutter(): AutoShutter {
+/** `scannedBefore` gives the pieces that may still be lying under the camera when it starts. */
+export function createAutoShutter(scannedBefore: () => Fingerprinted[] = () => []): AutoShutter {
   let run: SteadyRun | null = null;
-  let taken: Sighting[] = [];
+  let latest: Seen[] = [];
+  let follower: Follower | null = null;
+  /** Whether it saw what the last shot was of. */
+  let sawShot = false;
+
+  function wereScannedBefore(pieces: Seen[]): boolean {
+    const scanned = sawShot ? [] : scannedBefore();
+    return pieces.every(({ fingerprint }) => findAlike(fingerprint, scanned));
+  }
+
   return {
     see(sighting, at) {
-      if (!run || !holdsStill(run.first, sighting)) run = { first: sighting, since: at, views: [] };
-      if (!sighting.finding.quad) {
-        if (at - run.since >= GONE_MS) taken = [];
-        return 'none';
-      }
-      if (taken.some((view) => looksAlike(view, sighting))) {
+      const { pieces } = sighting;
+      const letGo = isHeld(latest) && !isHeld(pieces);
+      latest = pieces;
+      const whereabouts = follower?.(sighting, at);
+      if (whereabouts === 'gone') follower = null;
+      if (whereabouts === 'there' || whereabouts === 'touched') {
         // The next sheet must look new for a whole run of its own, so one odd frame sets nothing off.
         run = null;
-        return 'taken';
+        return sawShot && whereabouts === 'there' ? 'taken' : 'known';
       }
-      run.views = [...run.views, sighting].slice(-VIEWS_KEPT);
-      return at - run.since >= STEADY_MS ? 'steady' : 'moving';
+
+      if (!run || letGo || !holdsStill(run.first, sighting))
+        run = { first: sighting, since: at, provedNew: false };
+      if (pieces.length === 0) return at - run.since >= EDGELESS_MS ? 'edgeless' : 'none';
+      if (at - run.since < STEADY_MS) return 'moving';
+      if (isHeld(pieces)) return 'fingers';
+      run.provedNew ||= !wereScannedBefore(pieces);
+      if (run.provedNew) return 'steady';
+      follower = followPieces(pieces);
+      return 'known';
     },
     noteShot() {
-      if (run) taken = run.views;
+      sawShot = latest.length > 0;
+      follower = sawShot ? followPieces(latest) : null;
       run = null;
+      return latest;
     },
   };
 }

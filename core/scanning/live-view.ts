@@ -1,8 +1,9 @@
 import { turnedSize, type Quad, type Rotation, type Size } from '../base/geometry';
+import type { PixelRunner } from '../pixels/jobs';
 import type { Sighting } from '../pixels/viewfinder-jobs';
 import type { CoreServices } from '../services';
 import { turnQuad } from './corners';
-import { looksAlike } from './likeness';
+import { isSameView } from './likeness';
 
 /** The shape of the live view, which is also the shape of a phone's photo. */
 export const VIEW_SHAPE: Size = { width: 3, height: 4 };
@@ -16,30 +17,49 @@ export interface Frame {
 
 const REST_MS = 80;
 /** Sampling costs battery, so it slows down once the view has stayed the same for a while. */
-const IDLE = { afterMs: 3000, restMs: 600 };
+const IDLE = { afterMs: 3000, restMs: 400 };
+/** Between searches the outlines are only followed. */
+const SEARCH_EVERY_MS = 600;
 
-/** The sheet's outline in fractions of the live view, which shows the middle of a frame of another shape. */
-function outlineInView(sighting: Sighting, turn: Rotation): Quad | null {
-  if (!sighting.finding.quad) return null;
+/** The pieces' outlines in fractions of the live view, which shows the middle of a frame of another shape. */
+function outlinesInView(sighting: Sighting, turn: Rotation): Quad[] {
   const { width, height } = turnedSize(sighting, turn);
   const wider = width / height / (VIEW_SHAPE.width / VIEW_SHAPE.height);
-  return turnQuad(sighting.finding.quad, turn).map(({ x, y }) => ({
-    x: 0.5 + (x - 0.5) * Math.max(1, wider),
-    y: 0.5 + (y - 0.5) * Math.max(1, 1 / wider),
-  })) as Quad;
+  return sighting.pieces.map(
+    ({ quad }) =>
+      turnQuad(quad, turn).map(({ x, y }) => ({
+        x: 0.5 + (x - 0.5) * Math.max(1, wider),
+        y: 0.5 + (y - 0.5) * Math.max(1, 1 / wider),
+      })) as Quad,
+  );
+}
+
+/** Returns a function that looks at each frame in turn, knowing where the pieces last were. */
+export function createLooker(pixels: PixelRunner): (photo: Uint8Array, at: number) => Promise<Sighting> {
+  let earlier: Quad[] = [];
+  let searchedAt = -Infinity;
+  return async (photo, at) => {
+    const track = at - searchedAt < SEARCH_EVERY_MS;
+    const sighting = await pixels.run('look', { photo, effort: 'live', earlier, track });
+    if (!track) searchedAt = at;
+    if (sighting.pieces.length > 0) earlier = sighting.pieces.map(({ quad }) => quad);
+    else searchedAt = -Infinity;
+    return sighting;
+  };
 }
 
 interface Watcher {
   /** Null while the camera is needed for a shot. */
   sample(): Promise<Frame> | null;
-  onSighting(sighting: Sighting, outline: Quad | null): void;
+  onSighting(sighting: Sighting, outlines: Quad[]): void;
 }
 
-/** Looks for the sheet in one frame after another, until the returned function is called. */
+/** Looks for pieces in one frame after another, until the returned function is called. */
 export function watchLiveView(
   { pixels, now }: Pick<CoreServices, 'pixels' | 'now'>,
   { sample, onSighting }: Watcher,
 ): () => void {
+  const lookAt = createLooker(pixels);
   let stopped = false;
   let unchanged: { sighting: Sighting; since: number } | undefined;
   let timer = setTimeout(next);
@@ -47,10 +67,10 @@ export function watchLiveView(
   async function look(): Promise<void> {
     const frame = await sample();
     if (!frame || stopped) return;
-    const sighting = await pixels.run('look', { photo: frame.photo, effort: 'live' });
+    const sighting = await lookAt(frame.photo, now());
     if (stopped) return;
-    if (!unchanged || !looksAlike(unchanged.sighting, sighting)) unchanged = { sighting, since: now() };
-    onSighting(sighting, outlineInView(sighting, frame.turn));
+    if (!unchanged || !isSameView(unchanged.sighting, sighting)) unchanged = { sighting, since: now() };
+    onSighting(sighting, outlinesInView(sighting, frame.turn));
   }
 
   async function next(): Promise<void> {

@@ -10,8 +10,8 @@ const SHOT_BYTES = 6 * 1024 * 1024;
 
 /** Turns every press into a shot on disk, in order. A press waits for the camera alone. */
 export interface Shutter {
-  /** Resolves once the shot is on disk. */
-  press(capture: () => Promise<string>, replaces?: string): Promise<void>;
+  /** Resolves, with the shot's id, once it is on disk. */
+  press(capture: () => Promise<string>, replaces?: string): Promise<string>;
   /** How many presses have not reached the disk yet. */
   pending: StoreApi<number>;
   settled(): Promise<void>;
@@ -31,7 +31,7 @@ export function createShutter({ intake, store, fileKeeper }: Scanning): Shutter 
       return atDisk(async () => {
         try {
           const name = replaces ? 'Retake' : `Scan ${listCards(store.getState()).length + 1}`;
-          await intake.add({ uri: await photo, name, source: 'scan', replaces });
+          return await intake.add({ uri: await photo, name, source: 'scan', replaces });
         } finally {
           pending.setState((count) => count - 1);
         }

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import type { Bends } from '@/core/base/bends';
+import { bendFrom, bendsFrom, besideSquare } from '@/core/base/bends';
 import {
   invert,
   project,
@@ -32,7 +32,6 @@ export const MIDDLE: Spot = { x: 0.5, y: 0.48, fill: 0.76 };
 
 /** How far the phone leans back, in radians. */
 const TILT = 0.2;
-const BEND_PLACES = 9;
 
 /** Paper that was rolled, or dried wet: arched in the middle, or lifting at its ends, with one corner turning up. */
 function chooseCurl(random: Random, tall: boolean): LaidSheet['liftAt'] {
@@ -79,20 +78,17 @@ export function laySheet(seed: number, frame: Size, spot: Spot = MIDDLE): LaidSh
 }
 
 /** A place on the sheet's rim: each whole number is a corner, clockwise from the top left. */
-export function onRim(around: number): Point {
-  const [from, to] = [0, 1].map((next) => WHOLE_PHOTO[(Math.floor(around) + next) % 4]);
-  return { x: from.x + (to.x - from.x) * (around % 1), y: from.y + (to.y - from.y) * (around % 1) };
-}
+export const onRim = (around: number): Point => besideSquare(Math.floor(around), around % 1, 0);
 
 /** The crop that gives exactly the sheet. */
 export function trueCrop({ seenAt }: LaidSheet): Crop {
   const cropQuad = WHOLE_PHOTO.map((corner) => seenAt(corner)) as Quad;
   const toSheet = invert(squareToQuad(cropQuad));
-  const bends = range(4).map((side) =>
-    range(1, BEND_PLACES + 1).map((place) => {
-      const { x, y } = project(toSheet, seenAt(onRim(side + place / (BEND_PLACES + 1))));
+  const sides = range(4).map((side) =>
+    bendFrom((along) => {
+      const { x, y } = project(toSheet, seenAt(onRim(side + along)));
       return [-y, x - 1, y - 1, -x][side];
     }),
-  ) as Bends;
-  return { cropQuad, bends, cutOut: null };
+  );
+  return { cropQuad, bends: bendsFrom(sides), cutOut: null };
 }

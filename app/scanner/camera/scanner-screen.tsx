@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '@/components/ui/button';
+import { useHasOverlay } from '@/components/ui/overlays';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { Tool, Tools } from '@/components/ui/tools';
@@ -14,9 +15,11 @@ import { VIEW_SHAPE } from '@/core/scanning/live-view';
 import { usePegline, useSetting } from '@/hooks/pegline';
 
 import { DarkScreen } from '../dark-screen';
+import { PileChip } from '../labels/pile-chip';
 import { Measured } from '../measured';
 import { NoCamera } from './no-camera';
 import { ShotStrip } from './shot-strip';
+import { ShotWarning } from './shot-warning';
 import { ShutterButton } from './shutter-button';
 import { SystemScannerButton } from './system-scanner-button';
 import { useCameraAccess } from './use-camera-access';
@@ -38,11 +41,14 @@ type Props = StaticScreenProps<{
 }>;
 
 export function ScannerScreen({ route: { params } }: Props): ReactNode {
-  const { replaces } = params;
+  /** A retake in the middle of a batch, which then carries on. */
+  const [retaking, setRetaking] = useState<string>();
+  const replaces = params.replaces ?? retaking;
   const navigation = useNavigation();
   const { settings } = usePegline();
   const reportError = useReportError();
   const focused = useIsFocused();
+  const behindSheet = useHasOverlay();
   const allowed = useCameraAccess();
   // After a failed shot, the auto shutter would only fail again and again.
   const [lastFailed, setLastFailed] = useState(false);
@@ -53,10 +59,12 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
   const [torch, setTorch] = useState(false);
   const [ready, setReady] = useState(false);
   const [broken, setBroken] = useState(false);
+  const oneShot = mode === 'single' || !!replaces;
 
-  const onTaken = (): void => {
+  const onTaken = (id: string): void => {
     setLastFailed(false);
-    viewfinder.current?.confirm();
+    setRetaking(undefined);
+    viewfinder.current?.confirm(id);
     if (mode === 'single') finish();
   };
   const onFailed = (error: unknown): void => {
@@ -80,7 +88,7 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
           <IconButton
             icon="close"
             label={replaces ? 'Cancel retake' : 'Close scanner'}
-            onPress={navigation.goBack}
+            onPress={retaking ? () => setRetaking(undefined) : navigation.goBack}
           />
           <View style={styles.middle}>
             {replaces ? (
@@ -115,14 +123,22 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
                 torch={torch}
                 shooting={shooting}
                 ready={ready}
+                replaces={replaces}
                 onReadyChange={setReady}
                 onError={() => setBroken(true)}
-                onSteady={() => auto && !shooting && takePhoto()}
-              />
+                onSteady={() => auto && !shooting && !behindSheet && takePhoto()}
+              >
+                {!replaces && <ShotWarning onRetake={setRetaking} />}
+              </Viewfinder>
             )
           }
         </Measured>
         <View style={styles.column}>
+          {!oneShot && (
+            <View style={styles.pile}>
+              <PileChip />
+            </View>
+          )}
           <ShotStrip
             tip={replaces ? TIPS.retake : count > 0 ? null : TIPS[auto ? 'auto' : 'byHand']}
             onPress={finish}
@@ -130,14 +146,12 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
           <View style={styles.bar}>
             <View style={styles.side}>
               <Tools>
-                {!replaces && (
-                  <Tool
-                    icon="images-outline"
-                    label="Import"
-                    spokenLabel="Import from photos"
-                    onPress={importPhotos}
-                  />
-                )}
+                <Tool
+                  icon="images-outline"
+                  label="Import"
+                  spokenLabel="Import from photos"
+                  onPress={importPhotos}
+                />
                 <Tool
                   role="switch"
                   icon="aperture-outline"
@@ -148,7 +162,7 @@ export function ScannerScreen({ route: { params } }: Props): ReactNode {
                 />
               </Tools>
             </View>
-            <ShutterButton disabled={!ready || (shooting && mode === 'single')} onPress={takePhoto} />
+            <ShutterButton disabled={!ready || (shooting && oneShot)} onPress={takePhoto} />
             <View style={styles.side}>
               {!replaces && count > 0 && <Button label="Done" onPress={finish} style={styles.done} />}
             </View>
@@ -166,6 +180,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GAP, paddingBottom: GAP },
   top: { paddingTop: 8, paddingBottom: 8 },
   middle: { flex: 1, alignItems: 'center' },
+  pile: { alignItems: 'center', paddingHorizontal: GAP, paddingTop: 8 },
   side: { flex: 1 },
   done: { alignSelf: 'center', minWidth: 92, paddingHorizontal: 8 },
 });

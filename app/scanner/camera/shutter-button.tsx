@@ -7,7 +7,7 @@ import { themedStyles } from '@/hooks/theme';
 export function ShutterButton({ disabled, onPress }: { disabled: boolean; onPress(): void }): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable aria-label="Take photo" disabled={disabled} onPress={onPress} style={styles.ring}>
+    <Touchable instant aria-label="Take photo" disabled={disabled} onPress={onPress} style={styles.ring}>
       <View style={[styles.disc, disabled && styles.waiting]} />
     </Touchable>
   );

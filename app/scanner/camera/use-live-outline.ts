@@ -5,15 +5,14 @@ import type { Aim, AutoShutter } from '@/core/scanning/auto-shutter';
 import { watchLiveView, type Frame } from '@/core/scanning/live-view';
 import { useServices } from '@/hooks/services';
 
-/** Twice the wait between samples on an older iPhone. */
 const STALE_MS = 3000;
 
-interface Seen {
-  outline: Quad | null;
+interface LiveOutlines {
+  outlines: Quad[];
   aim: Aim;
 }
 
-const NOTHING: Seen = { outline: null, aim: 'none' };
+const NOTHING: LiveOutlines = { outlines: [], aim: 'none' };
 
 interface Options {
   enabled: boolean;
@@ -23,8 +22,8 @@ interface Options {
   onSteady(): void;
 }
 
-/** The sheet in the live view, for as long as the last look at it is fresh. */
-export function useLiveOutline({ enabled, autoShutter, ...callbacks }: Options): Seen {
+/** The pieces in the live view, for as long as the last look at it is fresh. */
+export function useLiveOutline({ enabled, autoShutter, ...callbacks }: Options): LiveOutlines {
   const services = useServices();
   const [seen, setSeen] = useState(NOTHING);
   const sample = useEffectEvent(callbacks.sample);
@@ -34,9 +33,9 @@ export function useLiveOutline({ enabled, autoShutter, ...callbacks }: Options):
     if (!enabled) return;
     return watchLiveView(services, {
       sample: () => sample(),
-      onSighting(sighting, outline) {
+      onSighting(sighting, outlines) {
         const aim = autoShutter.see(sighting, services.now());
-        setSeen({ outline, aim });
+        setSeen({ outlines, aim });
         if (aim === 'steady') onSteady();
       },
     });

@@ -20,7 +20,8 @@ interface Scanning {
   shooting: boolean;
   /** The picker or the system's scanner is in front. */
   covered: boolean;
-  shoot(capture: () => Promise<string>): Promise<void>;
+  /** Resolves with the shot's id. */
+  shoot(capture: () => Promise<string>): Promise<string>;
   finish(): void;
   importPhotos(): void;
   openSystemScanner?: () => void;
@@ -46,7 +47,7 @@ export function useScanning(replaces: string | undefined): Scanning {
   const openReview = (): void => {
     if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Review'));
   };
-  const pick = useImport(openReview);
+  const pick = useImport(openReview, replaces);
   const cover = (work: () => Promise<void>): void =>
     run(async () => {
       await shutter.settled();
@@ -59,11 +60,12 @@ export function useScanning(replaces: string | undefined): Scanning {
     shooting,
     covered,
     async shoot(capture) {
-      await shutter.press(capture, replaces);
+      const id = await shutter.press(capture, replaces);
       haptic('commit');
       AccessibilityInfo.announceForAccessibility(
         counted(listCards(pegline.store.getState()).length, 'piece'),
       );
+      return id;
     },
     finish: () => run(() => shutter.settled().then(openReview)),
     importPhotos: () => cover(pick),

@@ -2,8 +2,8 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useMemo,
   useRef,
-  useState,
   type ReactNode,
   type Ref,
 } from 'react';
@@ -19,7 +19,9 @@ import { Text } from '@/components/ui/text';
 import { GAP, RADIUS } from '@/constants/theme';
 import type { Size } from '@/core/base/geometry';
 import { createAutoShutter, type Aim } from '@/core/scanning/auto-shutter';
+import { rememberShot, scannedBefore } from '@/core/scanning/scanned-before';
 import type { CameraHandle } from '@/hooks/capture-services';
+import { usePegline } from '@/hooks/pegline';
 import { useServices } from '@/hooks/services';
 import { useStayAwake } from '@/hooks/stay-awake';
 import { themedStyles } from '@/hooks/theme';
@@ -29,14 +31,18 @@ import { useLiveOutline } from './use-live-outline';
 
 const HINTS: Record<Aim, string> = {
   none: 'Fit the whole piece in view',
+  edgeless: 'No sheet in view. For a craft, tap the shutter',
   moving: 'Hold still',
+  fingers: 'Fingers in the way? Move them, or tap the shutter',
   steady: 'Ready',
   taken: 'Got it. Next piece',
+  known: 'Already scanned. Next piece',
 };
+const RETAKE_HINTS = { ...HINTS, known: 'Show the piece to retake' };
 
 export interface ViewfinderHandle extends Pick<CameraHandle, 'capture'> {
   /** Shows that the shot is safe, so that the sheet may be moved. */
-  confirm(): void;
+  confirm(id: string): void;
 }
 
 interface Props {
@@ -46,27 +52,36 @@ interface Props {
   /** A shot is on its way, and has the camera to itself. */
   shooting: boolean;
   ready: boolean;
+  /** The draft to retake. */
+  replaces: string | undefined;
   onReadyChange(ready: boolean): void;
   onError(): void;
   onSteady(): void;
+  children: ReactNode;
 }
 
-/** The camera, with the outline of the sheet that it sees. */
+/** The camera, with the outline of each piece that it sees. */
 export function Viewfinder({
   ref,
   size,
   torch,
   shooting,
   ready,
+  replaces,
   onReadyChange,
   onError,
   onSteady,
+  children,
 }: Props): ReactNode {
   const styles = useStyles();
   const { camera } = useServices();
   const view = useRef<CameraHandle>(null);
-  const [autoShutter] = useState(createAutoShutter);
-  const { outline, aim } = useLiveOutline({
+  const pegline = usePegline();
+  const autoShutter = useMemo(
+    () => createAutoShutter(() => scannedBefore(pegline, replaces)),
+    [pegline, replaces],
+  );
+  const { outlines, aim } = useLiveOutline({
     enabled: ready,
     autoShutter,
     sample: () =>
@@ -85,8 +100,8 @@ export function Viewfinder({
       if (!view.current) throw new Error('The camera has closed.');
       return view.current.capture();
     },
-    confirm() {
-      autoShutter.noteShot();
+    confirm(id) {
+      rememberShot(pegline, id, autoShutter.noteShot());
       blink.set(withSequence(withTiming(0.8, { duration: 0 }), withTiming(0, { duration: 240 })));
     },
   }));
@@ -94,11 +109,12 @@ export function Viewfinder({
   return (
     <View style={[styles.frame, size]}>
       <camera.View ref={view} torch={torch} onReady={() => onReadyChange(true)} onError={onError} />
-      <LiveOutline outline={outline} size={size} steady={aim === 'steady'} />
+      <LiveOutline outlines={outlines} size={size} steady={aim === 'steady'} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.blink, blinking]} />
+      {children}
       <View style={styles.hint}>
         <Text variant="smallLabel" centred aria-live="polite">
-          {ready ? HINTS[shooting ? 'moving' : aim] : 'Starting the camera…'}
+          {ready ? (replaces ? RETAKE_HINTS : HINTS)[shooting ? 'moving' : aim] : 'Starting the camera…'}
         </Text>
       </View>
     </View>

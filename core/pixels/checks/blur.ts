@@ -11,7 +11,7 @@ import {
 } from '../../base/geometry';
 import { probe } from '../resample';
 import { sizeOf, type SkiaScope } from '../skia';
-import { cellAt, GLANCE_CELLS, PIECE_CELLS, type Glance } from './glance';
+import { ACROSS, cellAt, DOWN, isSeen, PIECE_CELLS, type Glance } from './glance';
 
 /** The piece is judged as if its long side had this many pixels. */
 const JUDGED_SIDE = 900;
@@ -30,13 +30,14 @@ const WIDEST_SHARP_EDGE = 3.5;
 function strongestEdges(glance: Glance): Point[] {
   'worklet';
   const strongest = Array.from({ length: REGIONS * REGIONS }, () => ({ contrast: -1, x: 0, y: 0 }));
-  const down = 4 * GLANCE_CELLS;
-  for (let row = 0; row < PIECE_CELLS; row++) {
-    const firstRegion = REGIONS * Math.floor((row * REGIONS) / PIECE_CELLS);
-    for (let column = 0, at = cellAt(0, row) + 1; column < PIECE_CELLS; column++, at += 4) {
-      if ((glance[at - 2] & glance[at + 6] & glance[at + 2 - down] & glance[at + 2 + down]) < 255) continue;
-      const contrast = (glance[at + 4] - glance[at - 4]) ** 2 + (glance[at + down] - glance[at - down]) ** 2;
-      const region = firstRegion + (((column * REGIONS) / PIECE_CELLS) | 0);
+  for (let row = 0; row <= PIECE_CELLS; row += 2) {
+    const firstRegion = REGIONS * Math.floor((row * REGIONS) / (PIECE_CELLS + 1));
+    for (let column = 0; column <= PIECE_CELLS; column += 2) {
+      const at = cellAt(column - 1, row - 1);
+      const [right, below] = [at + 2 * ACROSS, at + 2 * DOWN];
+      if (!isSeen(glance, at) || !isSeen(glance, right) || !isSeen(glance, below)) continue;
+      const contrast = Math.hypot(glance[right + 1] - glance[at + 1], glance[below + 1] - glance[at + 1]);
+      const region = firstRegion + Math.floor((column * REGIONS) / (PIECE_CELLS + 1));
       if (contrast > strongest[region].contrast)
         strongest[region] = { contrast, x: (column + 0.5) / PIECE_CELLS, y: (row + 0.5) / PIECE_CELLS };
     }

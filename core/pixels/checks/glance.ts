@@ -1,19 +1,30 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { partOf, scaleQuad, type Quad } from '../../base/geometry';
+import { capped, partOf, scaleQuad, type Quad } from '../../base/geometry';
 import { probe, sketch } from '../resample';
-import { fromPixels, sizeOf, type SkiaScope } from '../skia';
+import { fromPixels, sizeOf, type Pixels, type SkiaScope } from '../skia';
 
 /** The cells along each side of the piece, and those of its surroundings beyond that. */
 export const PIECE_CELLS = 72;
-export const MARGIN_CELLS = 10;
+const MARGIN_CELLS = 10;
 export const GLANCE_CELLS = PIECE_CELLS + 2 * MARGIN_CELLS;
+/** From one cell's place in a glance to the next one's. */
+export const ACROSS = 4;
+export const DOWN = ACROSS * GLANCE_CELLS;
 
 /** A glance is taken from a photo of this size. From a larger one it would skip over thin lines. */
-export const GLANCE_SOURCE_SIDE = 320;
+const SOURCE_SIDE = 320;
 
 /** A piece and its surroundings, straightened into a square of RGBA cells. Transparent beyond the photo. */
 export type Glance = Uint8Array;
+
+/** A small copy of a photo, made ready for `glanceAt`. */
+export function forGlances(scope: SkiaScope, small: Pixels): SkImage {
+  'worklet';
+  const image = fromPixels(scope, small);
+  const size = capped(small, SOURCE_SIDE);
+  return size.width === small.width ? image : fromPixels(scope, sketch(scope, image, size));
+}
 
 export function glanceAt(scope: SkiaScope, photo: SkImage, quad: Quad): Glance {
   'worklet';
@@ -27,5 +38,11 @@ export function glanceAt(scope: SkiaScope, photo: SkImage, quad: Quad): Glance {
 /** Where a cell's red lies in a glance. The piece's top left cell is 0, 0. */
 export function cellAt(column: number, row: number): number {
   'worklet';
-  return 4 * ((row + MARGIN_CELLS) * GLANCE_CELLS + column + MARGIN_CELLS);
+  return (row + MARGIN_CELLS) * DOWN + (column + MARGIN_CELLS) * ACROSS;
+}
+
+/** Whether a cell lies within the photo. */
+export function isSeen(glance: Glance, at: number): boolean {
+  'worklet';
+  return glance[at + 3] === 255;
 }

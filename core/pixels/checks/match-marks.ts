@@ -1,4 +1,4 @@
-import { RIM_CELLS, UNSEEN } from './fingerprint';
+import { RIM_CELLS, UNSEEN, type Cells } from './fingerprint';
 import { PIECE_CELLS } from './glance';
 
 /** How far, in cells, a drawing may slip as its outline wavers. */
@@ -9,10 +9,12 @@ const REGION_CELLS = (PIECE_CELLS - 2 * RIM_CELLS) / REGIONS;
 const MARKS_TRIED = 28;
 const NUDGES = [2, 1, 1, 0.5, 0.5];
 
-/** A fainter mark comes and goes with the sensor's noise. */
-const CLEAR_MARK = 4;
 /** A mark is still there if it keeps this share of its strength. */
-const FADED_TO = 0.45;
+const FADED_TO = 0.6;
+/** Counted as found, so that a few specks don't tell two views of a nearly blank sheet apart. */
+const SPARE_MARKS = 40;
+const PART_STEP = 6;
+const PARTS = PIECE_CELLS / PART_STEP + 1;
 
 /** How far the corners have slipped: across for each, and then down for each, from left to right and top to bottom. */
 type Slips = number[];
@@ -30,24 +32,24 @@ interface Region {
   fits: Float32Array;
 }
 
-function tryRegion(a: Int8Array, b: Int8Array, index: number): Region {
-  const left = RIM_CELLS + (index % REGIONS) * REGION_CELLS;
-  const top = RIM_CELLS + Math.floor(index / REGIONS) * REGION_CELLS;
-  const marked: number[] = [];
-  for (let row = top; row < top + REGION_CELLS; row++) {
-    for (let cell = row * PIECE_CELLS + left, end = cell + REGION_CELLS; cell < end; cell++)
-      if (a[cell] >= CLEAR_MARK || (a[cell] <= -CLEAR_MARK && a[cell] !== UNSEEN)) marked.push(cell);
-  }
+function regionOf(cell: number): number {
+  const column = ((cell % PIECE_CELLS) - RIM_CELLS) / REGION_CELLS;
+  const row = (cell / PIECE_CELLS - RIM_CELLS) / REGION_CELLS;
+  return (row | 0) * REGIONS + (column | 0);
+}
+
+function tryRegion(index: number, { marks, contrasts }: Cells, others: Int8Array): Region {
   const fits = new Float32Array(SLIPS * SLIPS);
-  for (let at = 0; at < marked.length; at += Math.max(1, marked.length / MARKS_TRIED)) {
-    const cell = marked[Math.floor(at)];
-    const mark = a[cell];
+  for (let at = 0; at < marks.length; at += Math.max(1, marks.length / MARKS_TRIED)) {
+    const cell = marks[at | 0];
+    const contrast = contrasts[cell];
     for (let down = -SLIP, slip = 0; down <= SLIP; down++) {
       for (let other = cell + down * PIECE_CELLS - SLIP, end = other + SLIPS; other < end; other++, slip++)
-        if (b[other] !== UNSEEN) fits[slip] += mark * b[other];
+        if (others[other] !== UNSEEN) fits[slip] += contrast * others[other];
     }
   }
-  return { column: left + REGION_CELLS / 2, row: top + REGION_CELLS / 2, fits };
+  const middleOf = (region: number): number => RIM_CELLS + (region + 0.5) * REGION_CELLS;
+  return { column: middleOf(index % REGIONS), row: middleOf(Math.floor(index / REGIONS)), fits };
 }
 
 function fitOf(regions: Region[], slips: Slips): number {
@@ -65,8 +67,10 @@ function fitOf(regions: Region[], slips: Slips): number {
 }
 
 /** Lays one drawing on the other: first as a whole, and then corner by corner. */
-function align(a: Int8Array, b: Int8Array): Slips {
-  const regions = Array.from({ length: REGIONS * REGIONS }, (_, index) => tryRegion(a, b, index));
+function align(a: Cells, b: Cells): Slips {
+  const byRegion = Array.from({ length: REGIONS * REGIONS }, (): number[] => []);
+  a.marks.forEach((cell) => byRegion[regionOf(cell)].push(cell));
+  const regions = byRegion.map((marks, index) => tryRegion(index, { ...a, marks }, b.contrasts));
   const totals = regions[0].fits.map((_, slip) => regions.reduce((sum, { fits }) => sum + fits[slip], 0));
   const best = totals.indexOf(Math.max(...totals));
   const slips = [(best % SLIPS) - SLIP, Math.floor(best / SLIPS) - SLIP].flatMap((by) => [by, by, by, by]);
@@ -84,17 +88,19 @@ function align(a: Int8Array, b: Int8Array): Slips {
   return slips;
 }
 
-export interface MarksFound {
-  /** The clear marks that lie where both views can see. */
-  sought: number;
-  missing: number;
+export interface Missing {
+  /** Of the marks that lie where both views can see. */
+  share: number;
+  /** The most by which they outnumber half of those found, in any one small part of the piece. */
+  together: number;
 }
 
-function seek(a: Int8Array, b: Int8Array, slips: Slips): MarksFound {
-  const count = { sought: 0, missing: 0 };
-  for (let cell = 0; cell < a.length; cell++) {
-    const mark = a[cell];
-    if (mark === UNSEEN || (mark < CLEAR_MARK && mark > -CLEAR_MARK)) continue;
+function seek({ marks, contrasts }: Cells, others: Int8Array, slips: Slips): Missing {
+  const balances = new Float32Array(PARTS * PARTS);
+  let sought = SPARE_MARKS;
+  let missing = 0;
+  for (let index = 0; index < marks.length; index++) {
+    const cell = marks[index];
     const column = cell % PIECE_CELLS;
     const row = (cell - column) / PIECE_CELLS;
     const at =
@@ -102,18 +108,28 @@ function seek(a: Int8Array, b: Int8Array, slips: Slips): MarksFound {
       Math.floor(slipAt(slips, 4, column, row)) * PIECE_CELLS +
       Math.floor(slipAt(slips, 0, column, row));
     const below = at + PIECE_CELLS;
-    const lightest = Math.min(b[at], b[at + 1], b[below], b[below + 1]);
+    const lightest = Math.min(others[at], others[at + 1], others[below], others[below + 1]);
     if (!(lightest > UNSEEN)) continue;
-    const found = mark < 0 ? lightest : Math.max(b[at], b[at + 1], b[below], b[below + 1]);
-    count.sought++;
-    if (found / mark < FADED_TO) count.missing++;
+    const found =
+      contrasts[cell] < 0 ? lightest : Math.max(others[at], others[at + 1], others[below], others[below + 1]);
+    const gone = found / contrasts[cell] < FADED_TO;
+    sought++;
+    if (gone) missing++;
+    // Parts overlap, so each mark is in four.
+    const part = ((row / PART_STEP) | 0) * PARTS + ((column / PART_STEP) | 0);
+    const weight = gone ? 1 : -0.5;
+    balances[part] += weight;
+    balances[part + 1] += weight;
+    balances[part + PARTS] += weight;
+    balances[part + PARTS + 1] += weight;
   }
-  return count;
+  return { share: missing / sought, together: Math.max(...balances) };
 }
 
-/** Looks for the first drawing's marks in the second, and for the second's in the first. */
-export function matchMarks(a: Int8Array, b: Int8Array): [MarksFound, MarksFound] {
+/** The marks of either drawing that the other lacks. */
+export function missingMarks(a: Cells, b: Cells): Missing {
   const slips = align(a, b);
   const back = slips.map((slip) => -slip);
-  return [seek(a, b, slips), seek(b, a, back)];
+  const [ofA, ofB] = [seek(a, b.contrasts, slips), seek(b, a.contrasts, back)];
+  return { share: Math.max(ofA.share, ofB.share), together: Math.max(ofA.together, ofB.together) };
 }

@@ -9,7 +9,7 @@ const NEIGHBOURS = [-1, 1, -PATCHES, PATCHES];
 const [RED, GREEN, BLUE, MARKED] = [0, 1, 2, 3];
 
 /** Keeps noise from tinting a dark patch. */
-const DARK = 24;
+const DARK = 8;
 /** How far into the next patch a colour may slip, as the outline wavers. */
 const SLIP = 0.5;
 /** Two drawings on white paper differ in few places, so only the most changed patches are counted. */
@@ -27,7 +27,7 @@ function centred(patches: Int8Array, measure: (at: number) => number): Float32Ar
 /** How much redder, and how much bluer, each patch is than the whole. Neither shade nor the lamp changes that. */
 function tintsOf(patches: Int8Array): Float32Array[] {
   return [RED, BLUE].map((channel) =>
-    centred(patches, (at) => Math.log((DARK / 3 + patches[at + channel]) / (DARK / 3 + patches[at + GREEN]))),
+    centred(patches, (at) => Math.log((DARK + patches[at + channel]) / (DARK + patches[at + GREEN]))),
   );
 }
 
