@@ -1,14 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
 
 import { SortableList } from '@/components/art/piece-list';
-import { Button, ButtonRow } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { present } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { Toolbar } from '@/components/ui/tools';
 import { useReportError } from '@/components/use-action';
 import { useUnsavedGuard } from '@/components/use-unsaved-guard';
 import { moveEntry } from '@/core/books/order';
@@ -17,9 +17,9 @@ import { usePegline, useRecords } from '@/hooks/pegline';
 
 import { BookDesign } from './book-design';
 import { BookGone } from './book-gone';
-import { SoftPrintNotice } from './book-notices';
+import { DimNotice, SoftPrintNotice } from './book-notices';
 import { BookWords } from './book-words';
-import { CoverDesign, CoverLook } from './cover-design';
+import { CoverDesign, editCover } from './cover-design';
 import { editEntry, EntryRow } from './entry-row';
 import { ExportBar } from './export-bar';
 import { describeLength } from './leaves';
@@ -28,22 +28,16 @@ import { writeTextPage } from './text-page-sheet';
 import { useAddPieces } from './use-add-pieces';
 import { useBook, usePreparedPictures } from './use-book';
 
-function CoverSheet({ id, close }: { id: string; close(): void }): ReactNode {
-  const contents = useBook(id);
-  return (
-    <Sheet title="The cover" onClose={close} footer={<Button label="Done" onPress={close} />}>
-      {contents && <CoverLook contents={contents} />}
-    </Sheet>
-  );
-}
+/** What stays in view above the first row when the editor scrolls to it: the list's heading. */
+const ABOVE_ROWS = 90;
 
-function EditorHeader({ plan }: { plan: BookPlan }): ReactNode {
+function EditorHeader({ plan, onReorder }: { plan: BookPlan; onReorder(): void }): ReactNode {
   const { contents } = plan;
   const { book, pieces } = contents;
   const pegline = usePegline();
   const hasArt = useRecords(({ artworks }) => artworks.size > 0);
   const { onUnsaved } = useUnsavedGuard();
-  const add = { kind: 'soft', label: 'Add pieces', onPress: useAddPieces(contents) } as const;
+  const add = { icon: 'add', label: 'Add pieces', onPress: useAddPieces(contents) } as const;
   const nextStep = hasArt ? 'Choose what goes in it.' : 'Scan some artwork first, then add it here.';
   const howToOrder =
     book.template === 'timeline'
@@ -54,35 +48,43 @@ function EditorHeader({ plan }: { plan: BookPlan }): ReactNode {
     <>
       {pieces.length === 0 ? (
         <Notice message={`This book is empty. ${nextStep}`}>
-          {hasArt && <Button {...add} icon="add" />}
+          {hasArt && <Button {...add} kind="soft" />}
         </Notice>
       ) : (
         <>
           <PageStrip
             plan={plan}
             onOpen={(entry) => editEntry(pegline, book.id, entry)}
-            onOpenCover={() => present((close) => <CoverSheet id={book.id} close={close} />)}
+            onOpenCover={() => editCover(book.id)}
           />
           <Text variant="small" color="secondary">
             Tap a piece to retitle, date, turn or recolour it.
           </Text>
+          <Toolbar
+            tools={[
+              add,
+              {
+                label: 'Add a text page',
+                icon: 'reader-outline',
+                onPress: () => writeTextPage(pegline, book.id),
+              },
+              { label: 'Reorder', icon: 'swap-vertical', onPress: onReorder },
+            ]}
+          />
         </>
       )}
+      <DimNotice pieces={pieces} />
       <SoftPrintNotice plan={plan} />
       <BookDesign plan={plan} />
-      <CoverDesign contents={contents} onUnsaved={onUnsaved} />
+      <Section title="Cover">
+        <CoverDesign contents={contents} onUnsaved={onUnsaved} />
+      </Section>
       <BookWords contents={contents} onUnsaved={onUnsaved} />
       {pieces.length > 0 && (
         <Section title="Running order">
           <Text variant="small" color="secondary">
             {howToOrder} Tap Aa to show or hide a caption.
           </Text>
-          <ButtonRow
-            buttons={[
-              add,
-              { kind: 'quiet', label: 'Add a text page', onPress: () => writeTextPage(pegline, book.id) },
-            ]}
-          />
         </Section>
       )}
     </>
@@ -93,6 +95,9 @@ function Editor({ plan }: { plan: BookPlan }): ReactNode {
   const { book, entries } = plan.contents;
   const pegline = usePegline();
   const reportError = useReportError();
+  const list = useRef<FlatList<string>>(null);
+  const showRows = (): void =>
+    list.current?.scrollToIndex({ index: 0, viewOffset: ABOVE_ROWS, animated: false });
   usePreparedPictures(plan);
   const move = (id: string, to: number): void => void moveEntry(pegline, book.id, id, to).catch(reportError);
   return (
@@ -103,8 +108,9 @@ function Editor({ plan }: { plan: BookPlan }): ReactNode {
       footer={<ExportBar withPreview plan={plan} />}
     >
       <SortableList
+        ref={list}
         ids={entries.map(({ id }) => id)}
-        header={<EditorHeader plan={plan} />}
+        header={<EditorHeader plan={plan} onReorder={showRows} />}
         onMove={move}
         renderRow={(_, index) => <EntryRow plan={plan} index={index} onMove={move} />}
       />

@@ -12,7 +12,7 @@ import { bookRule, resetCaptions, updateBook } from '@/core/books/books';
 import type { BookContents } from '@/core/books/contents';
 import { usePegline } from '@/hooks/pegline';
 
-import type { FieldsProps } from './cover-design';
+import type { FieldsProps } from './book-sheet';
 import { useChangeBook } from './use-book';
 
 type Switch = 'showCaptions' | 'showStories' | 'titlePage' | 'yearOpeners' | 'closingPage';

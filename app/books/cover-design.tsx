@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { pickArtworks } from '@/components/pickers/library-picker';
 import { SavingField } from '@/components/saving-field';
 import { Button } from '@/components/ui/button';
-import { Section } from '@/components/ui/section';
 import { Touchable } from '@/components/ui/touchable';
 import { useAction } from '@/components/use-action';
 import { TOUCH } from '@/constants/theme';
@@ -19,6 +18,7 @@ import { coverColourSchema } from '@/core/storage/records';
 import { usePegline } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
+import { editInSheet, type FieldsProps } from './book-sheet';
 import { MiniatureCards } from './miniature-cards';
 import { COVER_DESIGNS } from './names';
 import { useChangeBook } from './use-book';
@@ -51,7 +51,7 @@ function Swatches({ contents: { book, coverPiece } }: { contents: BookContents }
 }
 
 /** The cover's design, colour and piece. */
-export function CoverLook({ contents }: { contents: BookContents }): ReactNode {
+function CoverLook({ contents }: { contents: BookContents }): ReactNode {
   const { book, pieces } = contents;
   const pegline = usePegline();
   const change = useChangeBook(book.id);
@@ -83,18 +83,13 @@ export function CoverLook({ contents }: { contents: BookContents }): ReactNode {
   );
 }
 
-export interface FieldsProps {
-  contents: BookContents;
-  onUnsaved(unsaved: boolean): void;
-}
-
 export function CoverDesign({ contents, onUnsaved }: FieldsProps): ReactNode {
   const { book } = contents;
   const pegline = usePegline();
   const change = useChangeBook(book.id);
   const titleBeforeTyping = useRef(book.title);
   return (
-    <Section title="Cover">
+    <>
       <SavingField
         label="Title"
         value={book.title}
@@ -121,9 +116,12 @@ export function CoverDesign({ contents, onUnsaved }: FieldsProps): ReactNode {
         <Button kind="plain" label="Use the names and years" onPress={() => change({ subtitle: null })} />
       )}
       <CoverLook contents={contents} />
-    </Section>
+    </>
   );
 }
+
+export const editCover = (bookId: string): Promise<void> =>
+  editInSheet({ bookId, title: 'The cover', renderFields: (props) => <CoverDesign {...props} /> });
 
 const useStyles = themedStyles((colors) => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },

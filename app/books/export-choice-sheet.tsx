@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { ColorName } from '@/constants/theme';
 import { counted } from '@/core/base/words';
-import { bindingOf, BOUND, roundedUp } from '@/core/books/binding';
+import { bindingOf, BINDINGS, BOUND, roundedUp } from '@/core/books/binding';
 import { bindingObstacle } from '@/core/books/obstacles';
 import { INCH, lengthOn, MARGIN, measuresOf, PAPER_NAMES } from '@/core/books/paper';
 import type { BookPlan } from '@/core/books/plan';
@@ -26,8 +26,10 @@ interface Fact {
 
 function lengthFact({ contents: { book }, length }: BookPlan, binding: Binding): Fact {
   const obstacle = bindingObstacle(binding, length, book.landscape);
-  if (obstacle && !(obstacle.kind === 'tooShort' && book.drawingPages))
-    return { icon: 'alert-circle-outline', color: 'danger', text: obstacle.message };
+  const hindrance = { icon: 'information-circle-outline', color: 'accent' } as const;
+  if (obstacle && obstacle.kind !== 'tooShort') return { ...hindrance, text: obstacle.message };
+  if (obstacle && !book.drawingPages)
+    return { ...hindrance, text: `Needs ${BINDINGS[binding].fewestPages} pages, and this has ${length}` };
   const text = obstacle ? 'with pages for new drawings' : `at ${counted(roundedUp(binding, length), 'page')}`;
   return { icon: 'checkmark', color: 'success', text: `Long enough, ${text}` };
 }

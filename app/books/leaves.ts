@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import round from 'lodash/round';
 
 import { counted } from '@/core/base/words';

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,8 +18,12 @@ import { pageName } from './leaves';
 import { placed } from './page-view';
 
 const BETWEEN_SPREADS = 14;
-/** The most that one page takes of the column's width and of the window's height. */
-const SHARE = { width: 0.74, height: 0.27 };
+/** The most that a page takes of the column's width, which lets the next spread peep in. */
+const WIDTH_SHARE = 0.47;
+/** The most that the strip's pages take of the window's height. */
+const HEIGHT_SHARE = 0.46;
+/** Two spreads stand one above the other, unless their pages would be narrower than this. */
+const NARROWEST = 125;
 
 interface Props {
   plan: BookPlan;
@@ -49,26 +54,24 @@ function StripPage({
       height: Math.max(box.height, TOUCH / scale),
     });
   return (
-    <View style={(!isRight || planned.number === 1) && styles.opensSpread}>
-      <Leaf page={page} width={width} name={pageName(planned)} fold={isRight ? 'left' : 'right'}>
-        {onOpen &&
-          piecesOn(planned).map((piece, at) => (
-            <Touchable
-              key={piece.id}
-              aria-label={`Edit ${piece.artwork.title || 'Untitled'}`}
-              onPress={() => onOpen(piece)}
-              style={placed(thumbSized(page.pictures[at].box), scale)}
-            />
-          ))}
-        {onOpen && text && (
+    <Leaf page={page} width={width} name={pageName(planned)} fold={isRight ? 'left' : 'right'}>
+      {onOpen &&
+        piecesOn(planned).map((piece, at) => (
           <Touchable
-            aria-label={`Edit the words on page ${planned.number}`}
-            onPress={() => onOpen(text)}
-            style={StyleSheet.absoluteFill}
+            key={piece.id}
+            aria-label={`Edit ${piece.artwork.title || 'Untitled'}`}
+            onPress={() => onOpen(piece)}
+            style={placed(thumbSized(page.pictures[at].box), scale)}
           />
-        )}
-      </Leaf>
-    </View>
+        ))}
+      {onOpen && text && (
+        <Touchable
+          aria-label={`Edit the words on page ${planned.number}`}
+          onPress={() => onOpen(text)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Leaf>
   );
 }
 
@@ -76,38 +79,63 @@ function StripPage({
 export function PageStrip({ plan, onOpen, onOpenCover }: Props): ReactNode {
   const { contents } = plan;
   const column = Math.min(useContentWidth(), COLUMN_WIDTH - 2 * GUTTER);
-  const room = { width: column * SHARE.width, height: useWindowDimensions().height * SHARE.height };
-  const { width } = fitInside(pageSizeOf(contents.book), room);
+  const height = useWindowDimensions().height * HEIGHT_SHARE;
+  const widthIn = (rows: number): number =>
+    fitInside(pageSizeOf(contents.book), { width: column * WIDTH_SHARE, height: height / rows }).width;
+  const rows = widthIn(2) < NARROWEST ? 1 : 2;
+  const width = widthIn(rows);
+  const cover = (
+    <Leaf
+      key="cover"
+      page={layOutCover(contents, UNMARKED)}
+      width={width}
+      name={contents.book.exportAs === 'pages' ? 'Cover (not in PDF)' : 'Front cover'}
+    >
+      {onOpenCover && (
+        <Touchable aria-label="Edit the cover" onPress={onOpenCover} style={StyleSheet.absoluteFill} />
+      )}
+    </Leaf>
+  );
   return (
     <FlatList
       horizontal
       tabIndex={0}
       testID="page-strip"
-      data={plan.pages}
-      keyExtractor={({ number }) => String(number)}
-      initialNumToRender={4}
-      windowSize={5}
+      // The cover stands to the left of page 1.
+      data={chunk([null, ...plan.pages], 2 * rows)}
+      initialNumToRender={2}
+      windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.pages}
-      ListHeaderComponent={
-        <Leaf
-          page={layOutCover(contents, UNMARKED)}
-          width={width}
-          name={contents.book.exportAs === 'pages' ? 'Cover (not in PDF)' : 'Front cover'}
-        >
-          {onOpenCover && (
-            <Touchable aria-label="Edit the cover" onPress={onOpenCover} style={StyleSheet.absoluteFill} />
-          )}
-        </Leaf>
-      }
-      renderItem={({ item }) => <StripPage plan={plan} planned={item} width={width} onOpen={onOpen} />}
+      renderItem={({ item }) => (
+        <View style={styles.column}>
+          {chunk(item, 2).map((spread, row) => (
+            <View key={row} style={styles.spread}>
+              {spread.map((planned) =>
+                planned ? (
+                  <StripPage
+                    key={planned.number}
+                    plan={plan}
+                    planned={planned}
+                    width={width}
+                    onOpen={onOpen}
+                  />
+                ) : (
+                  cover
+                ),
+              )}
+            </View>
+          ))}
+        </View>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -GUTTER, flexGrow: 0 },
-  pages: { paddingHorizontal: GUTTER, paddingTop: 4 },
-  opensSpread: { paddingLeft: BETWEEN_SPREADS },
+  pages: { paddingLeft: GUTTER, paddingRight: GUTTER - BETWEEN_SPREADS, paddingTop: 4 },
+  column: { gap: 8, paddingRight: BETWEEN_SPREADS },
+  spread: { flexDirection: 'row' },
 });

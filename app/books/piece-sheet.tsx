@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ArtPicture } from '@/components/art/art-picture';
@@ -7,14 +7,10 @@ import { chooseColour } from '@/components/colour/colour-sheet';
 import { ChildPicker } from '@/components/pickers/child-picker';
 import { DatePicker } from '@/components/pickers/date-picker';
 import { SavingField } from '@/components/saving-field';
-import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chip';
-import { present } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/row';
-import { Sheet } from '@/components/ui/sheet';
 import { Toolbar } from '@/components/ui/tools';
 import { useReportError } from '@/components/use-action';
-import { useUnsavedFields } from '@/components/use-unsaved-guard';
 import { RADIUS } from '@/constants/theme';
 import { setBookCover, togglePieceChoice } from '@/core/books/books';
 import type { BookPiece, PieceChoices } from '@/core/books/contents';
@@ -22,8 +18,7 @@ import { artworkRule, editArtworks, rotatePieces, type ArtworkEdit } from '@/cor
 import { usePegline } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
-import type { FieldsProps } from './cover-design';
-import { useBook } from './use-book';
+import { editInSheet, type FieldsProps } from './book-sheet';
 
 const PICTURE = { width: 150, height: 150 };
 
@@ -37,7 +32,7 @@ function PieceFields({
   const reportError = useReportError();
   const { id, artwork } = piece;
   const edit = (change: ArtworkEdit): Promise<void> => editArtworks(pegline, [id], change);
-  const text = (field: 'title' | 'note') => ({
+  const text = (field: 'title' | 'note'): Omit<ComponentProps<typeof SavingField>, 'label'> => ({
     value: artwork[field],
     rule: artworkRule.shape[field],
     onSave: (typed: string) => edit({ [field]: typed }),
@@ -94,23 +89,16 @@ function PieceFields({
   );
 }
 
-function PieceSheet({ bookId, id, close }: { bookId: string; id: string; close(): void }): ReactNode {
-  const contents = useBook(bookId);
-  const { onUnsaved, mayLeave } = useUnsavedFields();
-  const piece = contents?.pieces.find((each) => each.id === id);
-  const leave = async (): Promise<void> => {
-    if (await mayLeave()) close();
-  };
-  return (
-    <Sheet title="This piece" onClose={leave} footer={<Button label="Done" onPress={leave} />}>
-      {contents && piece && <PieceFields contents={contents} piece={piece} onUnsaved={onUnsaved} />}
-    </Sheet>
-  );
-}
-
 /** Edits a piece without leaving its book. Its title, date, turn and colour change in the Library too. */
 export const editPiece = (bookId: string, id: string): Promise<void> =>
-  present<void>((close) => <PieceSheet bookId={bookId} id={id} close={close} />);
+  editInSheet({
+    bookId,
+    title: 'This piece',
+    renderFields(props) {
+      const piece = props.contents.pieces.find((each) => each.id === id);
+      return piece && <PieceFields {...props} piece={piece} />;
+    },
+  });
 
 const useStyles = themedStyles((colors) => ({
   mount: { alignItems: 'center', padding: 10, borderRadius: RADIUS.button, backgroundColor: colors.inset },

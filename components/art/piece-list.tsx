@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
@@ -12,6 +12,7 @@ import { useUndo } from '../use-undo';
 import { PieceRow } from './piece-row';
 
 interface ListProps {
+  ref?: Ref<FlatList<string>>;
   ids: string[];
   /** These scroll with the rows, inside the same gutters. */
   header?: ReactElement;
@@ -21,11 +22,12 @@ interface ListProps {
 }
 
 /** Rows to drag into order. It fills its parent: use it in a `<Screen fill>`. */
-export function SortableList({ ids, header, footer, onMove, renderRow }: ListProps): ReactNode {
+export function SortableList({ ref, ids, header, footer, onMove, renderRow }: ListProps): ReactNode {
   // Only vertical movement is the list's, which leaves the swipe back to the system.
   const [pan] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
   return (
     <ReorderableList
+      ref={ref}
       data={ids}
       keyExtractor={(id) => id}
       panGesture={pan}

@@ -160,5 +160,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.inset,
   },
   words: { flex: 1 },
-  handle: { width: TOUCH + 4, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    // A browser would otherwise take the finger for scrolling.
+    touchAction: 'none',
+    width: TOUCH + 4,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -9,6 +9,7 @@ import { derived } from '../storage/derived';
 import type { Artwork, Book, BookItem, Child, TextPage } from '../storage/records';
 import type { Snapshot } from '../storage/snapshot';
 import { DEFAULTS, type NewFields } from '../storage/tables';
+import { MAX_PAGES } from './binding';
 
 /** The choices that a piece can make for itself. Null follows the book. */
 export type PieceChoices = Pick<BookItem, 'showCaption' | 'showStory' | 'ownPage'>;
@@ -36,6 +37,7 @@ export interface BookContents {
 }
 
 export const MOST_ON_A_PAGE = 4;
+export const MOST_PIECES = MAX_PAGES * MOST_ON_A_PAGE;
 const FOLLOWING: PieceChoices = { showCaption: null, showStory: null, ownPage: null };
 /** A piece nearer to square than this suits a page either way up. */
 const WIDE = 1.1;

@@ -3,11 +3,9 @@ import { counted } from '../base/words';
 import type { WorkOptions } from '../base/work';
 import type { WithPictures } from '../pictures/picture-maker';
 import { MAX_PAGES } from './binding';
-import { areMostlyWide, MOST_ON_A_PAGE, redesigned, unsavedBook } from './contents';
+import { areMostlyWide, MOST_PIECES, redesigned, unsavedBook } from './contents';
 import type { BookPlan } from './plan';
 import { exportablePlan, finishPictures, inExportTurn, writeBook, type ExportedFile } from './write-book';
-
-const MOST_PIECES = MAX_PAGES * MOST_ON_A_PAGE;
 
 function planFor({ store, settings }: WithPictures, artworkIds: string[]): BookPlan {
   const paper = settings.getState().defaultPaper;

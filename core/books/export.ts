@@ -5,10 +5,12 @@ import { CancelledError, throwIfCancelled, type WorkOptions } from '../base/work
 import type { WithPictures } from '../pictures/picture-maker';
 import { isPro } from '../pro/limits';
 import { PDF_FOLDER } from '../storage/folders';
-import { contentsOf } from './contents';
+import { contentsOf, type BookContents } from './contents';
 import type { BookPlan } from './plan';
 import { clearFolder } from './tidy';
 import { exportablePlan, finishPictures, inExportTurn, writeBook, type ExportedFile } from './write-book';
+
+const REST_MS = 500;
 
 function currentPlan({ store }: WithPictures, bookId: string): BookPlan {
   const contents = contentsOf(store.getState(), bookId);
@@ -53,6 +55,15 @@ async function attempt(
   }
 }
 
+/** A phone's printer can't be stopped, so it mustn't be started again at every keystroke. */
+async function untilLeftAlone({ store }: WithPictures, bookId: string): Promise<void> {
+  let seen: BookContents | undefined;
+  while (seen !== contentsOf(store.getState(), bookId)) {
+    seen = contentsOf(store.getState(), bookId);
+    await new Promise((resume) => setTimeout(resume, REST_MS));
+  }
+}
+
 /**
  * Writes a book as one PDF, or as two for a print service. They replace those of the export before. An edit made
  * meanwhile starts it again, so the files always hold the book that the screen shows.
@@ -63,7 +74,9 @@ export const exportBook = (
   options: WorkOptions = {},
 ): Promise<ExportedFile[]> =>
   inExportTurn(async () => {
-    let files: ExportedFile[] | null = null;
-    while (!files) files = await attempt(library, bookId, options);
-    return files;
+    for (;;) {
+      const files = await attempt(library, bookId, options);
+      if (files) return files;
+      await untilLeftAlone(library, bookId);
+    }
   });

@@ -1,7 +1,7 @@
 import { counted } from '../base/words';
 import { bindingSchema, templateSchema, type Binding, type Template } from '../storage/records';
 import { bindingOf, BINDINGS, MAX_PAGES, roundedUp } from './binding';
-import { MOST_ON_A_PAGE, redesigned } from './contents';
+import { MOST_PIECES, redesigned } from './contents';
 import { planOf, type BookPlan } from './plan';
 
 /** Why a book can't be exported. */
@@ -37,7 +37,7 @@ export type Remedy =
 
 /** Each single change of design after which the book could be exported. */
 export function remediesFor({ contents }: BookPlan): Remedy[] {
-  if (contents.pieces.length > MAX_PAGES * MOST_ON_A_PAGE) return [];
+  if (contents.pieces.length > MOST_PIECES) return [];
   const changes: Remedy[] = [
     { drawingPages: true },
     ...(contents.book.exportAs === 'booklet' ? [{ landscape: false } as const] : []),

@@ -6,7 +6,7 @@ import { listArtworks } from '../library/artworks';
 import { listChildren } from '../library/children';
 import { BOOK } from '../library/collections';
 import { derived } from '../storage/derived';
-import { coverDesignSchema, type Artwork, type CoverColour, type Template } from '../storage/records';
+import type { Artwork, CoverColour, CoverDesign, Template } from '../storage/records';
 import type { Storage } from '../storage/storage';
 import { BINDINGS, MAX_PAGES } from './binding';
 import { newBookFields, type NewBook } from './books';
@@ -24,8 +24,9 @@ export interface ReadyMade {
 const FEWEST_PIECES = 3;
 const FEWEST_FAVOURITES = 2;
 /** What a grid holds, with pages left for the title, the closing page and long stories. */
-const MOST_PIECES = (MAX_PAGES - 25) * MOST_ON_A_PAGE;
-const COLOURS: CoverColour[] = ['sky', 'sunflower', 'forest', 'rose', 'navy', 'sage', 'brick'];
+const MOST_OFFERED = (MAX_PAGES - 25) * MOST_ON_A_PAGE;
+const COLOURS: CoverColour[] = ['sky', 'brick', 'forest', 'sunflower', 'rose', 'navy', 'plum', 'sage'];
+const DESIGNS: CoverDesign[] = ['line', 'mosaic', 'single'];
 const BY_SHAPE: Template[] = ['gallery', 'minimal', 'grid'];
 
 const EVERYTHING_ON = {
@@ -37,20 +38,24 @@ const EVERYTHING_ON = {
   drawingPages: true,
 } as const;
 
-/** `look` is any whole number. Neighbouring numbers give different covers. */
 function offer(
   title: string,
   artworks: Artwork[],
-  look: number,
   { templates = BY_SHAPE, fewest = FEWEST_PIECES } = {},
 ): ReadyMade[] {
-  if (artworks.length < fewest || artworks.length > MOST_PIECES) return [];
-  const { options: designs } = coverDesignSchema;
-  const cover = { coverDesign: designs[look % designs.length], coverColour: COLOURS[look % COLOURS.length] };
-  return [
-    { design: { ...EVERYTHING_ON, ...cover, title }, templates, artworkIds: artworks.map(({ id }) => id) },
-  ];
+  if (artworks.length < fewest || artworks.length > MOST_OFFERED) return [];
+  return [{ design: { ...EVERYTHING_ON, title }, templates, artworkIds: artworks.map(({ id }) => id) }];
 }
+
+/** Neighbours differ in both design and colour. */
+const withCover = (offered: ReadyMade, place: number): ReadyMade => ({
+  ...offered,
+  design: {
+    ...offered.design,
+    coverDesign: DESIGNS[place % DESIGNS.length],
+    coverColour: COLOURS[place % COLOURS.length],
+  },
+});
 
 /** Latest first. */
 const byYear = (artworks: Artwork[]): [number, Artwork[]][] =>
@@ -66,26 +71,24 @@ const everyOffer = derived(['artworks', 'pictures', 'children'], (records) => {
 
   const [latest = [], ...earlier] = byYear(all)
     .map(([year, made]) => {
-      const own = children.flatMap(({ id, name }, at) =>
-        offer(`${name}, ${year}`, madeBy(id, made), year + 4 * at),
-      );
-      return own.length > 0 ? own : offer(`Our art, ${year}`, made, year);
+      const own = children.flatMap(({ id, name }, at) => offer(`${name}, ${year}`, madeBy(id, made)));
+      return own.length > 0 ? own : offer(`Our art, ${year}`, made);
     })
     .filter((offers) => offers.length > 0);
 
   const loved = all.filter(({ favourite }) => favourite);
   const favourites = [
     ...byYear(loved)
-      .flatMap(([, made]) => offer('The year’s favourites', made, 4, { fewest: FEWEST_FAVOURITES }))
+      .flatMap(([, made]) => offer('The year’s favourites', made, { fewest: FEWEST_FAVOURITES }))
       .slice(0, 1),
-    ...(byYear(loved).length > 1 ? offer('Our favourites', loved, 13) : []),
+    ...(byYear(loved).length > 1 ? offer('Our favourites', loved) : []),
   ];
   const throughTheYears = children.flatMap(({ id, name }, at) => {
     const made = madeBy(id, all);
     const templates: Template[] = ['timeline', 'gallery', 'grid'];
-    return byYear(made).length > 1 ? offer(`The art of ${name}`, made, 2 + 3 * at, { templates }) : [];
+    return byYear(made).length > 1 ? offer(`The art of ${name}`, made, { templates }) : [];
   });
-  return [...latest, ...favourites, ...throughTheYears, ...earlier.flat()];
+  return [...latest, ...favourites, ...throughTheYears, ...earlier.flat()].map(withCover);
 });
 
 /** The books to offer, without those that have been taken. */

@@ -25,20 +25,23 @@ const ANY_OTHER_WIDTH = 1.4;
 
 const signWidth = memoize((sign: string) => WIDTHS.find(([kind]) => kind.test(sign))?.[1] ?? ANY_OTHER_WIDTH);
 
-/** Planning tries each caption in many columns. */
-const measured = new Map<string, number>();
-const MOST_MEASURED = 20_000;
+const MOST_REMEMBERED = 10_000;
+
+/** Planning tries each text in many columns, so what doesn't depend on the column is worked out once. */
+function oncePerText<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const known = new Map<string, Result>();
+  return (text) => {
+    const result = known.get(text) ?? compute(text);
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    known.set(text, result);
+    return result;
+  };
+}
 
 /** The most that a line can take, in ems. A sign marked as an emoji is as wide as one. */
-export function widthOf(line: string): number {
-  let ems = measured.get(line);
-  if (ems === undefined) {
-    ems = sumBy([...line.replace(/[^]\uFE0F/gu, '\u{1F3A8}')], (sign) => signWidth(sign));
-    if (measured.size >= MOST_MEASURED) measured.clear();
-    measured.set(line, ems);
-  }
-  return ems;
-}
+export const widthOf = oncePerText((line) =>
+  sumBy([...line.replace(/[^]\uFE0F/gu, '\u{1F3A8}')], (sign) => signWidth(sign)),
+);
 
 // A line may end after a space, a hyphen or an underscore, and after any Chinese or Japanese sign, unless what
 // follows may not begin one.
@@ -49,6 +52,10 @@ interface Word {
   text: string;
   ems: number;
 }
+
+const measured = (text: string): Word => ({ text, ems: widthOf(text) });
+const wordsOf = oncePerText((text) => (text.match(UNBROKEN) ?? []).map(measured));
+const tidied = oncePerText((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 
 function fillLines(words: Word[], measure: number): string[] {
   const lines: string[] = [];
@@ -70,9 +77,9 @@ const FEW_LINES = 3;
 /** The fewest lines that fit the measure (in ems). A few lines, or centred ones, are evened out. */
 function breakLines(text: string, measure: number, centred: boolean): string[] {
   if (widthOf(text) <= measure) return [text];
-  const words = (text.match(UNBROKEN) ?? [])
-    .flatMap((word) => (widthOf(word.trim()) > measure ? charactersOf(word) : word))
-    .map((word) => ({ text: word, ems: widthOf(word) }));
+  const words = wordsOf(text).flatMap((word) =>
+    word.ems > measure && widthOf(word.text.trim()) > measure ? charactersOf(word.text).map(measured) : word,
+  );
   const fewest = fillLines(words, measure);
   if (!centred && fewest.length > FEW_LINES) return fewest;
   for (let narrow = sumBy(words, 'ems') / fewest.length; narrow < measure; narrow += 1) {
@@ -106,7 +113,7 @@ export function typeset(text: string, style: Style, column: Column, y: number): 
   const { face, colour, align, room = Infinity, keepsBreaks } = style;
   const [size, ...smaller] = style.sizes;
   const lines = (keepsBreaks ? text.trim().split(/\r\n|[\n\r\u2028\u2029]/) : [text])
-    .map((paragraph) => paragraph.replace(/[\s\p{Cc}]+/gu, ' ').trim())
+    .map(tidied)
     .flatMap((paragraph) => breakLines(paragraph, column.width / size, align === 'center'));
   if (lines.length === 1 && !lines[0]) lines.pop();
   const height = lines.length * lineHeightOf(size);

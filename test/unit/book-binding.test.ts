@@ -56,7 +56,7 @@ test.each(['booklet', 'withCover'] as const)(
   'emoji leave no transparency, and no patch on their ground: %s',
   async (exportAs) => {
     const files = await (
-      await openBook({ title: '🍊', titlePage: true, coverColour: 'navy', exportAs })
+      await openBook({ title: '🍊', dedication: '🦕', titlePage: true, coverColour: 'navy', exportAs })
     ).exported();
     for (const file of files)
       expect(Buffer.from(file).toString('latin1')).not.toMatch(/\/(SMask|ca|CA|Transparency)\s/);

@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';

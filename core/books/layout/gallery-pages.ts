@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy';
 
 import type { Size } from '../../base/geometry';
-import { MOST_ON_A_PAGE, type BookPiece } from '../contents';
+import { MOST_ON_A_PAGE, MOST_PIECES, type BookPiece } from '../contents';
 import { remembered } from '../remembered';
 import { compose, judge, type Composition } from './gallery';
 import { hangAlone } from './single';
@@ -73,11 +73,13 @@ function extended(before: Route, page: GalleryPage): Route {
 
 /** Divides pieces, in their order, into the pages that cost least all told. The first has the given number. */
 export function galleryPagesOf(pieces: BookPiece[], area: Size, firstNumber: number): GalleryPage[] {
+  // No book holds this many, and trying only pairs finds that out several times sooner.
+  const most = pieces.length > MOST_PIECES ? 2 : MOST_ON_A_PAGE;
   // For each count of pieces placed, the best route for each size and side of its last page.
   const routes: Route[][] = [[{ cost: 0, nextNumber: firstNumber }]];
   for (let end = 1; end <= pieces.length; end++) {
     routes[end] = [];
-    for (let start = Math.max(0, end - MOST_ON_A_PAGE); start < end; start++) {
+    for (let start = Math.max(0, end - most); start < end; start++) {
       const page = pageOf(pieces.slice(start, end), area);
       const ways = page ? routes[start].map((route) => extended(route, page)) : [];
       for (const side of [0, 1]) {

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { Size } from '../../base/geometry';
 import { aspectOf, type BookPiece } from '../contents';
-import { centredIn, grown, HAIRLINE, moved, surfaceOf, wholeOf, type Box, type Page } from '../page';
+import { centredIn, HAIRLINE, moved, surfaceOf, type Box, type Page } from '../page';
 import { remembered } from '../remembered';
 import { addStack, type Stack } from '../typeset';
 import { pictureOf } from './frame';
@@ -56,8 +56,8 @@ const heightAt = ({ slope, fixed }: Pick<Shape, 'slope' | 'fixed'>, width: numbe
 
 /** Parts of one width. */
 const columnOf = (parts: Shape[]): Shape => ({
-  slope: sumBy(parts, 'slope'),
-  fixed: sumBy(parts, 'fixed') + sumBy(parts.slice(0, -1), ({ below }) => below + GALLERY_GAP),
+  slope: sumBy(parts, ({ slope }) => slope),
+  fixed: sumBy(parts, ({ fixed }) => fixed) + sumBy(parts.slice(0, -1), ({ below }) => below + GALLERY_GAP),
   below: parts[parts.length - 1].below,
   place(x, top, width, boxes) {
     let y = top;
@@ -119,8 +119,8 @@ interface Block extends Size {
  * the labels' heights, so the room kept for them grows until each fits. Null if a picture gets too small.
  */
 function blockOf(pattern: Pattern, pieces: BookPiece[], area: Size): Block | null {
-  const room = grown(wholeOf(area), -HAIRLINE);
-  let depths = pieces.map(() => 0);
+  const room = { width: area.width - 2 * HAIRLINE, height: area.height - 2 * HAIRLINE };
+  let depths = pieces.map((piece) => depthOf(galleryLabel(piece, room.width), UNDER_PICTURE));
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const shape = shapeOf(pattern, pieces, depths);
     const width = Math.min(room.width, (room.height - shape.below - shape.fixed) / shape.slope);
@@ -130,7 +130,7 @@ function blockOf(pattern: Pattern, pieces: BookPiece[], area: Size): Block | nul
 
     const labels = pieces.map((piece, at) => galleryLabel(piece, boxes[at].width));
     const needed = labels.map((label, at) => Math.max(depths[at], depthOf(label, UNDER_PICTURE)));
-    if (sum(needed) === sum(depths))
+    if (needed.every((depth, at) => depth === depths[at]))
       return labels.every(isLegible)
         ? { width, height: heightAt(shape, width) + shape.below, boxes, labels }
         : null;

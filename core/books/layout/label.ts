@@ -33,7 +33,7 @@ export function setPassage(words: string, style: Style, width: number): TextBloc
   const set = (align: Style['align']): TextBlock =>
     typeset(words, { ...style, align, keepsBreaks: true }, { x: 0, width }, 0);
   const level = set('left');
-  if (style.align === 'left') return level;
+  if (style.align === 'left' || !words) return level;
   if (level.lines.length <= MOST_CENTRED_LINES) return set('center');
   const widest = Math.min(width, Math.max(...level.lines.map(widthOf)) * level.size);
   const indent = Math.min((width - inkWidthOf(level)) / 2, width - widest);

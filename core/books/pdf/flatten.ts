@@ -92,20 +92,23 @@ function makeOpaque(
 export function flatten(sheets: PDFPage[], grounds: string[]): void {
   const { context } = sheets[0].doc;
   const hasEmoji = context.enumerateIndirectObjects().some(([, object]) => isMasked(object));
-  const groups = uniq(grounds).map((ground, place) => {
-    const nodes = sheets.filter((_, at) => grounds[at] === ground).map(({ node }) => node);
-    // Pages share their emoji, so those on another ground need copies of their own.
-    const copier = hasEmoji && place > 0 ? PDFObjectCopier.for(context, context) : null;
-    const resources = nodes.flatMap((node) => {
-      const shared = node.Resources();
-      const own = shared && copier ? copier.copy(shared) : shared;
-      if (own) node.set(PDFName.Resources, own);
-      for (const key of SEE_THROUGH) node.delete(key);
-      return own ?? [];
-    });
-    return { ground, resources };
-  });
+  const nodes = sheets.map(({ node }) => node);
+  const printed = nodes.map((node) => node.Resources() ?? context.obj({}));
+  for (const node of nodes) for (const key of SEE_THROUGH) node.delete(key);
+
+  const [first, ...others] = uniq(grounds);
   const spare = new Set<PDFObject | undefined>();
-  for (const { ground, resources } of groups) makeOpaque(context, resources, ground, spare);
+  // Pages share their emoji, so those on another ground need copies of their own.
+  for (const ground of hasEmoji ? others : []) {
+    const copier = PDFObjectCopier.for(context, context);
+    const copies = nodes.flatMap((node, at) => {
+      if (grounds[at] !== ground) return [];
+      const copy = copier.copy(printed[at]);
+      node.set(PDFName.Resources, copy);
+      return copy;
+    });
+    makeOpaque(context, copies, ground, spare);
+  }
+  makeOpaque(context, printed, first, spare);
   for (const mask of spare) if (mask instanceof PDFRef) context.delete(mask);
 }
