@@ -1,9 +1,4 @@
-import {
-  Camera as Permissions,
-  CameraView,
-  type CameraCapturedPicture,
-  type CameraPictureOptions,
-} from 'expo-camera';
+import { Camera as Permissions, CameraView } from 'expo-camera';
 import noop from 'lodash/noop';
 import { useImperativeHandle, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
@@ -13,10 +8,8 @@ import { createQueue } from '@/core/base/queue';
 import type { Frame } from '@/core/scanning/live-view';
 import type { Camera, CameraProps } from '@/hooks/capture-services';
 
-type TakeStill = (options: CameraPictureOptions) => Promise<CameraCapturedPicture>;
-
-/** expo-camera hands out no preview frames, so each platform has its own way to a look at the live view. */
-export type Sampler = (camera: { takeStill: TakeStill; preview: View | null }) => Promise<Frame>;
+/** expo-camera hands out no preview frames, so each platform has its own way to them. None takes a photo. */
+export type Sampler = (camera: { preview: View | null }) => Promise<Frame>;
 
 /** Readies a camera that has just started for its sampler. */
 type Prepare = (preview: View | null) => Promise<void>;
@@ -40,19 +33,17 @@ function LiveView({ ref, torch, onReady, onError, sampler, prepare }: LiveViewPr
     onReady();
   }
 
-  useImperativeHandle(ref, () => {
-    const takeStill: TakeStill = (options) =>
+  useImperativeHandle(ref, () => ({
+    capture: () =>
       enqueue(async () => {
         if (!camera.current) throw new Error('The camera has closed.');
         if (!started.current) throw new UserError('The camera is still starting. Try again in a moment.');
-        return camera.current.takePictureAsync({ imageType: 'jpg', ...options });
-      });
-    return {
-      // Unprocessed, Android hands over the camera's own JPEG, neither decoded nor compressed again.
-      capture: async () => (await takeStill({ quality: 0.95, skipProcessing: true })).uri,
-      sample: async () => sampler({ takeStill, preview: preview.current }),
-    };
-  });
+        // Unprocessed, Android hands over the camera's own JPEG, neither decoded nor compressed again.
+        const options = { imageType: 'jpg', quality: 0.95, skipProcessing: true } as const;
+        return (await camera.current.takePictureAsync(options)).uri;
+      }),
+    sample: () => sampler({ preview: preview.current }),
+  }));
 
   return (
     <View ref={preview} collapsable={false} style={StyleSheet.absoluteFill}>

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Image } from 'expo-image';
+import attempt from 'lodash/attempt';
 import { createElement, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
@@ -19,7 +20,7 @@ const PICTURE_CACHE_BYTES = 150e6;
 export function launchOnPhone(app: ComponentType<{ services: Services }>, billing?: Billing): void {
   if (Platform.OS === 'ios') Image.configureCache({ maxMemoryCost: PICTURE_CACHE_BYTES });
   // What an import left when the app was killed in the middle of it.
-  deleteCopies(listPickerCopies());
+  attempt(() => deleteCopies(listPickerCopies()));
   const services = { ...deviceServices, widgetHost, billing };
   registerRootComponent(() => createElement(app, { services }));
   registerWidgetTaskHandler(androidWidgetTask);

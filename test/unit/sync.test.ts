@@ -151,6 +151,19 @@ test('a piece purged here while a newer version is on its way still gets its fil
   expect(b.records().artworks.has(ids[0])).toBe(true);
 });
 
+test('a recording that is purged before it arrives doesn’t come back empty with its piece', async () => {
+  const { cloud, a, b, ids } = await twoDevices();
+  const { filePath } = await addVoiceNote(a.pegline, ids[1], 'brief');
+  await syncAll(a);
+  await deleteArtworks(a.pegline, [ids[1]]);
+  await emptyRecentlyDeleted(a.pegline);
+  await cloud.removeFiles([filePath]);
+  await editArtworks(b.pegline, [ids[1]], { title: 'Still wanted' });
+  await syncAll(b, a, b, a);
+  await expectSame(a, b);
+  expect(a.records().artworks.get(ids[1]).title).toBe('Still wanted');
+});
+
 test('the queue survives a restart', async () => {
   const { cloud, a, b, ids } = await twoDevices();
   await editArtworks(a.pegline, [ids[0]], { title: 'Waiting' });
