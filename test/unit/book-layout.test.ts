@@ -175,6 +175,7 @@ test('a cut-out has no frame', () => {
   for (const template of templateSchema.options) {
     const pages = pagesOf({ template }, [{ cutOut: { strokes: [] } }, {}]);
     expect(pages.flatMap(({ pictures }) => pictures.map(({ framed }) => framed))).toEqual([false, true]);
+    for (const { box } of pages[0].fills) expectApart([box, pages[0].pictures[0].box]);
   }
 });
 

@@ -5,7 +5,7 @@ import { pictureOf, SERIF } from './frame';
 import { justified } from './rows';
 
 const UNDER_HEADING = 18;
-const TALLEST = 130;
+const TALLEST = 180;
 /** Against the side of each piece's share of the page. */
 const GAP_SHARE = 0.08;
 const WIDEST_GAP = 10;

@@ -55,9 +55,8 @@ export function addGrid(page: Page, pieces: BookPiece[], area: Box): void {
       ...mount,
     };
     const picture = pictureOf(piece, centredIn(box, fitInside(piece.pixels, grown(box, -MOUNT_BORDER))));
-    page.fills.push({ box, colour: INK.mount });
     // A cut-out's own white would show as a patch on the tint.
-    if (!picture.framed) page.fills.push({ box: grown(box, -MOUNT_BORDER), colour: INK.paper });
+    if (picture.framed) page.fills.push({ box, colour: INK.mount });
     page.pictures.push(picture);
     addStack(page, labels[place], box.x, box.y + mount.height + UNDER_MOUNT);
   });
