@@ -40,7 +40,8 @@ export function createAutoShutter(scannedBefore: () => Fingerprinted[] = () => [
   let run: SteadyRun | null = null;
   let latest: Seen[] = [];
   let follower: Follower | null = null;
-  /** Whether it saw what the last shot was of. */
+  let followsShot = false;
+  /** The same pieces were seen before the last shot and after it. Otherwise only its card can tell what it was of. */
   let sawShot = false;
 
   function wereScannedBefore(pieces: Seen[]): boolean {
@@ -58,6 +59,7 @@ export function createAutoShutter(scannedBefore: () => Fingerprinted[] = () => [
       if (whereabouts === 'there' || whereabouts === 'touched') {
         // The next sheet must look new for a whole run of its own, so one odd frame sets nothing off.
         run = null;
+        sawShot = followsShot;
         return sawShot && whereabouts === 'there' ? 'taken' : 'known';
       }
 
@@ -69,11 +71,13 @@ export function createAutoShutter(scannedBefore: () => Fingerprinted[] = () => [
       run.provedNew ||= !wereScannedBefore(pieces);
       if (run.provedNew) return 'steady';
       follower = followPieces(pieces);
+      followsShot = false;
       return 'known';
     },
     noteShot() {
-      sawShot = latest.length > 0;
-      follower = sawShot ? followPieces(latest) : null;
+      sawShot = false;
+      followsShot = latest.length > 0;
+      follower = followsShot ? followPieces(latest) : null;
       run = null;
       return latest;
     },

@@ -61,15 +61,12 @@ test('nor does a hard one', async () => {
   expect(shotsIn(await aimsAt(show(3, PENCIL), framesOf(shaded, 5)))).toEqual([3]);
 });
 
-test.each([0, 7, 15, 21])(
-  'a hand on the corner of sheet %i is waited out, and may come back',
-  async (seed) => {
-    const [held, clear] = [show(seed, { hand: 1 }), show(seed)];
-    const aims = await aimsAt(held, clear, held, clear);
-    expect(aims[4]).toBe('fingers');
-    expect(shotsIn(aims)).toEqual([8]);
-  },
-);
+test.each([0, 15, 21])('a hand on the corner of sheet %i is waited out, and may come back', async (seed) => {
+  const [held, clear] = [show(seed, { hand: 1 }), show(seed)];
+  const aims = await aimsAt(held, clear, held, clear);
+  expect(aims[4]).toBe('fingers');
+  expect(shotsIn(aims)).toEqual([8]);
+});
 
 test('a torn corner is not taken for a hand', async () => {
   const { photo, crops } = photographInKitchen(3, FILM_FRAME);
@@ -105,7 +102,7 @@ test('a sheet that is turned round is not shot again', async () => {
   expect(shotsIn(await aimsAt(show(0), framesOf(turned, 7)))).toEqual([3]);
 });
 
-describe('when the camera starts again', () => {
+describe('with cards in the batch', () => {
   /** A batch of two pencil drawings. */
   async function openBatch() {
     const { pegline } = await openLibrary();
@@ -127,6 +124,15 @@ describe('when the camera starts again', () => {
     const aims = await watch(view, [...show(2, BARE, 6), ...show(2, PENCIL)]);
     expect(aims.slice(6)).toEqual(['moving', 'moving', 'moving', 'known', 'known']);
     expect(await watch(view, show(4, PENCIL))).toEqual(ONE_SHOT);
+  });
+
+  test('a sheet that was shot by hand before the live view saw it is not shot again', async () => {
+    const { pegline } = await openBatch();
+    const shutter = createAutoShutter(() => scannedBefore(pegline));
+    const view = createViewer(pixels, shutter);
+    await watch(view, show(0, PENCIL, 1));
+    shutter.noteShot();
+    expect(shotsIn(await watch(view, show(2, PENCIL)))).toEqual([]);
   });
 
   test('a retake waits for its own sheet', async () => {

@@ -33,7 +33,7 @@ const HINTS: Record<Aim, string> = {
   none: 'Fit the whole piece in view',
   edgeless: 'No sheet in view. For a craft, tap the shutter',
   moving: 'Hold still',
-  fingers: 'Fingers in the way? Move them, or tap the shutter',
+  fingers: 'Fingers in the way?',
   steady: 'Ready',
   taken: 'Got it. Next piece',
   known: 'Already scanned. Next piece',
@@ -106,6 +106,8 @@ export function Viewfinder({
     },
   }));
 
+  const several = outlines.length > 1 ? `${outlines.length} pieces · ` : '';
+  const hint = (replaces ? RETAKE_HINTS : HINTS)[shooting ? 'moving' : aim];
   return (
     <View style={[styles.frame, size]}>
       <camera.View ref={view} torch={torch} onReady={() => onReadyChange(true)} onError={onError} />
@@ -114,7 +116,7 @@ export function Viewfinder({
       {children}
       <View style={styles.hint}>
         <Text variant="smallLabel" centred aria-live="polite">
-          {ready ? (replaces ? RETAKE_HINTS : HINTS)[shooting ? 'moving' : aim] : 'Starting the camera…'}
+          {ready ? several + hint : 'Starting the camera…'}
         </Text>
       </View>
     </View>
