@@ -1,10 +1,11 @@
 import range from 'lodash/range';
 
-import { bendFrom, bendsFrom, besideSquare } from '@/core/base/bends';
+import { bendFrom, bendsFrom } from '@/core/base/bends';
 import {
   invert,
   project,
   squareToQuad,
+  startingAt,
   WHOLE_PHOTO,
   type Point,
   type Quad,
@@ -78,7 +79,10 @@ export function laySheet(seed: number, frame: Size, spot: Spot = MIDDLE): LaidSh
 }
 
 /** A place on the sheet's rim: each whole number is a corner, clockwise from the top left. */
-export const onRim = (around: number): Point => besideSquare(Math.floor(around), around % 1, 0);
+export function onRim(around: number): Point {
+  const [from, to] = startingAt(WHOLE_PHOTO, Math.floor(around));
+  return { x: from.x + (to.x - from.x) * (around % 1), y: from.y + (to.y - from.y) * (around % 1) };
+}
 
 /** The crop that gives exactly the sheet. */
 export function trueCrop({ seenAt }: LaidSheet): Crop {
