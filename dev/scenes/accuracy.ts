@@ -22,15 +22,37 @@ export function compare(real: Quad | null, found: Quad | null): Match {
   return { overlap, kept, right: overlap >= 0.95, cutInto: kept < 0.95 };
 }
 
-export type Trial = Match & { doubtful: boolean };
+/** A piece among others counts as found from this overlap. */
+const FOUND = 0.8;
+
+/** The `Match` is that of the largest piece found, and means little where there are several. */
+export interface Trial extends Match {
+  doubtful: boolean;
+  /** How many pieces there are, how many of them were found, and how many outlines are none of them. */
+  pieces: number;
+  found: number;
+  extra: number;
+  /** It was taken for several. */
+  split: boolean;
+}
 
 /** Runs the finder on new scenes of one kind. */
 export async function tryScenes(seed: string, kind: KindName, count: number): Promise<Trial[]> {
   const trials: Trial[] = [];
   for (let index = 0; index < count; index++) {
-    const { jpeg, corners } = await makeScene(`${seed} ${kind} ${index}`, kind);
-    const { quad, doubtful } = findSheet(await pixelsOf(jpeg, Infinity), 'still');
-    trials.push({ ...compare(corners, quad), doubtful });
+    const scene = await makeScene(`${seed} ${kind} ${index}`, kind);
+    const { quad, pieces, doubtful } = findSheet(await pixelsOf(scene.jpeg, Infinity), 'still');
+    const found = scene.pieces.filter((real) =>
+      pieces.some((piece) => compare(real, piece).overlap >= FOUND),
+    ).length;
+    trials.push({
+      ...compare(scene.corners, quad),
+      doubtful,
+      pieces: scene.pieces.length,
+      found,
+      extra: pieces.length - found,
+      split: pieces.length > 1,
+    });
   }
   return trials;
 }

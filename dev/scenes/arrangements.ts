@@ -2,26 +2,28 @@ import noop from 'lodash/noop';
 
 import { box, oval } from '../art/hand';
 import { anyArt } from './artwork';
+import { facingPage, padSpine, pageBlock, spiral } from './bindings';
 import {
   anyScale,
   anySide,
   anywhere,
   blob,
-  fill,
   fromSide,
   mottle,
   part,
   raise,
+  roughen,
   several,
   within,
   type Area,
 } from './brush';
-import { dark, paint, paperWhite } from './colours';
+import { dark, paint, paperWhite, wood } from './colours';
 import { printPage } from './documents';
+import { canvasSides, castShadow } from './frames';
 import { tableEdge } from './grounds';
 import { anyShape, paintThings } from './marks';
 import { crease, laySheet, rounded } from './paper';
-import { board, canvasSides, clutter, facingPage, holdingHand, neighbours, pageBlock, spiral } from './props';
+import { board, clutter, holdingHand, neighbours, sunbeams } from './props';
 import { painting } from './styles';
 
 type Step = (sheet: Area) => void;
@@ -45,9 +47,11 @@ export const onTable =
     lay(sheet);
     sometimes(sheet, 0.3, clutter);
     sometimes(sheet, 0.07, hold);
+    sometimes(sheet, 0.05, sunbeams);
   };
 
 export function layCanvas(sheet: Area): void {
+  sometimes(sheet, 0.45, castShadow);
   sometimes(sheet, 0.6, canvasSides);
   laySheet(sheet, sheet.random.pick([painting, painting, anyArt]), {
     outline: rounded(sheet, 0.8),
@@ -57,16 +61,26 @@ export function layCanvas(sheet: Area): void {
 
 export function layBook(sheet: Area, decorate: Step, facing: number, wired: boolean): void {
   const { random } = sheet;
-  const [spine, colour] = [anySide(random), paperWhite(random)];
-  fromSide(sheet, spine, (page) => {
+  const colour = random.chance(0.93) ? paperWhite(random) : random.pick([dark, wood])(random);
+  // Most people keep their paint clear of the wire.
+  const bare = wired && random.chance(0.7) ? random.between(4.5, 11) : 0;
+  sometimes(sheet, 0.2, castShadow);
+  fromSide(sheet, anySide(random), (page) => {
+    const { width, height } = page;
+    const clearOfWire = (): void =>
+      within(page, roughen(random, box(-9, bare || -9, width + 18, height + 18), 0.5, 0.3), () =>
+        part(page, [0, bare, width, height - bare], 0, (rest) => fromSide(rest, anySide(random), decorate)),
+      );
     pageBlock(page, colour);
     if (random.chance(facing)) facingPage(page, colour, random.pick([noop, decorate]));
-  });
-  laySheet(sheet, decorate, { colour, lift: anyScale(random, 0.5, 2) });
-  fromSide(sheet, spine, (page) => {
-    if (!wired) return within(page, box(0, 0, page.width, page.height), () => crease(page, 0, 0.5));
-    if (random.chance(0.5)) fill(page, box(0, 0, page.width, random.between(5, 10)), colour);
-    spiral(page);
+    else if (!wired) sometimes(page, 0.6, padSpine);
+    laySheet(page, clearOfWire, {
+      colour,
+      lift: anyScale(random, 0.5, 2),
+      outline: random.chance(0.12) ? rounded(page, random.between(1, 5)) : undefined,
+    });
+    if (wired) spiral(page);
+    else within(page, box(0, 0, width, height), () => crease(page, 0, 0.5));
   });
 }
 

@@ -1,9 +1,24 @@
 import range from 'lodash/range';
 
 import { box } from '../art/hand';
-import { anyScale, anySide, blob, fill, fromSide, part, roughen, stroke, within, type Area } from './brush';
-import { dark, ink, paint } from './colours';
-import { paintShape, paintThings, type Style } from './marks';
+import {
+  anyScale,
+  anySide,
+  anywhere,
+  blob,
+  fill,
+  fromSide,
+  miniature,
+  part,
+  raise,
+  roughen,
+  several,
+  stroke,
+  within,
+  type Area,
+} from './brush';
+import { dark, grey, ink, paint } from './colours';
+import { paintShape, paintThings, pattern, type Style } from './marks';
 import { drawing, lineDrawing, painting, stillLife } from './styles';
 
 function panel(area: Area, place: number[]): void {
@@ -36,11 +51,65 @@ export const bordered: Style = (area) => {
           fill(turned, blob(random, x, margin / 2, margin / 3), random.pick(beads));
       });
   }
-  const [left, top, right, bottom] = range(4).map(() => margin * random.between(0.7, 1.3));
+  const unevenness = random.pick([0.1, 0.3, 0.3, 0.8]);
+  const [left, top, right, bottom] = range(4).map(
+    () => margin * (1 + random.between(-unevenness, unevenness)),
+  );
   panel(area, [left, top, width - left - right, height - top - bottom]);
 };
 
-/** One big drawn box, or the panels of a comic. */
+/** Rows of panels, with gutters between them. */
+export const comic: Style = (area) => {
+  const { random, width, height } = area;
+  const [margin, gutter] = [
+    random.between(3, 10),
+    random.pick([0, random.between(1.5, 7), random.between(1.5, 7)]),
+  ];
+  const [pen, weight, wobble] = [
+    random.pick([dark, dark, grey, ink])(random),
+    anyScale(random, 0.25, 1.3),
+    anyScale(random, 0.05, 1.2),
+  ];
+  const [rows, painted] = [random.pick([1, 2, 2, 3]), random.pick([0, 0.5, 1])];
+  const down = (height - 2 * margin + gutter) / rows;
+  for (const row of range(rows)) {
+    const columns = random.pick(rows === 1 ? [2, 3] : [1, 2, 2, 3]);
+    const across = (width - 2 * margin + gutter) / columns;
+    for (const column of range(columns))
+      miniature(
+        area,
+        [margin + column * across, margin + row * down, across - gutter, down - gutter],
+        0,
+        (cell) => {
+          const outline = roughen(random, box(0, 0, cell.width, cell.height), 2 * wobble);
+          within(cell, outline, () => (random.chance(painted) ? stillLife : lineDrawing)(cell));
+          stroke(cell, outline, pen, 2.5 * weight);
+        },
+      );
+  }
+};
+
+/** Squares of coloured paper and cuttings, stuck over a drawing and over each other. */
+export const cuttings: Style = (area) => {
+  const { random } = area;
+  const slant = random.pick([0.05, 0.3, 1]);
+  lineDrawing(area);
+  for (const [x, y] of several(random, 3, 12).map(() => anywhere(area, 0.22))) {
+    const [across, down] = [random.between(16, 46), random.between(16, 46)];
+    part(area, [x - across / 2, y - down / 2, across, down], random.between(-slant, slant), (cutting) => {
+      const outline = roughen(
+        random,
+        box(0, 0, across, down).map((value) => value + random.between(-1.5, 1.5)),
+        0.6,
+      );
+      raise(cutting, outline, paint(random), 0.8);
+      if (random.chance(0.4)) pattern(cutting, outline);
+    });
+  }
+  if (random.chance(0.5)) lineDrawing(area);
+};
+
+/** One big drawn box, or two panels. */
 export const boxed: Style = (area) => {
   const { random, width, height } = area;
   if (random.chance(0.3))

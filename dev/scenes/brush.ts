@@ -5,7 +5,7 @@ import range from 'lodash/range';
 
 import type { Size } from '@/core/base/geometry';
 
-import { box, type Outline } from '../art/hand';
+import { box, oval, type Outline } from '../art/hand';
 import { createRandom, type Random } from '../art/random';
 import { BLACK, css, type Colour } from './colours';
 
@@ -13,6 +13,8 @@ import { BLACK, css, type Colour } from './colours';
 export interface Area extends Size {
   context: SKRSContext2D;
   random: Random;
+  /** Is told of each separate piece that is laid here. */
+  onPiece?(piece: Area): void;
 }
 
 /** A number whose order of magnitude is spread evenly. */
@@ -75,6 +77,15 @@ export function part(
   context.restore();
 }
 
+/** A `part` with units of its own, so that what suits a whole sheet fits in it. */
+export function miniature(area: Area, place: number[], turn: number, draw: (part: Area) => void): void {
+  part(area, place, turn, ({ context, width, height }) => {
+    const scale = Math.min(width, height) / 100;
+    context.scale(scale, scale);
+    draw({ ...area, width: width / scale, height: height / scale });
+  });
+}
+
 /** Paints the area as if the given side, counted clockwise from the top, were its top. */
 export function fromSide(area: Area, side: number, draw: (turned: Area) => void): void {
   const [width, height] = side % 2 ? [area.height, area.width] : [area.width, area.height];
@@ -87,6 +98,10 @@ export function fromSide(area: Area, side: number, draw: (turned: Area) => void)
 }
 
 export const anySide = (random: Random): number => random.pick([0, 1, 2, 3]);
+
+/** Smooth at any size, unlike one `oval`. */
+export const circle = (x: number, y: number, across: number, down: number = across): Outline =>
+  range(4).flatMap((quarter) => oval(x, y, across, down, quarter / 4, (quarter + 1) / 4));
 
 export function blob(random: Random, x: number, y: number, radius: number): Outline {
   const waves = [2, 3, 5, 9].map((count) => [count, random.between(0, 0.6 / count), random.between(0, 7)]);
@@ -180,7 +195,9 @@ export function mottle({ context, random, width, height }: Area, colour: Colour,
   const noise = noiseOf(how.roughness ?? random.pick([0.45, 0.6, 0.75, 0.9]));
   const span = Math.hypot(width, height) + 50;
   const [across, down] = [(span * TILE) / size / stretch, (span * TILE) / size];
-  const [columns, rows] = [across, down].map((count) => Math.min(300, Math.ceil(count)));
+  const { a, b } = context.getTransform();
+  const finest = Math.min(300, span * Math.hypot(a, b));
+  const [columns, rows] = [across, down].map((count) => Math.ceil(Math.min(finest, count)));
   const [stepX, stepY] = [Math.max(1, across / columns), Math.max(1, down / rows)];
   const [level, startX, startY] = [random.between(0, 0.7), random.between(0, TILE), random.between(0, TILE)];
   const tint = colour[0] | (colour[1] << 8) | (colour[2] << 16);

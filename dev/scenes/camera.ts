@@ -14,8 +14,8 @@ import {
 import type { Random } from '../art/random';
 import { anyScale } from './brush';
 
-/** How much of the photo the sheet takes: all of it, nearly all, most, about half, or little. */
-export type Framing = 'inside' | 'tight' | 'close' | 'roomy' | 'far';
+/** How much of the photo the sheet takes: all of it, all but slivers of ground, nearly all, most, about half, or little. */
+export type Framing = 'inside' | 'overflowing' | 'tight' | 'close' | 'roomy' | 'far';
 
 export interface View {
   frame: Size;
@@ -26,7 +26,7 @@ export interface View {
 }
 
 const LONG_SIDE = 384;
-const FILLS = { close: [0.82, 1.07], roomy: [0.58, 0.85], far: [0.34, 0.62] };
+const FILLS = { overflowing: [1.02, 1.2], close: [0.82, 1.07], roomy: [0.58, 0.85], far: [0.34, 0.62] };
 
 function inPerspective(random: Random, sheet: Size, care: number): Quad {
   const askew = (most: number): number => most * care * random.between(-1, 1) * random.between(0.1, 1);
@@ -61,7 +61,8 @@ function aim(random: Random, quad: Quad, framing: Framing): number[] {
     ];
   }
   const shape =
-    random.pick([4 / 3, 4 / 3, 4 / 3, 3 / 2, 16 / 9, 1]) ** (across > down === random.chance(0.82) ? 1 : -1);
+    random.pick([4 / 3, 4 / 3, 4 / 3, 3 / 2, 16 / 9, 1]) **
+    (across > down === (framing === 'overflowing' || random.chance(0.82)) ? 1 : -1);
   const width = Math.max(across, down * shape) / random.between(FILLS[framing][0], FILLS[framing][1]);
   const height = width / shape;
   const offCentre = (): number => 0.5 + random.between(-0.23, 0.23) + random.between(-0.23, 0.23);
@@ -72,6 +73,7 @@ function aim(random: Random, quad: Quad, framing: Framing): number[] {
 export function chooseView(random: Random, sheet: Size, framing: Framing): View {
   const care = {
     inside: [0.06],
+    overflowing: [0.5, 0.8],
     tight: [0.06, 0.15, 0.35],
     close: [0.25, 0.5, 0.8],
     roomy: [0.2, 0.6, 1],

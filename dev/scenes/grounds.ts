@@ -227,6 +227,32 @@ export const room: Ground = (area) => {
   mottle(area, BLACK, { cover: random.between(0.1, 0.5), size: 400 });
 };
 
+/** Shelves of books and boxes. */
+export const shelves: Ground = (area) => {
+  const { random, width, height } = area;
+  const [gap, plank] = [random.between(60, 130), random.pick([wood, pale, dark])(random)];
+  plain(area, mix(plank, BLACK, random.between(0.2, 0.8)));
+  for (const y of range(random.between(0, gap), height + gap, gap)) {
+    for (let x = 0, thickness = 0; x < width; x += thickness + random.pick([0.5, 0.5, 0.5, 25])) {
+      const tall = gap * random.between(0.4, 0.9);
+      thickness = anyScale(random, 4, 40);
+      fill(area, box(x, y - tall, thickness, tall), household(random));
+      fill(area, box(x + 1, y - tall * 0.8, thickness - 2, tall * random.between(0, 0.4)), household(random));
+    }
+    fill(area, box(0, y, width, gap / 12), plank);
+  }
+  mottle(area, BLACK, { cover: random.between(0.1, 0.5), size: 400 });
+};
+
+/** A table top seen from the side, with the wall behind it. */
+export const backdrop: Ground = (area) => {
+  const { random, width, height } = area;
+  wall(area);
+  within(area, box(0, height * random.between(0.35, 0.65), width, height), () =>
+    random.pick([paleSurface, surface])(area),
+  );
+};
+
 /** The table ends near the sheet, and the floor or the room shows beyond it. */
 export function tableEdge(sheet: Area): void {
   const { random } = sheet;

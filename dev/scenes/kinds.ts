@@ -1,55 +1,78 @@
 import noop from 'lodash/noop';
 
-import { box } from '../art/hand';
 import { hold, layArt, layBook, layCanvas, layCraft, laySpread, onTable, sometimes } from './arrangements';
-import { anyArt, bordered, boxed } from './artwork';
+import { anyArt, bordered, boxed, comic, cuttings } from './artwork';
 import type { Area } from './brush';
 import type { Framing } from './camera';
 import { paperWhite } from './colours';
 import { printCard, printPage } from './documents';
-import { defocus, paleSurface, room, surface, tableEdge, timber, trees, wall, type Ground } from './grounds';
+import { layFramed } from './frames';
+import {
+  backdrop,
+  defocus,
+  paleSurface,
+  room,
+  shelves,
+  surface,
+  tableEdge,
+  timber,
+  trees,
+  wall,
+  type Ground,
+} from './grounds';
+import { hangUp, spreadOut } from './groups';
+import { layModel, layRound } from './models';
 import { laySheet, rounded } from './paper';
-import { easel, fasteners, neighbours, pictureFrame, stack } from './props';
+import { clutter, easel, fasteners, holder, neighbours, stack } from './props';
 import { drawing, painting } from './styles';
 
 export interface Kind {
-  /** How often it comes up when no kind is asked for. */
+  /** How often it comes up, in training and when no kind is asked for. */
   share: number;
   framings: Framing[];
   grounds: Ground[];
   /** The sheet's long side over its short side, where that isn't as for drawing paper. */
   shapes?: number[];
-  /** There is no sheet to crop to. */
+  /** The area is no sheet: it holds a craft, or several pieces. */
   shapeless?: boolean;
   arrange(sheet: Area): void;
 }
 
+const GROUP_SHAPES = [1, 1.33, 1.33, 1.41, 1.5, 1.8, 2.2];
 const USUAL: Framing[] = ['tight', 'close', 'close', 'roomy'];
 
+const sketchbook = (sheet: Area): void =>
+  layBook(sheet, sheet.random.pick([anyArt, anyArt, bordered]), 0.2, true);
+
 export const KINDS = {
-  'on a table': { share: 4, framings: USUAL, grounds: [surface], arrange: onTable(layArt) },
+  'on a table': {
+    share: 3,
+    framings: [...USUAL, 'overflowing'],
+    grounds: [surface],
+    arrange: onTable(layArt),
+  },
   'painted to the edge': {
-    share: 2,
+    share: 4,
     framings: ['tight', 'tight', 'tight', 'close'],
     grounds: [surface, timber],
     arrange: (sheet) => laySheet(sheet, painting),
   },
   'small or off-centre': { share: 2, framings: ['far'], grounds: [surface], arrange: onTable(layArt) },
   sketchbook: {
-    share: 3,
-    framings: USUAL,
+    share: 7,
+    framings: [...USUAL, 'overflowing'],
     grounds: [surface],
-    arrange: onTable((sheet) => layBook(sheet, sheet.random.pick([anyArt, anyArt, bordered]), 0.15, true)),
+    arrange: onTable(sketchbook),
   },
   'wide margin': {
-    share: 0,
-    framings: ['tight', 'tight', 'close', 'close', 'roomy'],
+    share: 5,
+    framings: [...USUAL, 'tight', 'overflowing'],
     grounds: [surface, surface, paleSurface],
     arrange: onTable((sheet) => layBook(sheet, bordered, 0.3, sheet.random.chance(0.6))),
   },
   'facing page': {
-    share: 3,
-    framings: [...USUAL, 'close'],
+    share: 5,
+    framings: [...USUAL, 'close', 'overflowing'],
     grounds: [surface],
     arrange: onTable((sheet) =>
       layBook(sheet, sheet.random.pick([anyArt, anyArt, drawing, printPage]), 1, sheet.random.chance(0.35)),
@@ -63,7 +86,7 @@ export const KINDS = {
     arrange: onTable(laySpread),
   },
   'on a stack': {
-    share: 3,
+    share: 5,
     framings: USUAL,
     grounds: [surface],
     arrange: onTable((sheet) => [stack, layArt].forEach((step) => step(sheet))),
@@ -94,31 +117,28 @@ export const KINDS = {
     },
   },
   'held up': {
-    share: 4,
+    share: 7,
     framings: ['close', 'roomy', 'roomy', 'roomy', 'far'],
-    grounds: [trees, room],
+    grounds: [trees, trees, room, room, shelves],
     arrange(sheet) {
       sometimes(sheet, 0.35, defocus);
-      sometimes(sheet, 0.2, easel);
-      sheet.random.pick([layCanvas, layCanvas, layArt])(sheet);
+      sometimes(sheet, 0.5, sheet.random.pick([easel, holder, holder]));
+      sheet.random.pick([layCanvas, layCanvas, layArt, layArt, sketchbook])(sheet);
       sometimes(sheet, 0.7, hold);
-      sometimes(sheet, 0.15, hold);
+      sometimes(sheet, 0.3, hold);
     },
   },
   framed: {
-    share: 3,
+    share: 5,
     framings: ['tight', 'close', 'roomy', 'roomy', 'roomy', 'far'],
     grounds: [wall, wall, wall, wall, surface, room],
     arrange(sheet) {
-      const outline = box(0, 0, sheet.width, sheet.height);
       sometimes(sheet, 0.2, tableEdge);
-      pictureFrame(sheet, () =>
-        laySheet(sheet, sheet.random.pick([anyArt, anyArt, painting]), { outline, lift: 0.3 }),
-      );
+      layFramed(sheet);
     },
   },
   document: {
-    share: 3,
+    share: 2,
     framings: [...USUAL, 'roomy', 'roomy', 'far'],
     grounds: [surface, surface, surface, surface, surface, room],
     arrange: onTable((sheet) => laySheet(sheet, printPage)),
@@ -159,6 +179,69 @@ export const KINDS = {
       sometimes(sheet, 0.3, tableEdge);
       layCraft(sheet);
       sometimes(sheet, 0.15, hold);
+    },
+  },
+  canvas: {
+    share: 4,
+    framings: [...USUAL, 'tight'],
+    grounds: [surface, surface, wall, backdrop],
+    arrange(sheet) {
+      sometimes(sheet, 0.15, easel);
+      layCanvas(sheet);
+      sometimes(sheet, 0.2, clutter);
+    },
+  },
+  'beside a neighbour': {
+    share: 2,
+    framings: ['close', 'roomy', 'roomy'],
+    grounds: [surface, surface, wall],
+    arrange: (sheet) => [neighbours, layArt].forEach((step) => step(sheet)),
+  },
+  'comic or collage': {
+    share: 4,
+    framings: [...USUAL, 'inside', 'inside'],
+    grounds: [surface],
+    arrange: (sheet) => laySheet(sheet, sheet.random.pick([comic, cuttings])),
+  },
+  'round piece': {
+    share: 2,
+    framings: ['tight', 'tight', 'inside', 'close', 'close', 'roomy'],
+    grounds: [surface, surface, wall, trees],
+    shapes: [1, 1, 1, 1.25],
+    shapeless: true,
+    arrange(sheet) {
+      layRound(sheet);
+      sometimes(sheet, 0.15, hold);
+    },
+  },
+  'folded model': {
+    share: 2,
+    framings: ['close', 'roomy', 'roomy'],
+    grounds: [backdrop, backdrop, surface, paleSurface, room],
+    shapeless: true,
+    arrange: layModel,
+  },
+  'several on a table': {
+    share: 7,
+    framings: ['tight', 'tight', 'close', 'close', 'close', 'overflowing', 'roomy'],
+    grounds: [surface, surface, surface, surface, paleSurface],
+    shapes: GROUP_SHAPES,
+    shapeless: true,
+    arrange(sheet) {
+      sometimes(sheet, 0.2, tableEdge);
+      spreadOut(sheet);
+      sometimes(sheet, 0.15, clutter);
+    },
+  },
+  'several on a wall': {
+    share: 3,
+    framings: ['tight', 'close', 'close', 'overflowing'],
+    grounds: [wall],
+    shapes: GROUP_SHAPES,
+    shapeless: true,
+    arrange(sheet) {
+      sometimes(sheet, 0.4, tableEdge);
+      hangUp(sheet);
     },
   },
 } satisfies Record<string, Kind>;

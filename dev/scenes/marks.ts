@@ -37,6 +37,18 @@ export function brushMarks(area: Area, colour: Colour): void {
   });
 }
 
+/** Prints a pattern on a cover, a shirt or a toy. */
+export function pattern(area: Area, outline: Outline): void {
+  const { random } = area;
+  within(area, outline, () =>
+    mottle(area, paint(random), {
+      cover: 0.9,
+      size: anyScale(random, 50, 200),
+      hardness: anyScale(random, 0.4, 6),
+    }),
+  );
+}
+
 export function paintShape(area: Area, outline: Outline, colour: Colour): void {
   fill(area, outline, colour);
   if (area.random.chance(0.65)) within(area, outline, () => brushMarks(area, colour));

@@ -6,106 +6,31 @@ import { anyArt } from './artwork';
 import {
   anyScale,
   anySide,
-  anywhere,
+  blend,
   blob,
   fill,
   fromSide,
   mottle,
   part,
   raise,
+  roughen,
   several,
   stroke,
   within,
   type Area,
 } from './brush';
-import {
-  BLACK,
-  bright,
-  dark,
-  gold,
-  grey,
-  household,
-  mix,
-  near,
-  pale,
-  paperWhite,
-  skin,
-  WHITE,
-  wood,
-  type Colour,
-} from './colours';
+import { BLACK, bright, css, dark, grey, household, near, pale, skin, wood } from './colours';
 import { printPage } from './documents';
-import { anyShape } from './marks';
-import { crease, laySheet } from './paper';
+import { surface } from './grounds';
+import { anyShape, pattern } from './marks';
+import { laySheet, rounded } from './paper';
 import { drawing } from './styles';
 
 // Each prop is placed around the sheet's area. Those that belong to one side take the top.
 
-export function spiral(sheet: Area): void {
-  const { random, width } = sheet;
-  const [gap, inset, reach] = [random.between(2.8, 7), random.between(1.8, 4), random.between(0.3, 2.8)];
-  const [wire, hole] = [random.pick([dark, dark, dark, grey, pale])(random), dark(random)];
-  const [weight, lean, size] = [
-    random.between(0.4, 1.5),
-    random.between(-1.2, 1.2),
-    gap * random.between(0.15, 0.3),
-  ];
-  for (const x of range(4, width - 3, gap)) {
-    fill(sheet, oval(x, inset, size), hole);
-    stroke(sheet, [x, inset, x + lean, -reach], wire, weight);
-  }
-}
-
-/** The other page rises from the spine, so it flares and takes the light differently. */
-export function facingPage(sheet: Area, colour: Colour, decorate: (area: Area) => void): void {
-  const { random, width, height } = sheet;
-  const [flare, lean] = [random.between(-3, 12), random.between(-9, 9)].map(
-    (most) => most * random.pick([0.1, 1]),
-  );
-  const bend = height * random.between(0.2, 0.85);
-  const shaded = (page: Area): void => {
-    decorate(page);
-    fromSide(page, 2, (turned) => crease(turned, 0, 0.45));
-  };
-  part(sheet, [0, -height - random.pick([0, 0.3, 0.3, 1.2]), width, height], 0, (page) =>
-    laySheet(page, shaded, {
-      colour: random.chance(0.12) ? household(random) : mix(colour, BLACK, anyScale(random, 0.005, 0.2)),
-      outline: [
-        lean - flare,
-        0,
-        width + lean + flare,
-        0,
-        width + lean + flare,
-        bend,
-        width,
-        height,
-        0,
-        height,
-        lean - flare,
-        bend,
-      ],
-    }),
-  );
-}
-
-/** The edges of the pages below the top one, and the cover below those. */
-export function pageBlock(sheet: Area, colour: Colour): void {
-  const { random, width, height } = sheet;
-  const [x, y, rim] = [random.between(-0.7, 0.7), random.between(0, 0.7), anyScale(random, 0.5, 3.5)];
-  if (random.chance(0.3))
-    raise(sheet, box(x - rim, 0, width + 2 * rim, height + rim + y), household(random), 4);
-  for (const page of several(random, 1, 3).reverse())
-    raise(
-      sheet,
-      box(x * (page + 1), y * (page + 1), width, height),
-      mix(colour, BLACK, random.between(0, 0.2)),
-      1 + 2 * page,
-    );
-}
-
 export function stack(sheet: Area): void {
   const { random, width, height } = sheet;
-  const shift = anyScale(random, 4, 30);
+  const shift = anyScale(random, 2.5, 30);
   for (const turn of several(random, 1, 4).map(() => (random.between(-1, 1) * shift) / 90))
     part(
       sheet,
@@ -124,7 +49,10 @@ export function neighbours(sheet: Area): void {
         turned,
         [random.between(-40, 40), -turned.height - random.between(4, 30), turned.width, turned.height],
         random.between(-0.08, 0.08),
-        (other) => laySheet(other, random.pick([anyArt, anyArt, printPage])),
+        (other) => {
+          laySheet(other, random.pick([anyArt, anyArt, printPage]));
+          other.onPiece?.(other);
+        },
       ),
     );
 }
@@ -137,8 +65,11 @@ export function board(sheet: Area): void {
     sheet,
     [-left, -top, width + left + right, height + top + bottom],
     random.between(-0.08, 0.08),
-    (under) =>
-      raise(under, box(0, 0, under.width, under.height), random.pick([wood, dark, bright, grey])(random), 3),
+    (under) => {
+      const outline = rounded(under, anyScale(random, 0.3, 8));
+      raise(under, outline, random.pick([wood, dark, bright, grey])(random), 3);
+      if (random.chance(0.35)) within(under, outline, () => surface(under));
+    },
   );
 }
 
@@ -199,14 +130,6 @@ export function fasteners(sheet: Area): void {
   }
 }
 
-/** The sides of a stretched canvas, seen at a slant. */
-export function canvasSides(sheet: Area): void {
-  const { random, width, height } = sheet;
-  const [x, y] = [random.between(-2, 2), random.between(-2, 2)];
-  const colour = mix(random.pick([paperWhite, household])(random), BLACK, random.between(0.1, 0.5));
-  for (const depth of [1, 0.66, 0.33]) fill(sheet, box(x * depth, y * depth, width, height), colour);
-}
-
 export function easel(sheet: Area): void {
   const { random, width, height } = sheet;
   const colour = random.pick([wood, wood, dark])(random);
@@ -214,42 +137,30 @@ export function easel(sheet: Area): void {
   raise(sheet, box(random.between(-15, 15), height, width, random.between(3, 9)), colour, 3);
 }
 
-/** Four mitred mouldings, each catching the light differently and shading the picture's rim. */
-export function pictureFrame(sheet: Area, drawPicture: () => void): void {
+/** Someone who stands behind the piece that they hold. */
+export function holder(sheet: Area): void {
   const { random, width, height } = sheet;
-  const [rim, colour] = [
-    anyScale(random, 3, 17),
-    random.pick([dark, dark, dark, dark, wood, wood, wood, wood, gold, gold, grey, pale, household])(random),
-  ];
-  const outer = box(-rim, -rim, width + 2 * rim, height + 2 * rim);
-  const grooves = several(random, 1, 4).map(() => ({
-    at: rim * random.between(0.05, 0.95),
-    colour: near(random, colour, 0.5),
-  }));
-  raise(sheet, outer, colour, anyScale(random, 2, 9));
-  within(sheet, outer, () =>
-    mottle(sheet, near(random, colour, 0.7), {
-      cover: anyScale(random, 0.05, 1),
-      size: anyScale(random, 40, 160),
-      hardness: anyScale(random, 0.2, 1.5),
-    }),
+  const [x, head] = [width * random.between(0.1, 0.9), random.between(20, 42)];
+  const chin = random.between(-45, 12);
+  const body = roughen(
+    random,
+    [x - 1.7 * head, chin, x + 1.7 * head, chin, x + 2.3 * head, height + 200, x - 2.3 * head, height + 200],
+    9,
   );
-  drawPicture();
-  // A window, reflected in the glass.
-  if (random.chance(0.3))
-    within(sheet, box(0, 0, width, height), () =>
-      fill(sheet, anyShape(sheet, ...anywhere(sheet), 40), WHITE, random.between(0.04, 0.25)),
-    );
-  for (const side of range(4))
-    fromSide(sheet, side, (turned) => {
-      for (const { at, colour: shade } of grooves)
-        stroke(turned, [-at, -at, turned.width + at, -at], shade, rim / 9);
-      fill(
-        turned,
-        [-rim, -rim, turned.width + rim, -rim, turned.width, 0, 0, 0],
-        random.pick([BLACK, BLACK, WHITE]),
-        random.between(0, 0.16),
-      );
-      fill(turned, box(0, 0, turned.width, anyScale(random, 0.3, 2)), BLACK, random.between(0, 0.4));
-    });
+  raise(sheet, body, household(random), 5);
+  if (random.chance(0.6)) pattern(sheet, body);
+  fill(sheet, oval(x, chin - 1.25 * head, 1.1 * head, 1.25 * head), random.pick([dark, wood])(random));
+  fill(sheet, oval(x, chin - head, 0.85 * head, 1.05 * head), skin(random));
+}
+
+/** Bands of sun and shade, as from a window. */
+export function sunbeams(sheet: Area): void {
+  const { random, width, height } = sheet;
+  const depth = random.between(0.2, 0.5);
+  const bands = several(random, 5, 14).flatMap((band) =>
+    several(random, 2, 9).map(() => css(BLACK, depth * (band % 2))),
+  );
+  part(sheet, [-200, -200, width + 400, height + 400], random.between(0, 7), (lit) =>
+    blend(lit, [120, 0, width + 280, 0], bands),
+  );
 }

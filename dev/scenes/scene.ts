@@ -2,11 +2,20 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createCanvas, ImageData, loadImage } from '@napi-rs/canvas';
 
-import { capped, type Quad } from '@/core/base/geometry';
+import {
+  capped,
+  invert,
+  project,
+  scaleQuad,
+  squareToQuad,
+  WHOLE_PHOTO,
+  type Quad,
+} from '@/core/base/geometry';
+import { areaInView, areaOf } from '@/core/pixels/finder/overlap';
 import type { Pixels } from '@/core/pixels/skia';
 
 import { createRandom } from '../art/random';
-import { part } from './brush';
+import { part, type Area } from './brush';
 import { chooseView } from './camera';
 import { expose } from './exposure';
 import { KIND_NAMES, KINDS, type Kind, type KindName } from './kinds';
@@ -14,12 +23,18 @@ import { KIND_NAMES, KINDS, type Kind, type KindName } from './kinds';
 export interface Scene {
   kind: KindName;
   jpeg: Uint8Array;
-  /** The right answer, as fractions of the photo. Null is the whole frame. */
+  /** The sheet that was aimed at, as fractions of the photo. Null where there is none. */
   corners: Quad | null;
+  /** That sheet, and every other piece that is in view. */
+  pieces: Quad[];
 }
 
 const PAPER_SHAPES = [1, 1.2, 1.29, 1.33, 1.41, 1.41, 1.41, 1.5, 1.7];
+/** With less of it in view, a neighbour is no piece. */
+const WHOLE_ENOUGH = 0.85;
 const BY_SHARE = KIND_NAMES.flatMap((name) => Array<KindName>(KINDS[name].share).fill(name));
+
+export const isInView = (piece: Quad): boolean => areaInView(piece) > WHOLE_ENOUGH * areaOf(piece);
 
 /** A generated photo with a known answer. Everything is painted on the sheet's plane, which is then photographed. */
 export async function makeScene(seed: string, only?: KindName): Promise<Scene> {
@@ -40,7 +55,19 @@ export async function makeScene(seed: string, only?: KindName): Promise<Scene> {
   context.scale(scale, scale);
   context.translate(-left, -top);
 
-  const sheet = { context, random, ...size };
+  const onPlane = seen.map(({ x, y }) => ({ x: (x - left) * scale, y: (y - top) * scale })) as Quad;
+  const toPhoto = invert(squareToQuad(onPlane));
+  const aimedAt = kind.shapeless || framing === 'inside' ? null : corners;
+  const pieces = aimedAt ? [aimedAt] : [];
+  const onPiece = (piece: Area): void => {
+    const { a, b, c, d, e, f } = context.getTransform();
+    const quad = scaleQuad(WHOLE_PHOTO, piece).map(({ x, y }) =>
+      project(toPhoto, { x: a * x + c * y + e, y: b * x + d * y + f }),
+    ) as Quad;
+    if (isInView(quad)) pieces.push(quad);
+  };
+
+  const sheet = { context, random, onPiece, ...size };
   const span = Math.hypot(across, down);
   const turn = random.pick([0, 0, Math.PI / 2]) + random.between(-1, 1) * random.pick([0.02, 0.1, 0.7]);
   part(
@@ -51,14 +78,13 @@ export async function makeScene(seed: string, only?: KindName): Promise<Scene> {
   );
   kind.arrange(sheet);
 
-  const onPlane = seen.map(({ x, y }) => ({ x: (x - left) * scale, y: (y - top) * scale })) as Quad;
   const data = expose(random, context.getImageData(0, 0, plane.width, plane.height), onPlane, frame);
   const photo = createCanvas(frame.width, frame.height);
   photo.getContext('2d').putImageData(new ImageData(data, frame.width, frame.height), 0, 0);
   const jpeg = photo.encodeSync('jpeg', Math.round(random.between(86, 98)));
   // A canvas's native memory is freed only when the event loop turns.
   await setImmediate();
-  return { kind: name, jpeg, corners: kind.shapeless || framing === 'inside' ? null : corners };
+  return { kind: name, jpeg, corners: aimedAt, pieces };
 }
 
 /** A photo's pixels, no larger than `longSide`. */

@@ -1,11 +1,12 @@
-import { SUBJECTS } from '../art/catalogue';
-import { box, createHand, MEDIA } from '../art/hand';
-import { DRAW } from '../art/subjects';
+import range from 'lodash/range';
+
+import { box } from '../art/hand';
 import {
   anyScale,
   anywhere,
   blend,
   blob,
+  circle,
   coat,
   fill,
   fromSide,
@@ -17,18 +18,9 @@ import {
   stroke,
   within,
 } from './brush';
-import { css, dark, grey, ink, near, paint } from './colours';
+import { bright, css, dark, grey, ink, near, paint, pale, warm } from './colours';
 import { rule, write } from './documents';
 import { anyShape, brushMarks, paintShape, paintThings, wander, type Style } from './marks';
-
-const subject: Style = (area) => {
-  const { context, random, width, height } = area;
-  const { name, tall } = random.pick(SUBJECTS);
-  context.save();
-  context.scale(width / (tall ? 300 : 423), height / (tall ? 423 : 300));
-  DRAW[name](createHand(context, 3, random.pick(MEDIA), random), random);
-  context.restore();
-};
 
 export const lineDrawing: Style = (area) => {
   const { random } = area;
@@ -129,6 +121,64 @@ const doodles: Style = (area) => {
     stroke(area, blob(random, ...anywhere(area, 0.06), radius), pen, weight);
 };
 
+/** Rings of beads and petals round one centre. */
+export const mandala: Style = (area) => {
+  const { random, width, height } = area;
+  const [x, y, inked] = [width / 2, height / 2, random.chance(0.4)];
+  const pen = dark(random);
+  for (
+    let radius = random.between(0.36, 0.52) * Math.min(width, height);
+    radius > 4;
+    radius -= random.between(4, 12)
+  ) {
+    if (!inked) fill(area, circle(x, y, radius), paint(random));
+    stroke(area, circle(x, y, radius), pen, anyScale(random, 0.2, 1));
+    const [size, colour] = [random.between(1.2, 3.5), inked ? pen : paint(random)];
+    for (const angle of range(0, 2 * Math.PI, (3 * size) / radius)) {
+      const [u, v] = [Math.cos(angle), Math.sin(angle)];
+      stroke(
+        area,
+        [
+          x + u * (radius - size),
+          y + v * (radius - size),
+          x + u * (radius - 2 * size),
+          y + v * (radius - 2 * size),
+        ],
+        colour,
+        size,
+      );
+    }
+  }
+};
+
+/** Patches of close pen lines, which cover the page. */
+const hatching: Style = (area) => {
+  const { random } = area;
+  const [pen, gap] = [random.pick([dark, dark, grey, ink])(random), random.between(1.2, 3)];
+  for (const [x, y] of several(random, 8, 30).map(() => anywhere(area, 0.05)))
+    part(area, [x, y, 0, 0], random.between(0, 3), (patch) => {
+      const outline = blob(random, 0, 0, random.between(10, 22));
+      const lines = range(-30, 30, gap).flatMap((at, index) => [at, index % 2 ? 40 : -40]);
+      within(patch, outline, () => stroke(patch, lines, pen, gap / 5));
+      stroke(patch, outline, pen, 0.5);
+    });
+};
+
+/** Dark shapes against a smooth sky. They run to the sheet's edge, where a dark table hides them. */
+const silhouettes: Style = (area) => {
+  const { random, width, height } = area;
+  blend(
+    area,
+    [0, 0, 0, height],
+    several(random, 2, 4).map(() => css(random.pick([bright, warm, dark])(random))),
+  );
+  fill(area, circle(...anywhere(area, 0.25), anyScale(random, 6, 30)), pale(random));
+  const [colour, level] = [dark(random), height * random.between(0.6, 0.94)];
+  fill(area, roughen(random, box(-9, level, width + 18, height), anyScale(random, 0.2, 9), 1), colour);
+  for (const [x] of several(random, 2, 14).map(() => anywhere(area)))
+    fill(area, anyShape(area, x, level, anyScale(random, 5, 35)), colour);
+};
+
 /** The strip of sky and the strip of grass that young children begin with. */
 const skyAndGrass: Style = (area) => {
   const { random } = area;
@@ -187,9 +237,9 @@ const PAINTED = [
   dabbed,
   daubs,
   geometric,
+  silhouettes,
 ];
 const DRAWN = [
-  subject,
   lineDrawing,
   lineDrawing,
   lineDrawing,
@@ -203,6 +253,8 @@ const DRAWN = [
   washes,
   washes,
   collage,
+  mandala,
+  hatching,
 ];
 
 export const painting: Style = (area) => area.random.pick(PAINTED)(area);

@@ -2,27 +2,11 @@ import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 
-import type { KindName } from '../scenes/kinds';
+import { KIND_NAMES, KINDS, type KindName } from '../scenes/kinds';
 import { makeScene, type Scene } from '../scenes/scene';
 
-const BATCH_SIZE = 250;
-/** The batches after these drill the kinds that are hardest to learn. */
-const MIXED_BATCHES = 56;
-const HARD_KINDS: KindName[] = [
-  'wide margin',
-  'wide margin',
-  'wide margin',
-  'sketchbook',
-  'sketchbook',
-  'facing page',
-  'held up',
-  'held up',
-  'framed',
-  'small or off-centre',
-  'painted to the edge',
-  'painted to the edge',
-  'fills the frame',
-];
+/** A batch has this many scenes for each share that a kind has. */
+const SCENES_A_SHARE = 6;
 
 /** Makes a value once, and reads it from the file after that. */
 export async function kept<Value>(file: string, make: () => Promise<Value>): Promise<Value> {
@@ -33,15 +17,16 @@ export async function kept<Value>(file: string, make: () => Promise<Value>): Pro
   return value;
 }
 
-export const sceneBatch = (folder: string, batch: number): Promise<Scene[]> =>
-  kept(join(folder, `scenes-${batch}`), async () => {
+const scenesOfKind = (folder: string, batch: number, kind: KindName): Promise<Scene[]> =>
+  kept(join(folder, `scenes ${batch} ${kind}`), async () => {
     const scenes: Scene[] = [];
-    for (let index = 0; index < BATCH_SIZE; index++)
-      scenes.push(
-        await makeScene(
-          `training ${batch} ${index}`,
-          batch < MIXED_BATCHES ? undefined : HARD_KINDS[index % HARD_KINDS.length],
-        ),
-      );
+    for (let index = 0; index < SCENES_A_SHARE * KINDS[kind].share; index++)
+      scenes.push(await makeScene(`training ${batch} ${kind} ${index}`, kind));
     return scenes;
   });
+
+export async function sceneBatch(folder: string, batch: number): Promise<Scene[]> {
+  const scenes: Scene[] = [];
+  for (const kind of KIND_NAMES) scenes.push(...(await scenesOfKind(folder, batch, kind)));
+  return scenes;
+}

@@ -1,18 +1,25 @@
-import type { Quad, Size } from '../../base/geometry';
-import type { Outline } from './outlines';
-import { areaInView, sharedArea, toFractions } from './overlap';
+import type { Candidate } from './look';
+import { areaInView, sharedArea } from './overlap';
 
-interface Choice {
-  picks: number[];
-  /** As fractions of the photo. */
-  quad: Quad;
+export interface Choice extends Candidate {
   /** The chance that it is right. */
   right: number;
 }
 
-const FINALISTS = 14;
+/** The finalists of one look, and what that look counts for. */
+interface Opinion {
+  finalists: Candidate[];
+  say: number;
+}
 
-function ramp(value: number, from: number, to: number): number {
+/** Keeping the whole photo never loses any art, so it wins close calls. */
+const UNCROPPED_BONUS = 0.3;
+const BLEND = { score: 0.85, piece: 0.2, exact: 0.35 };
+const NEGLIGIBLE = 0.007;
+const ANY_CUT = 0.15;
+const DEEP_CUT = 1.2;
+
+export function ramp(value: number, from: number, to: number): number {
   'worklet';
   return Math.max(0, Math.min(1, (value - from) / (to - from)));
 }
@@ -20,26 +27,38 @@ function ramp(value: number, from: number, to: number): number {
 /** What cutting into the art costs on top of being wrong: a little for any cut, and more the more is lost. */
 function costOfKeeping(share: number): number {
   'worklet';
-  return ramp(share, 0.97, 0.93) * (0.15 + 1.2 * (1 - share));
+  return ramp(share, 0.97, 0.93) * (ANY_CUT + DEEP_CUT * (1 - share));
+}
+
+/** Shares out a look's say among its finalists, by their scores. */
+function oddsOf({ finalists, say }: Opinion): { candidate: Candidate; odds: number }[] {
+  'worklet';
+  const scores = finalists.map(
+    ({ score, piece, exact, isFrame }) =>
+      BLEND.score * score +
+      BLEND.piece * Math.min(piece, 3) +
+      BLEND.exact * exact +
+      (isFrame.includes(false) ? 0 : UNCROPPED_BONUS),
+  );
+  const best = Math.max(...scores);
+  const likely = finalists
+    .map((candidate, index) => ({ candidate, odds: Math.exp(scores[index] - best) }))
+    .filter(({ odds }) => odds > NEGLIGIBLE);
+  const total = likely.reduce((sum, { odds }) => sum + odds, 0);
+  return likely.map(({ candidate, odds }) => ({ candidate, odds: (say * odds) / total }));
 }
 
 /** Takes each of the best outlines for the truth in turn, and picks the one that fares best over all. */
-export function chooseOutline(ranked: Outline[], small: Size): Choice {
+export function chooseOutline(opinions: Opinion[]): Choice {
   'worklet';
-  const finalists = ranked
-    .slice(0, FINALISTS)
-    .filter(({ score }) => score > ranked[0].score - 5)
-    .map(({ picks, corners, score }) => {
-      const quad = toFractions(corners, small);
-      return {
-        picks,
-        quad,
-        area: areaInView(quad) + 1e-9,
-        odds: Math.exp(score - ranked[0].score),
-        right: 0,
-        cuts: 0,
-      };
-    });
+  const finalists = opinions.flatMap(oddsOf).map(({ candidate, odds }) => ({
+    candidate,
+    quad: candidate.quad,
+    area: areaInView(candidate.quad) + 1e-9,
+    odds,
+    right: 0,
+    cuts: 0,
+  }));
   const total = finalists.reduce((sum, { odds }) => sum + odds, 0);
   finalists.forEach((one, index) => {
     one.right += one.odds / total;
@@ -52,5 +71,8 @@ export function chooseOutline(ranked: Outline[], small: Size): Choice {
       other.cuts += (one.odds / total) * costOfKeeping(shared / one.area);
     }
   });
-  return finalists.reduce((best, next) => (next.right - next.cuts > best.right - best.cuts ? next : best));
+  const { candidate, right } = finalists.reduce((best, next) =>
+    next.right - next.cuts > best.right - best.cuts ? next : best,
+  );
+  return { ...candidate, right };
 }

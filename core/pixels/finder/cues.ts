@@ -1,14 +1,12 @@
 import type { Evidence } from './evidence';
+import { EDGE, FLANK } from './feature-names';
 import type { Line } from './lines';
 import { COARSENESS, type SmallPhoto } from './small-photo';
 
 // Cues are read at stations along a line and kept as running sums, so the mean over any stretch is one subtraction.
 
 export const STATION_GAP = 6;
-export const EDGE_CUES = 16;
-export const FLANK_CUES = 22;
-/** The first edge cue counts the stations that are in view. The first three flank cues are the colour. */
-export const IN_VIEW = 0;
+const OPEN_GROUND = 0.3;
 
 /** The strip of photo beside a line. */
 export interface Flank {
@@ -18,7 +16,7 @@ export interface Flank {
 }
 
 /** The difference between two pixels, from 0 to 1. */
-function contrast({ light, red, yellow }: SmallPhoto, a: number, b: number): number {
+export function contrast({ light, red, yellow }: SmallPhoto, a: number, b: number): number {
   'worklet';
   const l = light[a] - light[b];
   const r = red[a] - red[b];
@@ -49,26 +47,27 @@ export function readEdge(
   const { light, red, yellow } = small;
   const { edges, coarse } = axes[axis];
   const shrunk = COARSENESS;
+  const cue = EDGE;
   const { breadth, alongStep, acrossStep, nearest } = edges;
   const stations = Math.floor(edges.length / STATION_GAP);
-  const sums = new Float32Array((stations + 1) * EDGE_CUES);
+  const sums = new Float32Array((stations + 1) * cue.count);
   for (let station = 0, lastMiss = 9; station < stations && !isFrame; station++) {
     const along = station * STATION_GAP + 3;
     const exact = offset + slope * along;
     if (exact < 0.5 || exact >= breadth - 1.5) continue;
     const across = (exact + 0.5) | 0;
-    const out = (station + 1) * EDGE_CUES;
-    sums[out + IN_VIEW] = 1;
+    const out = (station + 1) * cue.count;
+    sums[out + cue.inView] = 1;
 
     const point = nearest[(along >> 1) * breadth + across];
     const turn = edges.slope[point] - slope;
     if (point > 0 && turn * turn < 0.08) {
       const miss = edges.across[point] - exact;
-      sums[out + 1] = 1 / (1 + 2 * miss * miss); // on the line
-      sums[out + 2] = 1 / (1 + 200 * turn * turn); // runs its way
-      sums[out + 3] = 1 / (1 + 25 * (miss - lastMiss) * (miss - lastMiss)); // doesn't wobble
-      sums[out + 4] = edges.strength[point] / (edges.strength[point] + 600);
-      sums[out + 5] = edges.run[point] / (edges.run[point] + 20);
+      sums[out + cue.onLine] = 1 / (1 + 2 * miss * miss);
+      sums[out + cue.runsItsWay] = 1 / (1 + 200 * turn * turn);
+      sums[out + cue.steady] = 1 / (1 + 25 * (miss - lastMiss) * (miss - lastMiss));
+      sums[out + cue.strength] = edges.strength[point] / (edges.strength[point] + 600);
+      sums[out + cue.unbroken] = edges.run[point] / (edges.run[point] + 20);
       lastMiss = miss;
     }
     const coarseCut = Math.min(coarse.cuts - 1, (along / (2 * shrunk)) | 0);
@@ -76,7 +75,8 @@ export function readEdge(
       coarse.nearest[coarseCut * coarse.breadth + Math.min(coarse.breadth - 1, (across / shrunk) | 0)];
     const blurMiss = coarse.across[blur] - (exact - 1) / shrunk;
     const blurTurn = coarse.slope[blur] - slope;
-    sums[out + 6] = coarse.weight[blur] / (1 + 2 * blurMiss * blurMiss + 30 * blurTurn * blurTurn);
+    sums[out + cue.blurredEdge] =
+      coarse.weight[blur] / (1 + 2 * blurMiss * blurMiss + 30 * blurTurn * blurTurn);
 
     const on = along * alongStep + across * acrossStep;
     const before = on - (across > 1 ? 2 : 1) * acrossStep;
@@ -91,22 +91,24 @@ export function readEdge(
       Math.abs(red[before] * dimBefore - red[after] * dimAfter) +
       Math.abs(yellow[before] * dimBefore - yellow[after] * dimAfter);
     const step = contrast(small, before, after);
-    sums[out + 7] = step;
-    sums[out + 8] = 1 / (1 + 40 * step * step); // nothing changes
-    sums[out + 9] = contrast(
+    sums[out + cue.step] = step;
+    sums[out + cue.noStep] = 1 / (1 + 40 * step * step);
+    sums[out + cue.wideStep] = contrast(
       small,
       on - Math.min(6, across) * acrossStep,
       on + Math.min(6, breadth - 1 - across) * acrossStep,
     );
-    sums[out + 10] = hue / (hue + 0.08); // a shadow leaves the hue alone
-    sums[out + 11] = dip / (dip + 20); // the hairline of shade under paper
-    sums[out + 12] = dip / (dip + 200); // a pen stroke
-    sums[out + 13] = ridge / (ridge + 100);
-    sums[out + 14] = (lighter - darker) / (lighter + 40);
-    const leap = Math.abs(light[on + acrossStep] - light[on - acrossStep]);
-    sums[out + 15] = Math.min(1.2, leap / (lighter - darker + 8)); // in focus
+    sums[out + cue.hueStep] = hue / (hue + 0.08);
+    sums[out + cue.hairline] = dip / (dip + 20);
+    sums[out + cue.penStroke] = dip / (dip + 200);
+    sums[out + cue.ridge] = ridge / (ridge + 100);
+    sums[out + cue.lightStep] = (lighter - darker) / (lighter + 40);
+    const rise = light[on + acrossStep] - light[on - acrossStep];
+    const leap = Math.abs(rise);
+    sums[out + cue.lighterOutwards] = rise / (leap + 20);
+    sums[out + cue.inFocus] = Math.min(1.2, leap / (lighter - darker + 8));
   }
-  return accumulate(sums, EDGE_CUES);
+  return accumulate(sums, cue.count);
 }
 
 /** What lies beside the line, towards one side of the photo: paper, paint or table. */
@@ -119,14 +121,15 @@ export function readFlank(
   const { light, red, yellow } = small;
   const { length, breadth, alongStep, acrossStep } = axes[towards % 2].edges;
   const { middle, rim, paper, binAt, mainOf } = palette;
-  const { busy, depth, columns } = regions;
+  const { busy, depth, enclosed, columns } = regions;
+  const cue = FLANK;
   const ownRim = palette.rims[towards];
   const way = towards === 0 || towards === 3 ? -1 : 1;
   const paperLight = paper[0] + 60;
   const paperRed = paper[1] / paperLight;
   const paperYellow = paper[2] / paperLight;
   const stations = Math.floor(length / STATION_GAP);
-  const sums = new Float32Array((stations + 1) * FLANK_CUES);
+  const sums = new Float32Array((stations + 1) * cue.count);
   const colours = new Uint8Array(2 * stations);
   for (let station = 0, previous = -1; station < stations; station++) {
     const along = station * STATION_GAP + 3;
@@ -142,10 +145,10 @@ export function readFlank(
       towards % 2
         ? (along >> 2) * columns + ((across + reach) >> 2)
         : ((across + reach) >> 2) * columns + (along >> 2);
-    let out = (station + 1) * FLANK_CUES;
-    sums[out++] = light[near] / 1020;
-    sums[out++] = red[near] / (light[near] + 200);
-    sums[out++] = yellow[near] / (light[near] + 200);
+    const out = (station + 1) * cue.count;
+    sums[out + cue.light] = light[near] / 1020;
+    sums[out + cue.red] = red[near] / (light[near] + 200);
+    sums[out + cue.yellow] = yellow[near] / (light[near] + 200);
     for (let further = 0; further < 2; further++) {
       const at = further ? far : near;
       const level = light[at] + 60;
@@ -155,28 +158,31 @@ export function readFlank(
       const dimmer = level < paperLight ? 1 - level / paperLight : 0;
       // The nearest side of the rim is left out, or everything close to the rim would resemble it.
       const onRim = rim[bin] - ownRim[bin];
-      sums[out++] = 1 / (1 + 120 * (redder * redder + yellower * yellower) + 14 * dimmer * dimmer); // like paper
-      sums[out++] = onRim / (onRim + 0.06);
-      sums[out++] = middle[bin] / (middle[bin] + 0.03);
+      sums[out + (further ? cue.farLikePaper : cue.likePaper)] =
+        1 / (1 + 120 * (redder * redder + yellower * yellower) + 14 * dimmer * dimmer);
+      sums[out + (further ? cue.farLikeRim : cue.likeRim)] = onRim / (onRim + 0.06);
+      sums[out + (further ? cue.farLikeMiddle : cue.likeMiddle)] = middle[bin] / (middle[bin] + 0.03);
       colours[2 * station + further] = mainOf(bin);
     }
-    sums[out++] = contrast(small, near, far);
-    sums[out++] = contrast(small, near, on + way * (room < 16 ? room : 16) * acrossStep);
-    sums[out++] = contrast(small, near, on + way * room * acrossStep);
-    sums[out++] = previous < 0 ? 0 : contrast(small, near, previous);
-    sums[out++] = contrast(small, far, far + 2 * alongStep); // grain
-    sums[out++] = contrast(small, between - alongStep, between + 2 * alongStep); // the holes of a spiral
-    sums[out++] = shading(light[near] - light[between]);
-    sums[out++] = shading(light[between] - light[far]);
-    sums[out++] = light[far] / 1020;
-    sums[out++] = (Math.abs(red[near]) + Math.abs(yellow[near])) / (light[near] + 400);
-    sums[out++] =
+    sums[out + cue.changeToFar] = contrast(small, near, far);
+    sums[out + cue.changeBeyondFar] = contrast(small, near, on + way * (room < 16 ? room : 16) * acrossStep);
+    sums[out + cue.changeToRim] = contrast(small, near, on + way * room * acrossStep);
+    sums[out + cue.changeAlong] = previous < 0 ? 0 : contrast(small, near, previous);
+    sums[out + cue.grain] = contrast(small, far, far + 2 * alongStep);
+    sums[out + cue.holes] = contrast(small, between - alongStep, between + 2 * alongStep);
+    sums[out + cue.nearShading] = shading(light[near] - light[between]);
+    sums[out + cue.farShading] = shading(light[between] - light[far]);
+    sums[out + cue.farLight] = light[far] / 1020;
+    sums[out + cue.colourful] = (Math.abs(red[near]) + Math.abs(yellow[near])) / (light[near] + 400);
+    sums[out + cue.likeWood] =
       red[near] > 0.1 * light[near] && yellow[near] > 0.7 * red[near] && yellow[near] < 2.5 * red[near]
         ? 1
-        : 0; // like wood
-    sums[out++] = busy[cell];
-    sums[out] = depth[cell] / (depth[cell] + 1);
+        : 0;
+    sums[out + cue.busy] = busy[cell];
+    sums[out + cue.depth] = depth[cell] / (depth[cell] + 1);
+    sums[out + cue.enclosed] = enclosed[cell];
+    sums[out + cue.open] = enclosed[cell] < OPEN_GROUND ? 1 : 0;
     previous = near;
   }
-  return { sums: accumulate(sums, FLANK_CUES), colours };
+  return { sums: accumulate(sums, cue.count), colours };
 }

@@ -19,7 +19,8 @@ export interface Edges {
   across: Float32Array;
   slope: Float32Array;
   strength: Uint16Array;
-  /** The number of points in the smooth chain that each belongs to. */
+  /** The first point of the smooth chain that each belongs to, and the number of points in that chain. */
+  chain: Uint16Array;
   run: Uint16Array;
   /** From 0 to 1. A long faint edge outweighs a short strong one. */
   weight: Float32Array;
@@ -48,6 +49,7 @@ function blankEdges({ width, height }: SmallPhoto, upright: boolean): Edges {
     across: new Float32Array(room),
     slope: new Float32Array(room),
     strength: new Uint16Array(room),
+    chain: new Uint16Array(room),
     run: new Uint16Array(room),
     weight: new Float32Array(room),
   };
@@ -104,9 +106,9 @@ function slopeAt({ light, red, yellow }: SmallPhoto, at: number, along: number, 
 export function findEdges(small: SmallPhoto, upright: boolean): Edges {
   'worklet';
   const edges = blankEdges(small, upright);
-  const { breadth, alongStep, acrossStep, nearest, along, across, slope, strength, run, weight } = edges;
+  const { breadth, alongStep, acrossStep, nearest, along, across, slope, strength, chain, run, weight } =
+    edges;
   const change = new Int32Array(breadth);
-  const chain = new Uint16Array(run.length);
   let count = 1;
   for (let cut = 0; cut < edges.cuts; cut++) {
     readCut(small, edges, 2 * cut + 1, change);

@@ -1,9 +1,65 @@
+import type { BoxSearch } from './boxes';
+import type { Judges } from './judges';
 import type { Search } from './outlines';
 
-/** A live frame is searched quickly, a still thoroughly. */
-export type Effort = 'live' | 'still';
+export interface Thoroughness extends Search, BoxSearch {
+  /** The long side of the small photo. */
+  smallSide: number;
+  /** How many lines are kept on each axis. */
+  lines: number;
+  /** Which network steers the search, and how many of its best outlines go on to be chosen from. */
+  guide: keyof Judges;
+  finalists: number;
+}
 
-export const EFFORTS: Record<Effort, Search & { smallSide: number; lines: number }> = {
-  live: { smallSide: 160, lines: 12, guesses: 12, rounds: 2, swaps: 5 },
-  still: { smallSide: 320, lines: 24, guesses: 40, rounds: 4, swaps: 10 },
-};
+/** For a live frame, for the first look at a still, and for a second look at what that leaves in doubt. */
+export const THOROUGHNESS = {
+  live: {
+    smallSide: 160,
+    lines: 12,
+    guesses: 10,
+    rounds: 2,
+    swaps: 4,
+    faint: false,
+    guide: 'scout',
+    finalists: 6,
+    segments: 50,
+    boxes: 36,
+  },
+  quick: {
+    smallSide: 208,
+    lines: 14,
+    guesses: 12,
+    rounds: 2,
+    swaps: 5,
+    faint: true,
+    guide: 'scout',
+    finalists: 8,
+    segments: 60,
+    boxes: 16,
+  },
+  among: {
+    smallSide: 208,
+    lines: 18,
+    guesses: 20,
+    rounds: 3,
+    swaps: 7,
+    faint: true,
+    guide: 'judge',
+    finalists: 14,
+    segments: 0,
+    boxes: 0,
+  },
+  close: {
+    smallSide: 320,
+    lines: 24,
+    guesses: 40,
+    rounds: 5,
+    swaps: 10,
+    faint: true,
+    guide: 'judge',
+    finalists: 20,
+    segments: 140,
+    boxes: 80,
+  },
+} satisfies Record<string, Thoroughness>;

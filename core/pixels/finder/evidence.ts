@@ -19,14 +19,15 @@ export interface Evidence {
   regions: Regions;
 }
 
-export function gatherEvidence(small: SmallPhoto, linesPerAxis: number): Evidence {
+/** All but the lines, which tracking does without. */
+export function gatherEvidence(small: SmallPhoto): Evidence {
   'worklet';
   const blurred = coarsen(small);
-  const axes = [false, true].map((upright) => {
-    const edges = findEdges(small, upright);
-    const coarse = findEdges(blurred, upright);
-    return { edges, coarse, lines: findLines(edges, coarse, linesPerAxis) };
-  });
+  const axes = [false, true].map((upright) => ({
+    edges: findEdges(small, upright),
+    coarse: findEdges(blurred, upright),
+    lines: [],
+  }));
   const palette = makePalette(small);
   return {
     small,
@@ -34,8 +35,19 @@ export function gatherEvidence(small: SmallPhoto, linesPerAxis: number): Evidenc
     palette,
     regions: mapRegions(
       small,
+      blurred,
       axes.map(({ edges }) => edges),
       palette,
     ),
   };
+}
+
+export function withLines(evidence: Evidence, linesPerAxis: number): Evidence {
+  'worklet';
+  const axes = evidence.axes.map(({ edges, coarse }) => ({
+    edges,
+    coarse,
+    lines: findLines(edges, coarse, linesPerAxis),
+  }));
+  return { ...evidence, axes };
 }

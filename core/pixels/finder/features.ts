@@ -1,21 +1,24 @@
-import { distance, squareToQuad, type Quad, type Size } from '../../base/geometry';
+import { distance, type Size } from '../../base/geometry';
+import { CROP_FACTOR, fromLensAxis, sheetSeen, TYPICAL_FOCAL_LENGTH } from '../camera';
 import type { Evidence } from './evidence';
+import { blankFeatures, FLANK, RELATION, WHOLE } from './feature-names';
+import type { Outline } from './outlines';
+import { centreOf } from './overlap';
 import { MAIN_COLOURS } from './palette';
-import { CELLS, DETAIL, tallyInside } from './regions';
+import { CELLS, DETAIL, ENCLOSED, tallyInside } from './regions';
 import { createSideReader, type Band, type Side } from './sides';
 
-/** All that the judge is told about an outline. Every number is roughly between -1 and 1. */
+/** What the networks are told about an outline. */
 export interface Description {
   sides: Side[];
-  /** For each side, how it sits with the rest of the outline. */
+  /** The `RELATION_FEATURES` of each side. */
   relations: number[][];
+  /** Its `WHOLE_FEATURES`. */
   whole: number[];
-  /** Comes off the judge's score. */
-  handicap: number;
 }
 
-/** A phone's main camera, as a share of the photo's long side. */
-const FOCAL_LENGTH = 0.9;
+/** Lengths in the small photo are given as shares of this many pixels. */
+const FULL_SIZE = 320;
 
 function likeness(a: number[], b: number[]): number {
   'worklet';
@@ -26,48 +29,41 @@ function likeness(a: number[], b: number[]): number {
 
 function sameColour({ mean: a }: Band, { mean: b }: Band): number {
   'worklet';
-  const light = a[0] - b[0];
-  const red = a[1] - b[1];
-  const yellow = a[2] - b[2];
+  const light = a[FLANK.light] - b[FLANK.light];
+  const red = a[FLANK.red] - b[FLANK.red];
+  const yellow = a[FLANK.yellow] - b[FLANK.yellow];
   return 1 / (1 + 25 * light * light + 200 * (red * red + yellow * yellow));
 }
 
 /** A frame or a margin is as wide on one side as on the next. */
 function sameWidth(a: number, b: number): number {
   'worklet';
-  return a > 0 && b > 0 ? 0.5 / (1 + 300 * (a - b) * (a - b)) : 0;
+  return a > 0.01 && b > 0.01 ? 0.5 / (1 + 300 * (a - b) * (a - b)) : 0;
 }
 
-/** Whether a camera could see a rectangle like this: how far from square its angles would be, its tilt, and its shape. */
-function plausibility(corners: Quad, { width, height }: Size): number[] {
+/** The features of an outline's shape and place. A camera sees no rectangle with much skew. */
+function describeShape({ lines, corners }: Outline, small: Size): number[] {
   'worklet';
-  const focal = FOCAL_LENGTH * Math.max(width, height);
-  const m = squareToQuad(
-    corners.map(({ x, y }) => ({ x: (x - width / 2) / focal, y: (y - height / 2) / focal })) as Quad,
-  );
-  const across = Math.sqrt(m[0] * m[0] + m[3] * m[3] + m[6] * m[6]);
-  const down = Math.sqrt(m[1] * m[1] + m[4] * m[4] + m[7] * m[7]);
-  const skew = Math.abs(m[0] * m[1] + m[3] * m[4] + m[6] * m[7]) / (across * down);
-  const tilt = Math.abs(m[6]) / across + Math.abs(m[7]) / down;
-  return [
-    skew / (skew + 0.06),
-    tilt,
-    Math.max(0, Math.abs(Math.log(across / down)) - 0.4),
-    distance(corners[0], corners[2]) / focal / 2,
-  ];
-}
-
-function handicapOf(frames: number, skew: number): number {
-  'worklet';
-  // Keeping the whole photo never loses any art, so it wins close calls.
-  if (frames === 4) return -1;
-  // The judge seldom meets a clear shape that no rectangle could make, and would trust one.
-  return frames === 0 ? 30 * Math.max(0, skew - 0.72) : 0;
+  const centred = fromLensAxis(corners, small);
+  const { ratio, skew, tilt } = sheetSeen(centred, TYPICAL_FOCAL_LENGTH * CROP_FACTOR);
+  const { x, y } = centreOf(corners);
+  const frames = lines.filter(({ isFrame }) => isFrame).length;
+  const whole = blankFeatures(WHOLE.count);
+  whole[WHOLE.skew] = Math.abs(skew) / (Math.abs(skew) + 0.06);
+  whole[WHOLE.tilt] = tilt;
+  whole[WHOLE.elongation] = Math.max(0, Math.min(1.4, Math.abs(Math.log(ratio)) - 0.4));
+  whole[WHOLE.diagonal] = distance(centred[0], centred[2]);
+  whole[WHOLE.offCentre] = 3 * distance({ x: x / small.width, y: y / small.height }, { x: 0.5, y: 0.5 });
+  whole[WHOLE.wholePhoto] = frames === 4 ? 1 : 0;
+  whole[WHOLE.oneSideInView] = frames === 3 ? 1 : 0;
+  whole[WHOLE.allSidesInView] = frames === 0 ? 1 : 0;
+  whole[WHOLE.fineness] = Math.max(small.width, small.height) / FULL_SIZE;
+  return whole;
 }
 
 function relate(sides: Side[], index: number, inside: number[], outside: number[]): number[] {
   'worklet';
-  const { inner, outer, line, inView, borders } = sides[index];
+  const { inner, outer, line, inView, borderOutside, borderInside } = sides[index];
   const before = sides[(index + 3) & 3];
   const after = sides[(index + 1) & 3];
   const end = index === 0 || index === 3 ? 0 : 1;
@@ -94,75 +90,65 @@ function relate(sides: Side[], index: number, inside: number[], outside: number[
     if (step === 2) taper = Math.abs(line.slope - other.line.slope);
     else skew += Math.abs(line.slope + other.line.slope);
   }
-  return [
-    likeness(inner.mix, outer.mix),
-    likeness(inner.mix, inside),
-    likeness(inner.mix, outside),
-    likeness(outer.mix, inside),
-    likeness(outer.mix, outside),
-    innerToInner,
-    innerToOuter,
-    outerToInner,
-    outerToOuter,
-    allInner,
-    allOuter,
-    skew / (skew + 0.15),
-    taper / (taper + 0.08),
-    // How the two neighbours end where they meet this side.
-    (first[0] + second[0]) / 2,
-    Math.min(first[1], second[1]),
-    Math.min(first[2], second[2]),
-    (first[3] + second[3]) / 2,
-    sameWidth(borders[0], before.borders[0]) + sameWidth(borders[0], after.borders[0]),
-    sameWidth(borders[1], before.borders[1]) + sameWidth(borders[1], after.borders[1]),
-  ];
+  const relation = blankFeatures(RELATION.count);
+  relation[RELATION.innerLikeOuter] = likeness(inner.mix, outer.mix);
+  relation[RELATION.innerLikeInside] = likeness(inner.mix, inside);
+  relation[RELATION.innerLikeOutside] = likeness(inner.mix, outside);
+  relation[RELATION.outerLikeInside] = likeness(outer.mix, inside);
+  relation[RELATION.outerLikeOutside] = likeness(outer.mix, outside);
+  relation[RELATION.innerLikeAnInner] = innerToInner;
+  relation[RELATION.innerLikeAnOuter] = innerToOuter;
+  relation[RELATION.outerLikeAnInner] = outerToInner;
+  relation[RELATION.outerLikeAnOuter] = outerToOuter;
+  relation[RELATION.innerLikeAllInners] = allInner;
+  relation[RELATION.outerLikeAllOuters] = allOuter;
+  relation[RELATION.skew] = skew / (skew + 0.15);
+  relation[RELATION.taper] = taper / (taper + 0.08);
+  relation[RELATION.neighboursArrive] = (first.support + second.support) / 2;
+  relation[RELATION.neighboursRunOn] = Math.min(first.runOn, second.runOn);
+  relation[RELATION.neighboursRunFar] = Math.min(first.longRunOn, second.longRunOn);
+  relation[RELATION.neighboursChange] = (first.innerChange + second.innerChange) / 2;
+  relation[RELATION.evenBorderOutside] =
+    sameWidth(borderOutside, before.borderOutside) + sameWidth(borderOutside, after.borderOutside);
+  relation[RELATION.evenBorderInside] =
+    sameWidth(borderInside, before.borderInside) + sameWidth(borderInside, after.borderInside);
+  relation[RELATION.toOppositeSide] = Math.abs(line.middle - sides[index ^ 2].line.middle) / FULL_SIZE;
+  return relation;
 }
 
-export function createDescriber(evidence: Evidence): (picks: number[], corners: Quad) => Description {
+export function createDescriber(evidence: Evidence): (outline: Outline) => Description {
   'worklet';
   const { small, regions } = evidence;
-  const { whole } = regions;
+  const all = regions.whole;
   const readSide = createSideReader(evidence);
-  return (picks, corners) => {
-    const [a, b, c, d] = corners;
+  return (outline) => {
+    const { lines, corners } = outline;
     const sides = [
-      readSide(0, picks[0], a.x, b.x),
-      readSide(1, picks[1], b.y, c.y),
-      readSide(2, picks[2], c.x, d.x),
-      readSide(3, picks[3], d.y, a.y),
+      readSide(0, lines[0], corners[0].x, corners[1].x),
+      readSide(1, lines[1], corners[1].y, corners[2].y),
+      readSide(2, lines[2], corners[2].x, corners[3].x),
+      readSide(3, lines[3], corners[3].y, corners[0].y),
     ];
     const tally = tallyInside(regions, corners);
     const cellsInside = tally[CELLS] + 1;
-    const cellsOutside = whole[CELLS] - tally[CELLS] + 1;
+    const cellsOutside = all[CELLS] - tally[CELLS] + 1;
     const inside: number[] = [];
     const outside: number[] = [];
     for (let main = 0, count = MAIN_COLOURS; main < count; main++) {
       inside.push(Math.sqrt(tally[main] / cellsInside));
-      outside.push(Math.sqrt((whole[main] - tally[main] + 1e-5) / cellsOutside));
+      outside.push(Math.sqrt((all[main] - tally[main] + 1e-5) / cellsOutside));
     }
-    const frames = sides.filter(({ line }) => line.isFrame).length;
-    const area = tally[CELLS] / whole[CELLS];
-    const centre = {
-      x: (a.x + b.x + c.x + d.x) / 4 / small.width,
-      y: (a.y + b.y + c.y + d.y) / 4 / small.height,
-    };
-    const shape = plausibility(corners, small);
-    return {
-      handicap: handicapOf(frames, shape[0]),
-      sides,
-      relations: sides.map((_, index) => relate(sides, index, inside, outside)),
-      whole: shape.concat([
-        area,
-        0.1 / (area + 0.1),
-        3 * distance(centre, { x: 0.5, y: 0.5 }),
-        frames === 4 ? 1 : 0,
-        frames === 3 ? 1 : 0,
-        frames === 0 ? 1 : 0,
-        likeness(inside, outside),
-        tally[DETAIL] / (whole[DETAIL] + 1),
-        tally[DETAIL] / cellsInside,
-        (whole[DETAIL] - tally[DETAIL]) / cellsOutside,
-      ]),
-    };
+    const area = tally[CELLS] / all[CELLS];
+    const whole = describeShape(outline, small);
+    whole[WHOLE.area] = area;
+    whole[WHOLE.smallness] = 0.1 / (area + 0.1);
+    whole[WHOLE.insideLikeOutside] = likeness(inside, outside);
+    whole[WHOLE.shareOfDetail] = tally[DETAIL] / (all[DETAIL] + 1);
+    whole[WHOLE.detailInside] = tally[DETAIL] / cellsInside;
+    whole[WHOLE.detailOutside] = (all[DETAIL] - tally[DETAIL]) / cellsOutside;
+    whole[WHOLE.shareOfEnclosed] = tally[ENCLOSED] / (all[ENCLOSED] + 1);
+    whole[WHOLE.enclosedInside] = tally[ENCLOSED] / cellsInside;
+    whole[WHOLE.enclosedOutside] = (all[ENCLOSED] - tally[ENCLOSED]) / cellsOutside;
+    return { sides, relations: sides.map((_, index) => relate(sides, index, inside, outside)), whole };
   };
 }

@@ -13,47 +13,35 @@ export function crossing(level: Line, upright: Line): Point {
   return { x, y: level.offset + level.slope * x };
 }
 
-/** A line's support up to a place, less what it takes to break even; then its support just before and just after. */
-function armsAt({ edges: { cuts } }: Axis, { support, isFrame }: Line, along: number): number[] {
+/** What a line gains by ending at a place: its support so far, less what it takes to break even, and its stopping there. */
+function gainAt({ support, isFrame }: Line, along: number): number {
   'worklet';
-  if (isFrame) return [0, 0, 0];
-  const cut = Math.max(0, Math.min(cuts, (along + 1) >> 1));
+  if (isFrame) return 0;
+  const cuts = support.length - 1;
+  const cut = along < 0 ? 0 : along < 2 * cuts ? (along + 1) >> 1 : cuts;
   const before = support[cut] - support[cut > CORNER_CUTS ? cut - CORNER_CUTS : 0];
   const after = support[cut + CORNER_CUTS < cuts ? cut + CORNER_CUTS : cuts] - support[cut];
-  return [support[cut] - BREAK_EVEN * cut, before, after];
+  return support[cut] - BREAK_EVEN * cut + before - after;
 }
 
 /**
- * A quick merit for outlines: support along the sides, lines that stop at the corners, and square angles.
- * It is a sum of one term for each corner, tabled here by corner and then by `level * uprights + upright`.
+ * A quick merit for outlines: support along the sides, lines that stop at the corners, and square angles. It is a
+ * sum of one term for each corner. These are the terms of two lines as each corner, clockwise from the top left.
  */
-export function cornerMerits([levels, uprights]: Axis[]): number[][] {
+export function cornerMerits(level: Line, upright: Line): number[] {
   'worklet';
-  const merits: number[][] = [[], [], [], []];
-  for (const level of levels.lines) {
-    for (const upright of uprights.lines) {
-      const { x, y } = crossing(level, upright);
-      const sideways = armsAt(levels, level, x);
-      const downwards = armsAt(uprights, upright, y);
-      const right = sideways[0] + sideways[1] - sideways[2];
-      const bottom = downwards[0] + downwards[1] - downwards[2];
-      const skew = (level.slope + upright.slope) / Math.max(0.05, 1 - level.slope * upright.slope);
-      const cost = (level.isFrame || upright.isFrame ? 100 : 200) * skew * skew;
-      merits[0].push(-right - bottom - cost);
-      merits[1].push(right - bottom - cost);
-      merits[2].push(right + bottom - cost);
-      merits[3].push(bottom - right - cost);
-    }
-  }
-  return merits;
+  const { x, y } = crossing(level, upright);
+  const right = gainAt(level, x);
+  const bottom = gainAt(upright, y);
+  const skew = (level.slope + upright.slope) / Math.max(0.05, 1 - level.slope * upright.slope);
+  const cost = (level.isFrame || upright.isFrame ? 100 : 200) * skew * skew;
+  return [-right - bottom - cost, right - bottom - cost, right + bottom - cost, bottom - right - cost];
 }
 
 /** For each top and bottom, the best left and right, found in one sweep. Best first. */
-export function firstGuesses(
-  [levels, uprights]: Axis[],
-  [topLeft, topRight, bottomRight, bottomLeft]: number[][],
-): number[][] {
+export function firstGuesses([levels, uprights]: Axis[]): Line[][] {
   'worklet';
+  const merits = levels.lines.map((level) => uprights.lines.map((upright) => cornerMerits(level, upright)));
   const places = uprights.lines.map(({ middle }) => middle / uprights.edges.breadth);
   const count = places.length;
   const guesses: { picks: number[]; merit: number }[] = [];
@@ -63,12 +51,12 @@ export function firstGuesses(
       const guess = { picks: [top, count - 1, bottom, 0], merit: -Infinity };
       for (let right = 1, left = 0, bestLeft = 0, leftMerit = -Infinity; right < count; right++) {
         for (; left < right && places[left] < places[right] - NARROWEST; left++) {
-          const merit = topLeft[top * count + left] + bottomLeft[bottom * count + left];
+          const merit = merits[top][left][0] + merits[bottom][left][3];
           if (merit <= leftMerit) continue;
           leftMerit = merit;
           bestLeft = left;
         }
-        const merit = leftMerit + topRight[top * count + right] + bottomRight[bottom * count + right];
+        const merit = leftMerit + merits[top][right][1] + merits[bottom][right][2];
         if (merit <= guess.merit) continue;
         guess.merit = merit;
         guess.picks[1] = right;
@@ -82,5 +70,6 @@ export function firstGuesses(
   return guesses
     .sort((a, b) => b.merit - a.merit)
     .map(({ picks }) => picks)
-    .filter((picks) => uses[picks[0]] < 5 && uses[picks[2]] < 5 && ++uses[picks[0]] && ++uses[picks[2]]);
+    .filter((picks) => uses[picks[0]] < 5 && uses[picks[2]] < 5 && ++uses[picks[0]] && ++uses[picks[2]])
+    .map((picks) => picks.map((pick, side) => (side % 2 ? uprights : levels).lines[pick]));
 }

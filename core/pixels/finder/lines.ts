@@ -2,7 +2,7 @@ import type { Edges } from './edges';
 import { COARSENESS } from './small-photo';
 
 /** `across = offset + slope * along`. */
-interface Course {
+export interface Course {
   offset: number;
   slope: number;
 }
@@ -14,13 +14,16 @@ export interface Line extends Course {
   /** The photo's own border, which stands in for a side that is out of view. */
   isFrame: boolean;
   /** The weight of the edge points on it, summed up to each cut. */
-  support: Float32Array;
+  support: number[];
 }
 
 const ANGLES = 65;
 const ANGLE_STEP = Math.PI / 2 / (ANGLES - 3);
 const ANGLE_SPREAD = 4;
 const LEVEL = (ANGLES - 1) / 2;
+/** The most that a point's slope differs from its line's, squared. */
+const SAME_WAY = 0.06;
+const FEWEST_POINTS = 5;
 
 /** Sides of a sheet are likelier towards the photo's rim, and lines of a drawing towards its middle. */
 function outwardness({ offset, slope }: Course, { length, breadth }: Edges): number {
@@ -68,22 +71,39 @@ function vote(edges: Edges, wanted: number): Course[] {
 }
 
 /** Lists the points that lie on a course and run its way. Returns how many. */
-function gather(edges: Edges, { offset, slope }: Course, points: Uint16Array): number {
+function gather(
+  edges: Edges,
+  { offset, slope }: Course,
+  points: Uint16Array,
+  from: number,
+  to: number,
+): number {
   'worklet';
   const { cuts, breadth, nearest, slope: slopes } = edges;
   let count = 0;
-  for (let cut = 0, across = offset + slope + 0.5; cut < cuts; cut++, across += 2 * slope) {
+  const first = Math.max(0, from >> 1);
+  const end = Math.min(cuts, to >> 1);
+  for (
+    let cut = first, across = offset + slope * (2 * first + 1) + 0.5;
+    cut < end;
+    cut++, across += 2 * slope
+  ) {
     if (across < 0 || across >= breadth) continue;
     const point = nearest[cut * breadth + (across | 0)];
     if (point === 0) continue;
     const turn = slopes[point] - slope;
-    if (turn * turn < 0.06) points[count++] = point;
+    if (turn * turn < SAME_WAY) points[count++] = point;
   }
   return count;
 }
 
 /** Moves a course onto its points, by least squares that discount strays. */
-function refit({ along, across, weight }: Edges, course: Course, points: Uint16Array, count: number): void {
+export function refit(
+  { along, across, weight }: Edges,
+  course: Course,
+  points: Uint16Array,
+  count: number,
+): void {
   'worklet';
   const { offset, slope } = course;
   let total = 0,
@@ -107,6 +127,18 @@ function refit({ along, across, weight }: Edges, course: Course, points: Uint16A
   course.offset += (sumMiss - turn * sumAlong) / total;
 }
 
+/** Moves a course onto the points near a stretch of it, and lists them. Returns how many, or 0 if they are too few for a line. */
+export function settle(edges: Edges, course: Course, points: Uint16Array, from: number, to: number): number {
+  'worklet';
+  let count = 0;
+  for (let pass = 0; pass < 2; pass++) {
+    count = gather(edges, course, points, from, to);
+    if (count < FEWEST_POINTS) return 0;
+    refit(edges, course, points, count);
+  }
+  return count;
+}
+
 /** The best distinct courses. An unbroken stretch counts most, which lets a small sheet compete with a long shelf. */
 function bestCourses(edges: Edges, wanted: number): Course[] {
   'worklet';
@@ -115,10 +147,8 @@ function bestCourses(edges: Edges, wanted: number): Course[] {
   const taken = new Uint8Array(edges.count);
   const kept: (Course & { merit: number })[] = [];
   for (const course of vote(edges, 4 * wanted)) {
-    let count = 0;
-    for (let pass = 0; pass < 2 && (count = gather(edges, course, points)) >= 5; pass++)
-      refit(edges, course, points, count);
-    if (count < 5) continue;
+    const count = settle(edges, course, points, 0, edges.length);
+    if (count === 0) continue;
     let total = 0,
       fresh = 0,
       stretch = 0,
@@ -148,32 +178,35 @@ function bestCourses(edges: Edges, wanted: number): Course[] {
   return kept.sort((a, b) => b.merit - a.merit).slice(0, wanted);
 }
 
+export function toLine(edges: Edges, { offset, slope }: Course, isFrame: boolean): Line {
+  'worklet';
+  const { length, cuts, breadth, nearest, slope: slopes, weight } = edges;
+  const support = [1e-9];
+  for (let cut = 0, total = 0, across = offset + slope + 0.5; cut < cuts; cut++, across += 2 * slope) {
+    const point = isFrame || across < 0 || across >= breadth ? 0 : nearest[cut * breadth + (across | 0)];
+    const turn = slopes[point] - slope;
+    if (turn * turn < SAME_WAY) total += weight[point];
+    support[cut + 1] = total;
+  }
+  return { offset, slope, middle: offset + (slope * length) / 2, isFrame, support };
+}
+
 /** The candidate lines of one axis, in order across the photo, with its two borders first and last. */
 export function findLines(fine: Edges, coarse: Edges, wanted: number): Line[] {
   'worklet';
-  const { length, breadth, cuts, along, weight } = fine;
-  const points = new Uint16Array(cuts);
-  const toLine = (course: Course, isFrame: boolean): Line => {
-    const { offset, slope } = course;
-    const support = new Float32Array(cuts + 1);
-    for (let index = isFrame ? 0 : gather(fine, course, points); index-- > 0;)
-      support[(along[points[index]] + 1) >> 1] = weight[points[index]];
-    for (let cut = 0; cut < cuts; cut++) support[cut + 1] += support[cut];
-    return { offset, slope, middle: offset + (slope * length) / 2, isFrame, support };
-  };
   const apart = (a: Course, b: Course, share: number): boolean =>
-    Math.abs(a.offset - b.offset + (a.slope - b.slope) * length * share) > 2;
+    Math.abs(a.offset - b.offset + (a.slope - b.slope) * fine.length * share) > 2;
   const sharp = bestCourses(fine, wanted);
   const blurred = bestCourses(coarse, wanted >> 1)
     .map(({ offset, slope }) => ({ offset: offset * COARSENESS + 1 - slope, slope }))
     .filter((course) => sharp.every((other) => apart(course, other, 0.2) || apart(course, other, 0.8)))
     .slice(0, wanted >> 2);
   return [
-    toLine({ offset: -0.5, slope: 0 }, true),
+    toLine(fine, { offset: -0.5, slope: 0 }, true),
     ...sharp
       .concat(blurred)
-      .map((course) => toLine(course, false))
+      .map((course) => toLine(fine, course, false))
       .sort((a, b) => a.middle - b.middle),
-    toLine({ offset: breadth - 0.5, slope: 0 }, true),
+    toLine(fine, { offset: fine.breadth - 0.5, slope: 0 }, true),
   ];
 }

@@ -30,16 +30,36 @@ function clip(polygon: Point[], outline: Quad): Point[] {
   return points;
 }
 
-export function areaInView(polygon: Point[]): number {
+export function areaOf(polygon: Point[]): number {
   'worklet';
-  return clip(polygon, WHOLE_PHOTO).reduce((sum, { x, y }, index, points) => {
-    const next = points[(index + 1) % points.length];
+  return polygon.reduce((sum, { x, y }, index) => {
+    const next = polygon[(index + 1) % polygon.length];
     return sum + (x * next.y - next.x * y) / 2;
   }, 0);
+}
+
+export function areaInView(polygon: Point[]): number {
+  'worklet';
+  return areaOf(clip(polygon, WHOLE_PHOTO));
 }
 
 /** The share of the photo that two outlines have in common. */
 export function sharedArea(a: Quad, b: Quad): number {
   'worklet';
   return areaInView(clip(a, b));
+}
+
+/** Intersection over union, within the photo. */
+export function overlapOf(a: Quad, b: Quad): number {
+  'worklet';
+  const shared = sharedArea(a, b);
+  return shared / (areaInView(a) + areaInView(b) - shared);
+}
+
+export function centreOf(quad: Quad): Point {
+  'worklet';
+  return {
+    x: (quad[0].x + quad[1].x + quad[2].x + quad[3].x) / 4,
+    y: (quad[0].y + quad[1].y + quad[2].y + quad[3].y) / 4,
+  };
 }

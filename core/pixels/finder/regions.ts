@@ -1,7 +1,8 @@
 import type { Quad } from '../../base/geometry';
 import type { Edges } from './edges';
+import { blankFeatures } from './feature-names';
 import { MAIN_COLOURS, type Palette } from './palette';
-import type { SmallPhoto } from './small-photo';
+import { COARSENESS, type SmallPhoto } from './small-photo';
 
 /** The photo in cells of 4×4 pixels. */
 export interface Regions {
@@ -11,14 +12,17 @@ export interface Regions {
   busy: Float32Array;
   /** The least detail that must be crossed to reach each cell from the photo's rim. */
   depth: Float32Array;
-  /** Along every second row, running counts of each main colour, then of detail and of cells. */
+  /** How sharp a change of colour must be crossed to reach each cell from the rim, from 0 to 1. */
+  enclosed: Float32Array;
+  /** Along every second row, running counts of each main colour, then of detail, enclosure and cells. */
   tallies: Float32Array;
   whole: number[];
 }
 
 export const DETAIL = MAIN_COLOURS;
-export const CELLS = MAIN_COLOURS + 1;
-const TALLY = MAIN_COLOURS + 2;
+export const ENCLOSED = MAIN_COLOURS + 1;
+export const CELLS = MAIN_COLOURS + 2;
+const TALLY = MAIN_COLOURS + 3;
 
 function depthOf(busy: Float32Array, columns: number, rows: number): Float32Array {
   'worklet';
@@ -32,8 +36,64 @@ function depthOf(busy: Float32Array, columns: number, rows: number): Float32Arra
   return depth;
 }
 
+/** The change of colour from each cell to the one on its left, and to the one above it. */
+function stepsBetween(
+  { width, height, light, red, yellow }: SmallPhoto,
+  columns: number,
+  rows: number,
+): Int16Array[] {
+  'worklet';
+  const pixels = new Int32Array(columns * rows);
+  for (let x = 0; x < columns; x++) pixels[x] = Math.min(width - 1, (4 * x + 2) / COARSENESS);
+  for (let y = 1, at = columns; y < rows; y++)
+    for (let x = 0, row = Math.min(height - 1, ((4 * y + 2) / COARSENESS) | 0) * width; x < columns; x++)
+      pixels[at++] = row + pixels[x];
+  return [1, columns].map((back) => {
+    const steps = new Int16Array(pixels.length);
+    for (let at = back; at < steps.length; at++) {
+      const here = pixels[at];
+      const there = pixels[at - back];
+      const l = light[here] - light[there];
+      const r = red[here] - red[there];
+      const y = yellow[here] - yellow[there];
+      steps[at] = l * ((l >> 31) | 1) + r * ((r >> 31) | 1) + y * ((y >> 31) | 1);
+    }
+    return steps;
+  });
+}
+
+/** The ground runs between separate pieces and out to the rim, but not between the panels of one sheet. */
+function enclosureOf(blurred: SmallPhoto, columns: number, rows: number): Float32Array {
+  'worklet';
+  const [sideways, downwards] = stepsBetween(blurred, columns, rows);
+  const barrier = new Float32Array(columns * rows);
+  let grain = 0;
+  for (let y = 1; y < rows - 1; y++) {
+    barrier.fill(1e4, y * columns + 1, (y + 1) * columns - 1);
+    grain += Math.min(downwards[y * columns], downwards[(y + 1) * columns - 1]) / rows;
+  }
+  for (const way of [1, -1, 1]) {
+    const row = way * columns;
+    const [beside, below] = way > 0 ? [0, 0] : [1, columns];
+    for (
+      let left = (rows - 2) * columns, at = way > 0 ? columns : left + columns - 1;
+      left > 0;
+      left--, at += way
+    ) {
+      const across = barrier[at - way] > sideways[at + beside] ? barrier[at - way] : sideways[at + beside];
+      const down = barrier[at - row] > downwards[at + below] ? barrier[at - row] : downwards[at + below];
+      const least = across < down ? across : down;
+      if (least < barrier[at]) barrier[at] = least;
+    }
+  }
+  for (let at = 0, usual = 25 + 2 * grain; at < barrier.length; at++)
+    barrier[at] = 1 - (usual * usual) / (usual * usual + barrier[at] * barrier[at]);
+  return barrier;
+}
+
 export function mapRegions(
   { width, height }: SmallPhoto,
+  blurred: SmallPhoto,
   axes: Edges[],
   { binAt, mainOf }: Palette,
 ): Regions {
@@ -49,6 +109,7 @@ export function mapRegions(
   });
   for (let at = 0; at < busy.length; at++) busy[at] = 1 - 1 / (1 + (busy[at] * busy[at]) / 5e5);
 
+  const enclosed = enclosureOf(blurred, columns, rows);
   const tallies = new Float32Array((rows >> 1) * (columns + 1) * TALLY);
   const whole: number[] = Array(TALLY).fill(0);
   for (let y = 1, out = TALLY; y < rows; y += 2, out += TALLY) {
@@ -57,17 +118,18 @@ export function mapRegions(
       for (let item = out, end = out + TALLY; item < end; item++) tallies[item] = tallies[item - TALLY];
       tallies[out + mainOf(binAt(at))]++;
       tallies[out + DETAIL] += busy[y * columns + x];
+      tallies[out + ENCLOSED] += enclosed[y * columns + x];
       tallies[out + CELLS]++;
     }
     for (let item = 0; item < TALLY; item++) whole[item] += tallies[out - TALLY + item];
   }
-  return { columns, rows, busy, depth: depthOf(busy, columns, rows), tallies, whole };
+  return { columns, rows, busy, depth: depthOf(busy, columns, rows), enclosed, tallies, whole };
 }
 
 /** The tally of what lies inside a convex outline, which is in the small photo's pixels. */
 export function tallyInside({ columns, rows, tallies }: Regions, corners: Quad): number[] {
   'worklet';
-  const inside: number[] = Array(TALLY).fill(1e-6);
+  const inside = blankFeatures(TALLY);
   for (let row = 0; row < rows >> 1; row++) {
     const y = 8 * row + 5;
     let from = columns;

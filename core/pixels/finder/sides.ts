@@ -1,5 +1,6 @@
-import { EDGE_CUES, FLANK_CUES, IN_VIEW, readEdge, readFlank, STATION_GAP, type Flank } from './cues';
+import { readEdge, readFlank, STATION_GAP, type Flank } from './cues';
 import type { Axis, Evidence } from './evidence';
+import { blankFeatures, EDGE, FLANK, STRETCH } from './feature-names';
 import type { Line } from './lines';
 import { MAIN_COLOURS } from './palette';
 
@@ -10,17 +11,39 @@ export interface Band {
   mix: number[];
 }
 
+/** How a side ends. A sheet's edge stops at its corners. A table's edge, or the side of a larger sheet, runs on. */
+interface End {
+  support: number;
+  runOn: number;
+  longRunOn: number;
+  innerChange: number;
+  outerChange: number;
+}
+
 /** A stretch of line taken as one side of the sheet. Many outlines share it. */
 export interface Side {
+  /** Its `SIDE_FEATURES`. */
   features: number[];
+  /** Clockwise from the top. */
+  place: number;
   line: Line;
+  /** The stations that it runs between, where it is in view. */
+  from: number;
+  to: number;
   inView: boolean;
   inner: Band;
   outer: Band;
-  /** At its first and last end: its support, whether it runs on nearby and further, and how each flank changes. */
-  ends: number[][];
-  /** How far off the best parallel line is, without and within. */
-  borders: number[];
+  ends: End[];
+  /** How far off the best parallel line is. */
+  borderOutside: number;
+  borderInside: number;
+}
+
+/** All that has been read along one line. Its flanks are in order across the photo. */
+interface Reading {
+  edge: Float32Array;
+  flanks: Flank[];
+  sides: Map<number, Side>;
 }
 
 const CUTS_A_STATION = STATION_GAP / 2;
@@ -34,13 +57,16 @@ function supportOn({ support }: Line, from: number, to: number): number {
   return last > first ? (support[last] - support[first]) / (last - first) : 0;
 }
 
-/**
- * Lines that run beside this one, as margins, frames and stacks make them. Lists the best support close by, further
- * off and anywhere, first without and then within; how crowded the outside is; and the two `borders`.
- */
-function rivalsOf({ lines, edges }: Axis, line: Line, outwards: number, from: number, to: number): number[] {
+/** Notes the lines that run beside this one, as margins, frames and stacks make them. */
+function noteRivals(
+  stretch: number[],
+  { lines, edges }: Axis,
+  line: Line,
+  outwards: number,
+  from: number,
+  to: number,
+): void {
   'worklet';
-  const rivals = [0, 0, 0, 0, 0, 0, 0, 0, 0];
   const strongest = [0.3, 0.3];
   const along = ((from + to) * STATION_GAP) / 2;
   const size = Math.max(edges.length, edges.breadth);
@@ -51,15 +77,26 @@ function rivalsOf({ lines, edges }: Axis, line: Line, outwards: number, from: nu
     if (turn * turn > 0.04 || gap * gap < 3) continue;
     const support = supportOn(other, from, to);
     const apart = Math.abs(gap) / size;
-    const slot = (gap > 0 ? 0 : 3) + (apart > 0.11 || turn * turn > 0.002 ? 2 : apart > 0.025 ? 1 : 0);
-    if (support > rivals[slot]) rivals[slot] = support;
-    if (gap > 0) rivals[6] += (1 - rivals[6]) * 0.3 * support;
+    const isBorder = apart <= 0.11 && turn * turn <= 0.002;
+    const closest = gap > 0 ? STRETCH.closeRivalOutside : STRETCH.closeRivalInside;
+    const slot = closest + (!isBorder ? 2 : apart > 0.025 ? 1 : 0);
+    if (support > stretch[slot]) stretch[slot] = support;
+    if (gap > 0) stretch[STRETCH.crowdedOutside] += (1 - stretch[STRETCH.crowdedOutside]) * 0.3 * support;
     const within = gap > 0 ? 0 : 1;
-    if (slot % 3 === 2 || support < strongest[within]) continue;
+    if (!isBorder || support < strongest[within]) continue;
     strongest[within] = support;
-    rivals[7 + within] = apart / (apart + 0.03);
+    stretch[within ? STRETCH.borderInside : STRETCH.borderOutside] = apart / (apart + 0.03);
   }
-  return rivals;
+}
+
+/** The least support at any station but the ends. It is nothing where a side spans the gap between two pieces. */
+function weakestSpot({ support }: Line, from: number, to: number): number {
+  'worklet';
+  const step = CUTS_A_STATION;
+  let least = step;
+  for (let cut = (from + 1) * step, end = (to - 2) * step; cut <= end; cut += step)
+    if (support[cut + step] - support[cut] < least) least = support[cut + step] - support[cut];
+  return least / step;
 }
 
 function meanOf(sums: Float32Array, cues: number, from: number, to: number, count: number): number[] {
@@ -72,120 +109,129 @@ function meanOf(sums: Float32Array, cues: number, from: number, to: number, coun
 
 function bandOf({ sums, colours }: Flank, from: number, to: number): Band {
   'worklet';
-  const mix: number[] = Array(MAIN_COLOURS).fill(1e-9);
+  const mix = blankFeatures(MAIN_COLOURS);
   const count = Math.max(1, to - from);
   for (let at = 2 * from, share = 0.5 / count; at < 2 * to; at++) mix[colours[at]] += share;
   for (let main = 0; main < mix.length; main++) mix[main] = Math.sqrt(mix[main]);
-  return { mean: meanOf(sums, FLANK_CUES, from, to, count), mix };
+  return { mean: meanOf(sums, FLANK.count, from, to, count), mix };
 }
 
 /** How much a flank's colour changes from just before a station to just after it. */
 function changeAt({ sums }: Flank, station: number): number {
   'worklet';
-  if (station < 2 || (station + 3) * FLANK_CUES > sums.length) return 0;
+  if (station < 2 || (station + 3) * FLANK.count > sums.length) return 0;
   let change = 0;
-  for (let at = station * FLANK_CUES, end = at + 3; at < end; at++)
+  for (let at = station * FLANK.count + FLANK.light, end = at + 3; at < end; at++)
     change += Math.abs(
-      sums[at + 2 * FLANK_CUES] - sums[at + FLANK_CUES] - sums[at - FLANK_CUES] + sums[at - 2 * FLANK_CUES],
+      sums[at + 2 * FLANK.count] -
+        sums[at + FLANK.count] -
+        sums[at - FLANK.count] +
+        sums[at - 2 * FLANK.count],
     );
   return change / (change + 0.12) - 0.5;
 }
 
-/** The judge isn't told which end is which, so a mirrored photo reads the same. */
-function pushInOrder(list: number[], a: number, b: number): void {
+/** Notes the lesser of two values at a place, and the greater after it. */
+function noteBoth(stretch: number[], least: number, a: number, b: number): void {
   'worklet';
-  list.push(a < b ? a : b, a < b ? b : a);
+  stretch[least] = a < b ? a : b;
+  stretch[least + 1] = a < b ? b : a;
+}
+
+function endAt(line: Line, inner: Flank, outer: Flank, station: number, isFirst: boolean): End {
+  'worklet';
+  return {
+    support: isFirst ? supportOn(line, station, station + 2) : supportOn(line, station - 2, station),
+    runOn: isFirst ? supportOn(line, station - 2, station - 1) : supportOn(line, station + 1, station + 2),
+    longRunOn: isFirst
+      ? supportOn(line, station - 6, station - 1)
+      : supportOn(line, station + 1, station + 6),
+    innerChange: changeAt(inner, station),
+    outerChange: changeAt(outer, station),
+  };
 }
 
 function describeSide(
   axis: Axis,
-  side: number,
+  place: number,
   line: Line,
-  cues: { edge: Float32Array; flanks: Flank[] },
+  { edge, flanks }: Reading,
   from: number,
   to: number,
 ): Side {
   'worklet';
   const { length, breadth } = axis.edges;
-  const { edge, flanks } = cues;
-  const leading = side === 0 || side === 3;
+  const leading = place === 0 || place === 3;
   const innerFlank = flanks[leading ? 1 : 0];
   const outerFlank = flanks[leading ? 0 : 1];
   // A straight line is in view for one unbroken stretch, and only there has it an outside.
-  const seen = edge[to * EDGE_CUES + IN_VIEW] - edge[from * EDGE_CUES + IN_VIEW];
+  const seenBefore = edge[from * EDGE.count + EDGE.inView];
+  const seen = (edge[to * EDGE.count + EDGE.inView] - seenBefore) | 0;
   let firstSeen = from;
-  while (seen > 0 && edge[(firstSeen + 1) * EDGE_CUES + IN_VIEW] === edge[from * EDGE_CUES + IN_VIEW])
-    firstSeen++;
+  while (seen > 0 && edge[(firstSeen + 1) * EDGE.count + EDGE.inView] === seenBefore) firstSeen++;
   const inner = bandOf(innerFlank, from, to);
-  const outer = bandOf(outerFlank, firstSeen, (firstSeen + seen) | 0);
-  const rivals = rivalsOf(axis, line, leading ? -1 : 1, from, to);
-  const features = meanOf(edge, EDGE_CUES, from, to, Math.max(1, seen)).concat(
-    inner.mean,
-    outer.mean,
-    rivals,
-  );
-  features[IN_VIEW] = seen / (to - from);
+  const outer = bandOf(outerFlank, firstSeen, firstSeen + seen);
+  const onEdge = meanOf(edge, EDGE.count, from, to, Math.max(1, seen));
+  if (leading) onEdge[EDGE.lighterOutwards] *= -1;
 
-  // A sheet's edge stops at its corners. A table's edge, or the side of a larger sheet, runs on.
-  const ends = [
-    [
-      supportOn(line, from, from + 2),
-      supportOn(line, from - 2, from - 1),
-      supportOn(line, from - 6, from - 1),
-      changeAt(innerFlank, from),
-      changeAt(outerFlank, from),
-    ],
-    [
-      supportOn(line, to - 2, to),
-      supportOn(line, to + 1, to + 2),
-      supportOn(line, to + 1, to + 6),
-      changeAt(innerFlank, to),
-      changeAt(outerFlank, to),
-    ],
-  ];
-
+  const first = endAt(line, innerFlank, outerFlank, from, true);
+  const last = endAt(line, innerFlank, outerFlank, to, false);
   const third = Math.ceil((to - from) / 3);
-  pushInOrder(features, supportOn(line, from, from + third), supportOn(line, to - third, to));
-  ends[0].forEach((value, index) => pushInOrder(features, value, ends[1][index]));
-
-  const place = (line.offset + (line.slope * (from + to) * STATION_GAP) / 2 + 0.5) / breadth;
-  const margin = Math.max(0, leading ? place : 1 - place);
-  const lighter = seen > 0 ? inner.mean[0] - outer.mean[0] : 0;
-  features.push(
-    supportOn(line, firstSeen, firstSeen + seen),
-    lighter / (Math.abs(lighter) + 0.05),
-    line.isFrame ? 1 : 0,
-    ((to - from) * STATION_GAP) / length,
-    2 * margin,
-    margin / (margin + 0.03),
-    Math.sqrt(Math.abs(line.slope)),
-  );
-  return { features, line, inView: seen > 0, inner, outer, ends, borders: rivals.slice(-2) };
+  const across = (line.offset + (line.slope * (from + to) * STATION_GAP) / 2 + 0.5) / breadth;
+  const margin = Math.max(0, leading ? across : 1 - across);
+  const lighter = seen > 0 ? inner.mean[FLANK.light] - outer.mean[FLANK.light] : 0;
+  const stretch = blankFeatures(STRETCH.count);
+  noteRivals(stretch, axis, line, leading ? -1 : 1, from, to);
+  noteBoth(stretch, STRETCH.leastThird, supportOn(line, from, from + third), supportOn(line, to - third, to));
+  noteBoth(stretch, STRETCH.leastAtCorner, first.support, last.support);
+  noteBoth(stretch, STRETCH.leastRunOn, first.runOn, last.runOn);
+  noteBoth(stretch, STRETCH.leastLongRunOn, first.longRunOn, last.longRunOn);
+  noteBoth(stretch, STRETCH.leastInnerChange, first.innerChange, last.innerChange);
+  noteBoth(stretch, STRETCH.leastOuterChange, first.outerChange, last.outerChange);
+  stretch[STRETCH.support] = supportOn(line, firstSeen, firstSeen + seen);
+  stretch[STRETCH.weakestSpot] = weakestSpot(line, firstSeen, firstSeen + seen);
+  stretch[STRETCH.lighterInside] = lighter / (Math.abs(lighter) + 0.05);
+  stretch[STRETCH.isFrame] = line.isFrame ? 1 : 0;
+  stretch[STRETCH.length] = ((to - from) * STATION_GAP) / length;
+  stretch[STRETCH.margin] = 2 * margin;
+  stretch[STRETCH.hasMargin] = margin / (margin + 0.03);
+  stretch[STRETCH.slant] = Math.sqrt(Math.abs(line.slope));
+  return {
+    features: onEdge.concat(inner.mean, outer.mean, stretch),
+    place,
+    line,
+    from: firstSeen,
+    to: seen > 0 ? firstSeen + seen : to,
+    inView: seen > 0,
+    inner,
+    outer,
+    ends: [first, last],
+    borderOutside: stretch[STRETCH.borderOutside],
+    borderInside: stretch[STRETCH.borderInside],
+  };
 }
 
 /** Describes a side given its line and its two ends, reading each line and each stretch only once. */
 export function createSideReader(
   evidence: Evidence,
-): (side: number, pick: number, start: number, end: number) => Side {
+): (place: number, line: Line, start: number, end: number) => Side {
   'worklet';
-  const lineCues = new Map<Line, { edge: Float32Array; flanks: Flank[] }>();
-  const sides = new Map<number, Side>();
-  return (side, pick, start, end) => {
-    const axis = evidence.axes[side % 2];
+  const readings = new Map<Line, Reading>();
+  return (place, line, start, end) => {
+    let reading = readings.get(line);
+    if (!reading) {
+      const flanks = (place % 2 ? [3, 1] : [0, 2]).map((towards) => readFlank(evidence, towards, line));
+      readings.set(line, (reading = { edge: readEdge(evidence, place % 2, line), flanks, sides: new Map() }));
+    }
+    const axis = evidence.axes[place % 2];
     const stations = Math.floor(axis.edges.length / STATION_GAP);
-    const from = Math.max(0, Math.min(stations - 1, Math.round((Math.min(start, end) + 1) / STATION_GAP)));
-    const to = Math.max(from + 1, Math.min(stations, Math.round((Math.max(start, end) - 1) / STATION_GAP)));
-    const key = (((side * 64 + pick) * 128 + from) * 128 + to) | 0;
-    const known = sides.get(key);
-    if (known) return known;
-    const line = axis.lines[pick];
-    const cues = lineCues.get(line) ?? {
-      edge: readEdge(evidence, side % 2, line),
-      flanks: (side % 2 ? [3, 1] : [0, 2]).map((towards) => readFlank(evidence, towards, line)),
-    };
-    const described = describeSide(axis, side, line, cues, from | 0, to | 0);
-    lineCues.set(line, cues);
-    sides.set(key, described);
-    return described;
+    const from =
+      Math.max(0, Math.min(stations - 1, Math.round((Math.min(start, end) + 1) / STATION_GAP))) | 0;
+    const to =
+      Math.max(from + 1, Math.min(stations, Math.round((Math.max(start, end) - 1) / STATION_GAP))) | 0;
+    const key = (place * 128 + from) * 128 + to;
+    let side = reading.sides.get(key);
+    if (!side) reading.sides.set(key, (side = describeSide(axis, place, line, reading, from, to)));
+    return side;
   };
 }

@@ -1,5 +1,6 @@
 import { capped, type Size } from '../../base/geometry';
 import type { Pixels } from '../skia';
+import type { Window } from './window';
 
 /** A small copy of the photo, as lightness (0 to 1020) and two colour differences on the same scale. */
 export interface SmallPhoto extends Size {
@@ -9,6 +10,14 @@ export interface SmallPhoto extends Size {
 }
 
 export const COARSENESS = 3;
+const SMALLEST_SIDE = 24;
+
+/** False where the small copy would be too narrow to hold a sheet. */
+export function isSearchable(size: Size, longSide: number): boolean {
+  'worklet';
+  const { width, height } = capped(size, longSide);
+  return Math.min(width, height) >= SMALLEST_SIDE;
+}
 
 function blankPhoto({ width, height }: Size): SmallPhoto {
   'worklet';
@@ -23,17 +32,21 @@ function blankPhoto({ width, height }: Size): SmallPhoto {
 }
 
 /** Each pixel is the mean of four of the photo's, so the cost doesn't grow with the photo. */
-export function makeSmallPhoto({ data, width, height }: Pixels, longSide: number): SmallPhoto {
+export function makeSmallPhoto(
+  { data, width, height }: Pixels,
+  window: Window,
+  longSide: number,
+): SmallPhoto {
   'worklet';
-  const small = blankPhoto(capped({ width, height }, longSide));
+  const small = blankPhoto(capped(window, longSide));
   const { light, red, yellow, width: columns, height: rows } = small;
   const aligned = data.byteOffset % 4 === 0 ? data : new Uint8Array(data);
   const words = new Int32Array(aligned.buffer, aligned.byteOffset, width * height);
-  const lefts = new Int32Array(columns).map((_, x) => ((x + 0.25) * width) / columns);
-  const rights = new Int32Array(columns).map((_, x) => ((x + 0.75) * width) / columns);
+  const lefts = new Int32Array(columns).map((_, x) => window.left + ((x + 0.25) * window.width) / columns);
+  const rights = new Int32Array(columns).map((_, x) => window.left + ((x + 0.75) * window.width) / columns);
   for (let y = 0, at = 0; y < rows; y++) {
-    const upper = ((((y + 0.25) * height) / rows) | 0) * width;
-    const lower = ((((y + 0.75) * height) / rows) | 0) * width;
+    const upper = ((window.top + ((y + 0.25) * window.height) / rows) | 0) * width;
+    const lower = ((window.top + ((y + 0.75) * window.height) / rows) | 0) * width;
     for (let x = 0; x < columns; x++, at++) {
       const left = lefts[x];
       const right = rights[x];

@@ -2,8 +2,13 @@ import { distance, scaleQuad, type Point, type Quad } from '../../base/geometry'
 import type { Pixels } from '../skia';
 
 const STATIONS = 36;
-/** How far from a side its real edge may be, as a share of the sheet's diagonal. */
-const REACH = 0.028;
+/** How far from a side its real edge may be, as a share of the sheet's diagonal: because it is bent, or has moved. */
+const REACH = { bent: 0.028, moved: 0.05 };
+/** A stronger edge beside a bent side is its cover or its shadow, so it counts for no more than the side's own. */
+const OWN_CONTRAST = 0.5;
+const CAP = 1;
+/** What an edge counts for that darkens where the side itself lightens, or the other way round. */
+const WRONG_WAY = 0.4;
 /** What a path pays for leaving the straight side by the whole reach. Inwards risks the art, and costs more. */
 const INWARD_COST = 0.4;
 const OUTWARD_COST = 0.35;
@@ -13,7 +18,7 @@ const END_SHARE = 0.3;
 /** Beyond the photo there is no evidence either way. */
 const UNSEEN = 0.3;
 
-/** The contrast across a side at each station, from `reach` pixels inside it to `reach` outside. */
+/** The contrast across a side at each station, from `reach` pixels inside it to `reach` outside. Darkening is negative. */
 function readContrasts({ data, width, height }: Pixels, from: Point, to: Point, reach: number): Float32Array {
   'worklet';
   const length = distance(from, to);
@@ -24,7 +29,7 @@ function readContrasts({ data, width, height }: Pixels, from: Point, to: Point, 
   const beside = 4 * (besideY * width + besideX);
   const [marginX, marginY] = [Math.abs(besideX), Math.abs(besideY)];
   const span = 2 * reach + 1;
-  const contrasts = new Float32Array(STATIONS * span).fill(-1);
+  const contrasts = new Float32Array(STATIONS * span).fill(NaN);
   const colours = new Int16Array(3 * (span + 2));
   for (let station = 0; station < STATIONS; station++) {
     const share = (station + 0.5) / STATIONS;
@@ -41,9 +46,30 @@ function readContrasts({ data, width, height }: Pixels, from: Point, to: Point, 
       const green = colours[slot + 1] - colours[slot - 5];
       const blue = colours[slot + 2] - colours[slot - 4];
       const change = Math.abs(red + green + blue) / 3 + Math.abs(red - green) + Math.abs(green - blue);
-      contrasts[station * span + step - 2] = change / (change + 90);
+      contrasts[station * span + step - 2] = (red + green + blue < 0 ? -change : change) / (change + 90);
     }
   }
+  return contrasts;
+}
+
+/** How much each contrast looks like the side's own edge. */
+function asOwnEdge(contrasts: Float32Array, reach: number): Float32Array {
+  'worklet';
+  const onSide: number[] = [];
+  for (let at = reach; at < contrasts.length; at += 2 * reach + 1) {
+    let strongest = contrasts[at];
+    for (let near = at - 2; near <= at + 2; near++)
+      if (Math.abs(contrasts[near]) > Math.abs(strongest)) strongest = contrasts[near];
+    if (!Number.isNaN(strongest)) onSide.push(strongest);
+  }
+  const strengths = onSide.map(Math.abs).sort((a, b) => a - b);
+  const most = CAP * (strengths[Math.floor(OWN_CONTRAST * strengths.length)] ?? 1);
+  const way =
+    onSide.reduce((sum, contrast) => sum + contrast, 0) /
+    strengths.reduce((sum, strength) => sum + strength, 1e-6);
+  const discount = 1 - (1 - WRONG_WAY) * way * way;
+  for (let at = 0; at < contrasts.length; at++)
+    contrasts[at] = Math.min(most, Math.abs(contrasts[at])) * (contrasts[at] * way < 0 ? discount : 1);
   return contrasts;
 }
 
@@ -64,7 +90,7 @@ function bestPath(contrasts: Float32Array, reach: number, stationGap: number): n
       cameFrom[at] = place + move;
     }
     const straying = ((place - reach) * (place < reach ? -INWARD_COST : OUTWARD_COST)) / reach;
-    totals[at + span] = best + (contrasts[at] < 0 ? UNSEEN : contrasts[at]) - straying;
+    totals[at + span] = best + (contrasts[at] >= 0 ? contrasts[at] : UNSEEN) - straying;
   }
   const last = totals.subarray(-span);
   const path = [last.indexOf(Math.max(...last))];
@@ -100,15 +126,14 @@ function offsetAtEnd(offsets: number[], weights: number[], end: number, reach: n
 }
 
 /** How far each end of a side must move to sit on the real edge. */
-function traceSide(pixels: Pixels, from: Point, to: Point, reach: number): Point[] {
+function traceSide(pixels: Pixels, from: Point, to: Point, reach: number, why: keyof typeof REACH): Point[] {
   'worklet';
   const length = distance(from, to);
-  const contrasts = readContrasts(pixels, from, to, reach);
+  const signed = readContrasts(pixels, from, to, reach);
+  const contrasts = why === 'bent' ? asOwnEdge(signed, reach) : signed.map(Math.abs);
   const path = bestPath(contrasts, reach, length / STATIONS);
   const offsets = path.map((place) => place - reach);
-  const weights = path.map(
-    (place, station) => 0.03 + Math.max(0, contrasts[station * (2 * reach + 1) + place]),
-  );
+  const weights = path.map((place, station) => 0.03 + (contrasts[station * (2 * reach + 1) + place] || 0));
   return [0, 1].map((end) => {
     const out = offsetAtEnd(offsets, weights, end, reach) / length;
     return { x: (to.y - from.y) * out, y: (from.x - to.x) * out };
@@ -116,13 +141,13 @@ function traceSide(pixels: Pixels, from: Point, to: Point, reach: number): Point
 }
 
 /** Follows each side's real edge, which curled paper bends, and moves the corners to where the edges meet. */
-export function traceOutline(pixels: Pixels, quad: Quad, isFrame: boolean[]): Quad {
+export function traceOutline(pixels: Pixels, quad: Quad, isFrame: boolean[], why: keyof typeof REACH): Quad {
   'worklet';
   const corners = scaleQuad(quad, pixels);
-  const reach = Math.max(3, Math.round(REACH * distance(corners[0], corners[2])));
+  const reach = Math.max(3, Math.round(REACH[why] * distance(corners[0], corners[2])));
   const still = { x: 0, y: 0 };
   const moves = corners.map((from, side) =>
-    isFrame[side] ? [still, still] : traceSide(pixels, from, corners[(side + 1) % 4], reach),
+    isFrame[side] ? [still, still] : traceSide(pixels, from, corners[(side + 1) % 4], reach, why),
   );
   return corners.map(({ x, y }, side) => {
     const [leaving, arriving] = [moves[side][0], moves[(side + 3) % 4][1]];
