@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColourChoice } from '@/core/base/colour';
-import type { Recipe } from '@/core/base/recipe';
+import { cropKeyOf, lookOf, type Recipe } from '@/core/base/recipe';
 import { counted } from '@/core/base/words';
 import { setColour, sharedColour } from '@/core/pictures/colour';
 import { recipeOf } from '@/core/pictures/picture-maker';
+import { useLatestResult } from '@/hooks/latest-result';
 import { usePegline, useRecords } from '@/hooks/pegline';
+import { useServices } from '@/hooks/services';
 
 import { Button, IconButton } from '../ui/button';
 import { Notice } from '../ui/notice';
@@ -17,11 +19,11 @@ import { useReportError } from '../use-action';
 import { describeChoice } from './choices';
 import { ColourOptions } from './colour-options';
 import { HoldToCompare } from './hold-to-compare';
-import { useColourPreviews } from './use-colour-previews';
 
 interface ChooserProps {
   /** The piece that the choices are shown on. A photo that is still being read has none. */
   recipe: Recipe | undefined;
+  pieceId?: string;
   /** Null where several pieces differ. */
   chosen: ColourChoice | null;
   onChoose(choice: ColourChoice): void;
@@ -29,18 +31,24 @@ interface ChooserProps {
   children?: ReactNode;
 }
 
-function Chooser({ recipe, chosen, onChoose, onClose, children }: ChooserProps): ReactNode {
-  const { previews, failed } = useColourPreviews(recipe);
+function Chooser({ recipe, pieceId, chosen, onChoose, onClose, children }: ChooserProps): ReactNode {
+  const { files, pixels } = useServices();
+  const { result: previews, failure } = useLatestResult(
+    recipe && `${cropKeyOf({ ...recipe, colour: 'asShot' })} ${recipe.rotation}`,
+    async () =>
+      recipe &&
+      pixels.run('previewColours', { ...lookOf(recipe), original: await files.read(recipe.originalPath) }),
+  );
   return (
     <Sheet title="Colour" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       {children}
-      {failed ? (
+      {failure ? (
         <Notice
           tone="error"
           message="This piece’s original photo can’t be read, so its colour can’t change for now."
         />
       ) : (
-        <HoldToCompare previews={previews} choice={chosen ?? recipe?.colour ?? 'auto'} />
+        <HoldToCompare pieceId={pieceId} previews={previews} choice={chosen ?? recipe?.colour ?? 'auto'} />
       )}
       <ColourOptions previews={previews} chosen={chosen} onChoose={onChoose} />
       <Text variant="small" color="secondary" centred aria-live="polite" style={styles.words}>
@@ -62,6 +70,7 @@ function PiecesChooser({ ids, onClose }: { ids: string[]; onClose(): void }): Re
   return (
     <Chooser
       recipe={recipe}
+      pieceId={ids[shown]}
       chosen={chosen}
       onChoose={(colour) => setColour(pegline, ids, colour).catch(reportError)}
       onClose={onClose}

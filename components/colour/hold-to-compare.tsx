@@ -6,10 +6,12 @@ import type { ColourChoice } from '@/core/base/colour';
 import type { ColourPreviews } from '@/core/pixels/light/jobs';
 import { themedStyles, useColors } from '@/hooks/theme';
 
+import { ArtPicture } from '../art/art-picture';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { COLOUR_NAMES } from './choices';
 import { PreviewPicture } from './preview-picture';
+import { Room } from './room';
 
 /** The picture gets the height that the rest of the sheet leaves, within these bounds. */
 const HEIGHT = { others: 480, least: 150, most: 420 };
@@ -17,10 +19,12 @@ const HEIGHT = { others: 480, least: 150, most: 420 };
 interface Props {
   previews: ColourPreviews | undefined;
   choice: ColourChoice;
+  /** The piece whose present picture stands in until the previews are made. */
+  pieceId?: string;
 }
 
 /** The piece, large. While it is held it shows as shot, or under Auto if As shot is the choice. */
-export function HoldToCompare({ previews, choice }: Props): ReactNode {
+export function HoldToCompare({ previews, choice, pieceId }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [held, setHeld] = useState(false);
@@ -29,7 +33,13 @@ export function HoldToCompare({ previews, choice }: Props): ReactNode {
   if (!previews) {
     return (
       <View style={[styles.mount, { height }]}>
-        <ActivityIndicator aria-label="Looking at the light" color={colors.accent} />
+        <Room>{(room) => !!pieceId && <ArtPicture id={pieceId} box={room} />}</Room>
+        <View style={styles.hint}>
+          <ActivityIndicator aria-hidden color={colors.accent} />
+          <Text variant="meta" color="secondary">
+            Looking at the light…
+          </Text>
+        </View>
       </View>
     );
   }
@@ -63,5 +73,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.inset,
   },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  hint: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

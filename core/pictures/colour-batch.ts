@@ -19,8 +19,9 @@ function shareTable(one: LightReport, other: LightReport): boolean {
   return sameHue(a, b) && Math.abs(a[0] - b[0]) < SAME_EXPOSURE;
 }
 
-/** How white paper looked on a sheet's neighbours, if they show it. */
+/** How white paper looked on a sheet's neighbours, if they show it and the sheet isn't sure of its own. */
 export function hintFrom(report: LightReport, neighbours: LightReport[]): LightHint | null {
+  if (report.white && !report.unsure) return null;
   const whites = neighbours.flatMap((other) =>
     other.white && shareTable(report, other) ? [{ ...other, tone: toneOf(other.white) }] : [],
   );
@@ -30,14 +31,14 @@ export function hintFrom(report: LightReport, neighbours: LightReport[]): LightH
   return sortBy(trusted, ({ tone: [, warmth] }) => warmth)[trusted.length >> 1]?.white ?? null;
 }
 
-/** A sheet that is sure of its own white needs no hint, and a hint once given stays, so no card keeps changing. */
+/** A hint once given stays, so no card keeps changing. */
 function newHints({ drafts, pictures }: Snapshot): { id: string; lightHint: LightHint }[] {
   const measured = sortBy([...drafts.values()], 'position').flatMap((draft) => {
     const report = pictures.get(draft.id)?.light;
     return report && draft.source === 'scan' && !draft.binned ? [{ draft, report }] : [];
   });
   return measured.flatMap(({ draft, report }, index) => {
-    if (draft.lightHint || draft.colourChosen || (report.white && !report.unsure)) return [];
+    if (draft.lightHint || draft.colourChosen) return [];
     const near = measured.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
     const lightHint = hintFrom(
       report,

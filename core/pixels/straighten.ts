@@ -62,6 +62,7 @@ function flatten(scope: SkiaScope, sheet: Sheet, { rotation, longSide, light }: 
   const beyond = beyondPhoto(sheet);
   const isInView = (cell: Cell): boolean => !cell.some((point) => beyond[point]);
   const dodge = light?.dodge && laidOnSheet(scope, light.dodge, sheet);
+  const lift = light?.lift && scope.own(scope.skia.Shader.MakeColor(Float32Array.of(...light.lift, 1)));
   const blank = light && beyond.includes(true) ? laidOnSheet(scope, light.blank, sheet) : null;
   const blend = (mode: number, base: SkShader, layer: SkShader | null | undefined): SkShader =>
     layer ? scope.skia.Shader.MakeBlend(mode, scope.own(base), layer) : base;
@@ -80,7 +81,8 @@ function flatten(scope: SkiaScope, sheet: Sheet, { rotation, longSide, light }: 
       const cells = cellsOf(mesh).filter((cell) => isInView(cell) === inView);
       if (cells.length === 0) return;
       const seen = inView ? sample(source) : blend(BLEND.under, withinPhoto(sample(source)), blank);
-      drawMesh(scope, canvas, blend(BLEND.dodge, seen, dodge), { ...mesh, to }, cells);
+      const corrected = blend(BLEND.screen, blend(BLEND.dodge, seen, dodge), lift);
+      drawMesh(scope, canvas, corrected, { ...mesh, to }, cells);
     });
   };
   return source === photo
@@ -109,7 +111,7 @@ export function asLit(scope: SkiaScope, sheet: Sheet): LitSheet {
 export function lightOn(
   scope: SkiaScope,
   sheet: Sheet,
-  look: Pick<Look, 'colour' | 'lightHint'>,
+  look: Pick<Look, 'colour' | 'lightHint' | 'cutOut'>,
 ): Light | null {
   'worklet';
   const needed = look.colour !== 'asShot' || (!sheet.cutOut && beyondPhoto(sheet).includes(true));

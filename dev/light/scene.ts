@@ -9,6 +9,7 @@ import { toLinear, toSrgb } from './colour-error';
 import { LIGHTS, type Lighting, type LightName } from './lights';
 import { drawSheet, SHEET, type KnownSheet, type SheetName } from './sheets';
 
+export const JPEG_QUALITY = 92;
 const TABLE_MARGIN = 80;
 /** The sensor's noise reaches this many sRGB steps either way. */
 const NOISE = 2.5;
@@ -72,5 +73,5 @@ export function photograph({ sheet, light, table, seed = '' }: Setting): LitScen
     x: (margin + x * SHEET.width) / width,
     y: (margin + y * SHEET.height) / height,
   })) as Quad;
-  return { photo: new Uint8Array(canvas.encodeSync('jpeg', 92)), corners, truth };
+  return { photo: new Uint8Array(canvas.encodeSync('jpeg', JPEG_QUALITY)), corners, truth };
 }

@@ -1,5 +1,5 @@
 import type { Pixels } from '../skia';
-import { bestAround, innerSides, stepsOf, type Grid } from './grid';
+import { bestAround, type Grid } from './grid';
 import { newTones, toneOf, type Tones } from './tone';
 
 /** A cell is this many pixels each way. */
@@ -24,15 +24,15 @@ const MIDDLE = (CELL - 1) / 2;
 /** The sum, over a cell, of the squared distance from its middle along one axis. */
 const SPREAD = (AREA * (AREA - 1)) / 12;
 
-/** The least step in level, warmth and tint that is an edge. */
-const LEAST_EDGE = [0.03, 0.04, 0.03];
-/** An edge is this many times as steep as the slopes either side of it together. A soft shadow's never is. */
-const EDGE_STEEPNESS = 3.5;
+/** The first pixel of a cell along one axis. Where the sheet isn't a whole number of cells, a few pixels are skipped. */
+export function cellStart(index: number, cells: number, pixels: number): number {
+  'worklet';
+  return Math.floor((index * pixels) / cells);
+}
 
-/** Reads a sheet whose sides are whole numbers of cells. */
 export function readCells({ data, width, height }: Pixels): Cells {
   'worklet';
-  const grid = { columns: width / CELL, rows: height / CELL };
+  const grid = { columns: Math.floor(width / CELL), rows: Math.floor(height / CELL) };
   const count = grid.columns * grid.rows;
   const tones = newTones(count);
   const grain = new Float32Array(count);
@@ -40,7 +40,8 @@ export function readCells({ data, width, height }: Pixels): Cells {
   const itself = new Int32Array(count);
   for (let cell = 0; cell < count; cell++) {
     itself[cell] = cell;
-    const first = 4 * CELL * (Math.floor(cell / grid.columns) * width + (cell % grid.columns));
+    const top = cellStart(Math.floor(cell / grid.columns), grid.rows, height);
+    const first = 4 * (top * width + cellStart(cell % grid.columns, grid.columns, width));
     let sum = 0,
       squares = 0,
       across = 0,
@@ -92,38 +93,4 @@ export function readCells({ data, width, height }: Pixels): Cells {
     grainNear: picked(grain, bestAround(grid, grain, 1, itself)),
     seen,
   };
-}
-
-/** For each cell, the sides across which the ground carries on without an edge. */
-export function smoothSides(cells: Cells): Uint8Array {
-  'worklet';
-  const inner = innerSides(cells);
-  const smooth = inner.slice();
-  stepsOf(cells)
-    .slice(0, 2)
-    .forEach((step, side) => {
-      const ahead = 1 << side;
-      const behind = 4 << side;
-      const cut = (cell: number): void => {
-        smooth[cell] &= ~ahead;
-        smooth[cell + step] &= ~behind;
-      };
-      cells.ground.forEach((values, part) => {
-        const least = LEAST_EDGE[part];
-        // An edge may fall inside a cell, so its step is taken from the cell before to the cell after.
-        for (let cell = 0; cell < inner.length; cell++) {
-          const from = inner[cell] & behind ? cell - step : cell;
-          const to = inner[cell] & ahead ? cell + step : cell;
-          const rise = values[to] - values[from];
-          if (rise < least && rise > -least) continue;
-          const before = inner[from] & behind ? (values[from] - values[from - step]) / rise : 0;
-          const after = inner[to] & ahead ? (values[to + step] - values[to]) / rise : 0;
-          const slopes = Math.max(0, before) + Math.max(0, after);
-          if (Math.abs(rise) * (1 - EDGE_STEEPNESS * slopes) < least && Math.abs(rise) < 10 * least) continue;
-          if ((values[cell] - values[from]) / rise > 0.25) cut(from);
-          if ((values[to] - values[cell]) / rise > 0.25) cut(cell);
-        }
-      });
-    });
-  return smooth;
 }

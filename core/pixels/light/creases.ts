@@ -11,13 +11,13 @@ const REACH = 3;
 const SYMMETRY = 0.08;
 const NEAREST_SIDE = 0.22;
 
-/** For each cell on a fold, its share of that fold's length. A fold runs dead straight from side to side. */
+/** Marks the cells along each fold, so that those on one side add up to 1 or more. A fold runs dead straight from side to side. */
 export function findCreases({ columns, rows, ground, tinted, seen }: Shade): Float32Array {
   'worklet';
   const level = ground[0];
   const creases = new Float32Array(level.length);
   const search = (breadth: number, length: number, across: number, along: number): void => {
-    const found: number[] = [];
+    const found: { at: number; bareLength: number }[] = [];
     for (
       let at = Math.ceil(NEAREST_SIDE * breadth);
       at >= REACH && at < (1 - NEAREST_SIDE) * breadth - 1;
@@ -31,12 +31,15 @@ export function findCreases({ columns, rows, ground, tinted, seen }: Shade): Flo
           bends.push(level[before] + level[after] - 2 * level[cell]);
       }
       const bend = Math.max(quantile(bends, 1 - AGREEING), -quantile(bends, AGREEING));
-      if (bends.length > LINES / 3 && bend > BEND.least && bend < BEND.most) found.push(at);
+      if (bends.length > LINES / 4 && bend > BEND.least && bend < BEND.most)
+        found.push({ at, bareLength: (length * bends.length) / LINES });
     }
-    for (const at of found.filter((one) =>
-      found.some((other) => Math.abs((one + other + 1) / breadth - 1) < SYMMETRY),
-    ))
-      for (let step = 0; step < length; step++) creases[at * across + step * along] = 1 / length;
+    found.forEach(({ at, bareLength }) => {
+      if (!found.some((other) => Math.abs((at + other.at + 1) / breadth - 1) < SYMMETRY)) return;
+      for (let line = at - 1; line <= at + 1; line++)
+        for (let step = 0; step < length; step++)
+          creases[line * across + step * along] = 1 / (2 * bareLength);
+    });
   };
   search(columns, rows, 1, columns);
   search(rows, columns, columns, 1);

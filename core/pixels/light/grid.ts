@@ -34,12 +34,18 @@ export function cellsWhere({ columns, rows }: Grid, test: (cell: number) => bool
   return cells;
 }
 
+export function maskOf({ columns, rows }: Grid, cells: number[]): Uint8Array {
+  'worklet';
+  const mask = new Uint8Array(columns * rows);
+  for (let at = 0; at < cells.length; at++) mask[cells[at]] = 1;
+  return mask;
+}
+
 /** Splits cells into the groups that hang together across their `open` sides. */
 export function regionsOf(grid: Grid, cells: number[], open: Uint8Array): number[][] {
   'worklet';
   const steps = stepsOf(grid);
-  const waiting = new Uint8Array(open.length);
-  for (let at = 0; at < cells.length; at++) waiting[cells[at]] = 1;
+  const waiting = maskOf(grid, cells);
   const regions: number[][] = [];
   for (let at = 0; at < cells.length; at++) {
     if (!waiting[cells[at]]) continue;

@@ -1,69 +1,78 @@
 import type { Rgb } from '../../base/colour';
 import type { Pixels } from '../skia';
-import { CELL } from './cells';
-import { cellsWhere } from './grid';
+import { cellStart } from './cells';
 import { dodgeValue } from './maps';
 import type { Survey } from './survey';
 import { colourOf, toneAt } from './tone';
 
 /** Where the light changes by more than this across two cells, cells are too coarse and would leave a line. */
-const STEEP = 0.06;
-const FEWEST_CELLS = 16;
+const STEEP = 0.09;
 /** Full light and full shade are taken from this many cells either side. */
 const REACH = 2;
 /** A pixel's light is the median of those this far along the edge, so that a mark which crosses it is kept. */
 const ALONG = [-6, -3, 0, 3, 6];
+const FEWEST_CELLS = 60;
 
-function slopeAt({ blank, inner, columns }: Survey, cell: number): [x: number, y: number] {
+/** A cell on the edge of a shadow, the way to the light, and the cells on either side. */
+export interface EdgeCell {
+  column: number;
+  row: number;
+  towardsX: number;
+  towardsY: number;
+  lit: number;
+  dark: number;
+}
+
+function within(value: number, size: number): number {
   'worklet';
-  const level = blank[0];
-  const sides = inner[cell];
-  return [
-    level[sides & 1 ? cell + 1 : cell] - level[sides & 4 ? cell - 1 : cell],
-    level[sides & 2 ? cell + columns : cell] - level[sides & 8 ? cell - columns : cell],
-  ];
+  return value < 0 ? 0 : value > size - 1 ? size - 1 : Math.round(value);
 }
 
 /** The cells on the edge of a hard shadow or a fold, if there are enough to matter. */
-export function hardEdgeCells(survey: Survey): number[] {
+export function findHardEdges({ blank, ground, inner, columns, rows }: Survey): EdgeCell[] {
   'worklet';
-  const steep = cellsWhere(survey, (cell) => {
-    const slope = slopeAt(survey, cell);
-    return slope[0] * slope[0] + slope[1] * slope[1] > STEEP * STEEP;
-  });
-  return steep.length < FEWEST_CELLS ? [] : steep;
+  const level = blank[0];
+  const edges: EdgeCell[] = [];
+  for (let cell = 0; cell < level.length; cell++) {
+    const sides = inner[cell];
+    const across = level[sides & 1 ? cell + 1 : cell] - level[sides & 4 ? cell - 1 : cell];
+    const down = level[sides & 2 ? cell + columns : cell] - level[sides & 8 ? cell - columns : cell];
+    if (across * across + down * down < STEEP * STEEP) continue;
+    const column = cell % columns;
+    const row = (cell - column) / columns;
+    const towardsX = across / Math.hypot(across, down);
+    const towardsY = down / Math.hypot(across, down);
+    const lit = within(row + REACH * towardsY, rows) * columns + within(column + REACH * towardsX, columns);
+    const dark = within(row - REACH * towardsY, rows) * columns + within(column - REACH * towardsX, columns);
+    const step = level[lit] - level[dark];
+    // Where paint begins here too, the pixels don't tell the light.
+    if (step > STEEP && Math.abs(ground[0][lit] - ground[0][dark] - step) < step / 3)
+      edges.push({ column, row, towardsX, towardsY, lit, dark });
+  }
+  return edges.length < FEWEST_CELLS ? [] : edges;
 }
 
 /** Redraws those cells pixel by pixel, in a dodge of the sheet's own size. */
 export function traceHardEdges(
   survey: Survey,
-  cells: number[],
+  edges: EdgeCell[],
   sheet: Pixels,
   dodge: Pixels,
   target: Rgb,
 ): void {
   'worklet';
-  const { columns, rows, ground, blank, paper } = survey;
+  const { columns, rows, ground, paper } = survey;
   const { data, width, height } = sheet;
-  const within = (value: number, size: number): number => Math.min(size - 1, Math.max(0, Math.round(value)));
   const brightness = (cell: number): number =>
     colourOf(toneAt(ground, cell)).reduce((sum, value) => sum + value);
   const samples = ALONG.slice();
-  for (const cell of cells) {
-    const column = cell % columns;
-    const row = (cell - column) / columns;
-    const slope = slopeAt(survey, cell);
-    const towardsX = slope[0] / Math.hypot(slope[0], slope[1]);
-    const towardsY = slope[1] / Math.hypot(slope[0], slope[1]);
-    const lit = within(row + REACH * towardsY, rows) * columns + within(column + REACH * towardsX, columns);
-    const dark = within(row - REACH * towardsY, rows) * columns + within(column - REACH * towardsX, columns);
-    const step = blank[0][lit] - blank[0][dark];
-    // Where paint begins here too, the pixels don't tell the light.
-    if (step < STEEP || Math.abs(ground[0][lit] - ground[0][dark] - step) > step / 3) continue;
+  for (const { column, row, towardsX, towardsY, lit, dark } of edges) {
     const least = brightness(dark);
     const span = Math.max(1, brightness(lit) - least);
-    for (let y = row * CELL; y < (row + 1) * CELL; y++) {
-      for (let x = column * CELL; x < (column + 1) * CELL; x++) {
+    const right = cellStart(column + 1, columns, width);
+    const bottom = cellStart(row + 1, rows, height);
+    for (let y = cellStart(row, rows, height); y < bottom; y++) {
+      for (let x = cellStart(column, columns, width); x < right; x++) {
         for (let count = 0; count < ALONG.length; count++) {
           const at =
             4 *

@@ -1,15 +1,19 @@
-import type { ColourChoice } from '../../base/colour';
+import { COLOUR_CHOICES, type ColourChoice } from '../../base/colour';
 import type { Size } from '../../base/geometry';
 import type { Look } from '../../base/recipe';
-import { cornersOf } from '../resample';
+import { cornersOf, sketch } from '../resample';
 import { sheetIn, smallCopy } from '../sheet';
-import { decode, sizeOf, withScope, type SkiaApi } from '../skia';
+import { decode, sizeOf, toDataUri, withScope, type Pixels, type SkiaApi } from '../skia';
 import { asLit, straighten } from '../straighten';
-import { measureLight } from './measure';
+import { studyLight } from './measure';
+import { quantile } from './tone';
 
 const PREVIEW_LONG_SIDE = 720;
 const PREVIEW_QUALITY = 88;
-const FORMAT_JPEG = 3;
+/** Two pictures look alike if, at this size, nearly all their values are within this many steps. */
+const ALIKE = { size: { width: 24, height: 24 }, share: 0.98, steps: 4 };
+/** A picture looks dim if this share of its dodge is stronger than this, which is a gain of an eighth. */
+const DIM = { share: 0.2, dodge: 28 };
 
 export interface ColourPreviews extends Size {
   /** A data URI for each choice. Choices that come out alike share one. */
@@ -17,40 +21,55 @@ export interface ColourPreviews extends Size {
   unsure: boolean;
 }
 
+function lookAlike(one: Pixels, other: Pixels): boolean {
+  'worklet';
+  return (
+    quantile(
+      one.data.map((value, at) => Math.abs(value - other.data[at])),
+      ALIKE.share,
+    ) <= ALIKE.steps
+  );
+}
+
 /** An original → the piece under each choice of colour, small. */
 function previewColours(skia: SkiaApi, input: Look & { original: Uint8Array }): ColourPreviews {
   'worklet';
   return withScope(skia, (scope) => {
     const whole = sheetIn(scope, decode(scope, input.original), input);
-    const lit = asLit(scope, whole);
+    const lightUnder = studyLight(scope, asLit(scope, whole), input);
     const small = smallCopy(scope, whole, PREVIEW_LONG_SIDE);
-    const [auto, white, coloured, asShot] = (['auto', 'white', 'coloured', 'asShot'] as const).map(
-      (colour) => {
-        const light = measureLight(scope, lit, { ...input, colour });
-        const sheet = straighten(scope, small, {
-          rotation: input.rotation,
-          longSide: PREVIEW_LONG_SIDE,
-          light,
-        });
-        return {
-          ...sizeOf(sheet),
-          uri: `data:image/jpeg;base64,${sheet.encodeToBase64(FORMAT_JPEG, PREVIEW_QUALITY)}`,
-        };
-      },
-    );
-    const pictures = { auto: auto.uri, white: white.uri, coloured: coloured.uri, asShot: asShot.uri };
-    return { width: auto.width, height: auto.height, pictures, unsure: false };
+    const made = COLOUR_CHOICES.map((colour) => {
+      const light = lightUnder(colour);
+      const picture = straighten(scope, small, {
+        rotation: input.rotation,
+        longSide: PREVIEW_LONG_SIDE,
+        light,
+      });
+      return { colour, picture, glimpse: sketch(scope, picture, ALIKE.size), unsure: light.report.unsure };
+    });
+    const pictures = {} as ColourPreviews['pictures'];
+    made.forEach(({ colour, picture, glimpse }, index) => {
+      const twin = made.slice(0, index).find((earlier) => lookAlike(earlier.glimpse, glimpse));
+      pictures[colour] = twin ? pictures[twin.colour] : toDataUri(picture, PREVIEW_QUALITY);
+    });
+    return { ...sizeOf(made[0].picture), pictures, unsure: made[0].unsure };
   });
 }
 
-/** Whether Auto would make a finished picture clearly brighter or whiter. */
+/** Whether Auto is sure that a finished picture's paper is white, and would make it clearly more so. */
 function looksDim(skia: SkiaApi, { thumb }: { thumb: Uint8Array }): boolean {
   'worklet';
   return withScope(skia, (scope) => {
     const sheet = decode(scope, thumb);
     const lit = { photo: sheet, corners: cornersOf(sheet), sheet };
-    const { white } = measureLight(scope, lit, { colour: 'auto', lightHint: null }).report;
-    return !!white && Math.min(...white) < 225;
+    const { dodge, report } = studyLight(scope, lit, { lightHint: null, cutOut: null })('auto');
+    if (!dodge || !report.white || report.unsure) return false;
+    return (
+      quantile(
+        dodge.data.filter((_, at) => at % 4 < 3),
+        1 - DIM.share,
+      ) > DIM.dodge
+    );
   });
 }
 

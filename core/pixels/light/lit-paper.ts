@@ -1,5 +1,5 @@
 import type { Cells } from './cells';
-import { cellsWhere, regionsOf, type Grid } from './grid';
+import { cellsWhere, maskOf, regionsOf, type Grid } from './grid';
 import { medianToneAt, newTones, quantileAt, type Tones } from './tone';
 
 /** Children leave the margin bare more often than the middle. It is this many cells wide. */
@@ -115,8 +115,7 @@ function fitSurface(samples: Sample[], values: Float32Array, size: number): numb
 export function litPaper(cells: Cells, paper: number[]): Tones {
   'worklet';
   const { ground, columns, seen } = cells;
-  const isPaper = new Uint8Array(seen.length);
-  for (let at = 0; at < paper.length; at++) isPaper[paper[at]] = 1;
+  const isPaper = maskOf(cells, paper);
   const samples = cellsWhere(
     cells,
     (cell) => seen[cell] === 1 && ((cell % columns) + 5 * Math.floor(cell / columns)) % 13 === 0,

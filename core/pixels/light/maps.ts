@@ -1,13 +1,13 @@
 import type { Rgb } from '../../base/colour';
 import type { Pixels } from '../skia';
-import type { Grid } from './grid';
+import { ALL_SIDES, type Grid } from './grid';
 import type { Survey } from './survey';
 import { channelsOf, quantileAt, type Channels } from './tone';
 
 /** More would only show the sensor's noise. */
 const MOST_GAIN = 6;
 /** A sheet is right already if half its paper needs less gain than the first, and nearly all less than the second. */
-const SLIGHT_GAIN = { half: 1.03, nearlyAll: 1.075 };
+export const SLIGHT_GAIN = { half: 1.03, nearlyAll: 1.075 };
 
 /** The value of a colour dodge, which divides by one less itself, that takes `from` to `to`. */
 export function dodgeValue(from: number, to: number): number {
@@ -50,7 +50,7 @@ function headroomOf({ ground, paper, paint, tinted, inner, columns }: Survey, ta
   }
   // Held back only well inside the paint, so that no grey spills onto the paper round it.
   return over.map((value, cell) =>
-    value > 1 && inner[cell] === 15
+    value > 1 && inner[cell] === ALL_SIDES
       ? Math.min(value, over[cell - 1], over[cell + 1], over[cell - columns], over[cell + columns])
       : value,
   );

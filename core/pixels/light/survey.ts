@@ -26,7 +26,7 @@ export interface Survey extends Shade {
 }
 
 /** A cell that is darker than the ground by more than this lies under a thin mark. */
-const UNDER_A_MARK = 0.02;
+const UNDER_A_MARK = 0.025;
 const WELL_LIT = 0.9;
 
 export function surveySheet(cells: Cells, smooth: Uint8Array, likely: number[], around: Pixels): Survey {

@@ -18,16 +18,20 @@ const DEEPEST_BORDER = 0.3;
 /** Paper that has lost less than this is in full light. */
 const FULL_LIGHT = 0.035;
 /** The table in full light is taken from this many places each way. */
-const LIT_PLACES = 4;
+const LIT_PLACES = 12;
+/** Paper that lies further in than this many cells may be lit where the table beside it isn't, or the reverse. */
+const NEAR_RIM = 5;
 /** The share of the sheet's loss that the table shows: above the first it is shadow, and below the second, paint. */
 const SHARED = 0.45;
 const NOT_SHARED = 0.3;
 
 /** A place on the sheet's rim. */
 export interface Place {
+  side: number;
   cell: number;
   /** The first cell from there inwards that could be bare paper. */
   paper: number;
+  isNearRim: boolean;
   /** The table beside it, if that can be seen. */
   table: Tone | null;
 }
@@ -75,7 +79,13 @@ export function placesOf(shade: Shade, around: Pixels): Place[] {
         break;
       }
       const share = (along + 0.5) / length;
-      places.push({ cell, paper, table: tableAt(around, share, share, inwards) });
+      places.push({
+        side: inwards,
+        cell,
+        paper,
+        isNearRim: (paper - cell) / step <= NEAR_RIM,
+        table: tableAt(around, share, share, inwards),
+      });
     }
     return inwards === 0 || inwards === 3 ? places.reverse() : places;
   });
@@ -89,9 +99,11 @@ export function votesOf({ loss, lit, tinted, seen }: Shade, places: Place[]): Vo
   const gaps = places.map(({ cell, table }) =>
     table && table[0] > DARKEST_LEVEL ? toneLess(toneAt(lit, cell), table) : null,
   );
-  const inFullLight = places.flatMap(({ paper }, index) => {
+  const inFullLight = places.flatMap(({ paper, isNearRim }, index) => {
     const gap = gaps[index];
-    return gap && !tinted[paper] && Math.abs(loss[0][paper]) < FULL_LIGHT ? [{ index, gap }] : [];
+    return gap && isNearRim && !tinted[paper] && Math.abs(loss[0][paper]) < FULL_LIGHT
+      ? [{ index, gap }]
+      : [];
   });
   let passed = 0;
   let usualGap: Tone | null = null;
@@ -101,11 +113,12 @@ export function votesOf({ loss, lit, tinted, seen }: Shade, places: Place[]): Vo
     if (isLit) {
       passed++;
       usualGap = null;
-    } else if (inFullLight.length >= LIT_PLACES) {
+    } else if (inFullLight.length >= LIT_PLACES / 2) {
       usualGap ??= medianTone(
         Array.from(
           { length: 2 * LIT_PLACES },
-          (_, at) => inFullLight[(passed + at - LIT_PLACES + inFullLight.length) % inFullLight.length].gap,
+          (_, at) =>
+            inFullLight[(passed + at - LIT_PLACES + 2 * inFullLight.length) % inFullLight.length].gap,
         ),
       );
     }
@@ -117,6 +130,7 @@ export function votesOf({ loss, lit, tinted, seen }: Shade, places: Place[]): Vo
       const shared = tinted[cell]
         ? (onTable[1] * warmth + onTable[2] * tint) / (warmth * warmth + tint * tint)
         : onTable[0] / level;
+      if (shared <= SHARED && cell !== place.cell && !place.isNearRim) continue;
       votes.seen[cell]++;
       if (shared > SHARED) votes.shadow[cell]++;
       else if (Math.abs(shared) < NOT_SHARED) votes.paint[cell]++;
