@@ -1,46 +1,48 @@
-// Puts a known sheet through the app's own picture making.
-import { createCanvas, loadImage } from '@napi-rs/canvas';
-
+// Puts a known sheet through the app's own correction.
 import type { LightHint, LightReport } from '@/core/base/colour';
-import { UNTOUCHED, type Look } from '@/core/base/recipe';
+import { scaleQuad } from '@/core/base/geometry';
+import { UNTOUCHED } from '@/core/base/recipe';
 import { hintFrom } from '@/core/pictures/colour-batch';
+import { measureLight } from '@/core/pixels/light/measure';
+import { sketch } from '@/core/pixels/resample';
+import { sheetIn } from '@/core/pixels/sheet';
+import { decode, paint, sizeOf, withScope } from '@/core/pixels/skia';
+import { asLit, straighten } from '@/core/pixels/straighten';
 
-import { pixels } from '../node/pixels';
+import { nodeSkia } from '../node/pixels';
 import { colourError, type ColourError } from './colour-error';
 import { JPEG_QUALITY, photograph, type Setting } from './scene';
 import { SHEET } from './sheets';
 
 export interface Trial extends ColourError {
-  report: LightReport | null;
-  picture: Uint8Array;
+  report: LightReport;
 }
 
-async function atSheetSize(jpeg: Uint8Array): Promise<Uint8ClampedArray> {
-  const context = createCanvas(SHEET.width, SHEET.height).getContext('2d');
-  context.drawImage(await loadImage(jpeg), 0, 0, SHEET.width, SHEET.height);
-  return context.getImageData(0, 0, SHEET.width, SHEET.height).data;
-}
-
-export async function tryScene(setting: Setting, look: Partial<Look> = {}): Promise<Trial> {
-  const { photo, corners, truth } = photograph(setting);
-  const { image, light } = await pixels.run('render', {
-    ...UNTOUCHED,
-    original: photo,
-    cropQuad: corners,
-    colour: 'auto',
-    ...look,
+export async function tryScene(setting: Setting, lightHint: LightHint | null = null): Promise<Trial> {
+  const scene = photograph(setting);
+  return withScope(await nodeSkia(), (scope) => {
+    const photo = decode(scope, scene.photo);
+    const corners = scaleQuad(scene.corners, sizeOf(photo));
+    // Cut out pixel for pixel, since the least trimming would move thin lines off their truth.
+    const cut = paint(scope, SHEET, (canvas) =>
+      canvas.drawImage(photo, -Math.round(corners[0].x), -Math.round(corners[0].y)),
+    );
+    const sheet = sheetIn(scope, cut, UNTOUCHED);
+    const light = measureLight(
+      scope,
+      { ...asLit(scope, sheet), photo, corners },
+      { colour: 'auto', lightHint, cutOut: null },
+    );
+    const picture = straighten(scope, sheet, { rotation: 0, longSide: SHEET.height, light });
+    // JPEG dulls a thin coloured line in any light, so the truth goes through it too.
+    const truth = decode(scope, scene.truth.canvas.encodeSync('jpeg', JPEG_QUALITY));
+    const [got, real] = [picture, truth].map((image) => sketch(scope, image, SHEET).data);
+    return { ...colourError(got, real, scene.truth.parts), report: light.report };
   });
-  // JPEG dulls a thin coloured line in any light, so the truth goes through it too.
-  const real = await atSheetSize(truth.canvas.encodeSync('jpeg', JPEG_QUALITY));
-  return {
-    ...colourError(await atSheetSize(image.bytes), real, truth.parts),
-    report: light,
-    picture: image.bytes,
-  };
 }
 
 /** The hint that a sheet gets in a batch, between two white ones shot in the same light. */
 export async function hintInBatch(setting: Setting, own: LightReport): Promise<LightHint | null> {
   const { report } = await tryScene({ ...setting, sheet: 'felt-tip' });
-  return report && hintFrom(own, [report, report]);
+  return hintFrom(own, [report, report]);
 }

@@ -10,10 +10,10 @@ import { photograph } from '@/dev/light/scene';
 import { pixels } from '@/dev/node/pixels';
 
 import { backgroundWork, DETAILS, incoming } from '../support/batch';
-import { openTestLibrary } from '../support/library';
+import { openLibrary } from '../support/library';
 
 async function batchOf(...scenes) {
-  const pegline = await openTestLibrary();
+  const { pegline } = await openLibrary();
   const ids: string[] = [];
   for (const [sheet, light] of scenes)
     ids.push(await pegline.intake.add(incoming(photograph({ sheet, light, table: 'wood' }).photo)));
