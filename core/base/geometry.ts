@@ -59,6 +59,13 @@ export function scaleQuad(quad: Quad, { width, height }: Size): Quad {
   return quad.map(({ x, y }) => ({ x: x * width, y: y * height })) as Quad;
 }
 
+export function boundsOf(points: Point[]): Point & Size {
+  'worklet';
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
 export function distance(a: Point, b: Point): number {
   'worklet';
   return Math.hypot(a.x - b.x, a.y - b.y);

@@ -1,10 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { LightReport } from '../base/colour';
 import type { Size } from '../base/geometry';
 import type { Look } from '../base/recipe';
 import { jpegFrame, withoutMetadata } from './jpeg';
-import { LIGHT_LONG_SIDE } from './light/measure';
+import { LIGHT_LONG_SIDE, type Light } from './light/measure';
 import { shrink } from './resample';
 import { sheetIn, smallCopy } from './sheet';
 import {
@@ -29,23 +28,23 @@ export interface Rendered {
   image: Jpeg;
   thumb: Jpeg;
   /** Null where the light wasn't measured. */
-  light: LightReport | null;
+  light: Light | null;
 }
 
-/** An original → the finished picture and its thumbnail. */
-export function render(skia: SkiaApi, input: Look & { original: Uint8Array }): Rendered {
+/** An original → the finished picture and its thumbnail. `light` spares measuring it again. */
+export function render(skia: SkiaApi, input: Look & { original: Uint8Array; light?: Light }): Rendered {
   'worklet';
   return withScope(skia, (scope) => {
     const { original, rotation } = input;
     const photo = decode(scope, original);
     const sheet = sheetIn(scope, photo, input);
-    const light = lightOn(scope, sheet, input);
+    const light = input.light ?? lightOn(scope, sheet, input);
     const picture = straighten(scope, sheet, { rotation, longSide: PICTURE_LONG_SIDE, light });
     const bytes = picture === photo && jpegFrame(original)?.ordinary ? withoutMetadata(original) : null;
     return {
       image: bytes ? { bytes, ...sizeOf(picture) } : toJpeg(picture, JPEG_QUALITY),
       thumb: toJpeg(shrink(scope, picture, THUMB_LONG_SIDE), THUMB_QUALITY),
-      light: light?.report ?? null,
+      light,
     };
   });
 }
@@ -57,7 +56,7 @@ export function renderSmall(scope: SkiaScope, photo: SkImage, look: Look): Rende
   const light = lightOn(scope, sheet, look);
   const picture = straighten(scope, sheet, { rotation: look.rotation, longSide: LIGHT_LONG_SIDE, light });
   const image = toJpeg(picture, THUMB_QUALITY);
-  return { image, thumb: image, light: light?.report ?? null };
+  return { image, thumb: image, light };
 }
 
 /** An original → the picture at about a screen's size, unturned. */

@@ -1,7 +1,7 @@
-import type { SkImage, SkRect } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import { STRAIGHT } from '../base/bends';
-import { isConvex, isWholePhoto, scaleQuad, type Point, type Quad, type Size } from '../base/geometry';
+import { boundsOf, isConvex, isWholePhoto, scaleQuad, type Quad, type Size } from '../base/geometry';
 import type { Crop } from '../base/recipe';
 import { roomAround } from './cut-out/on-white';
 import type { Mesh } from './mesh';
@@ -41,15 +41,8 @@ export function sheetIn(scope: SkiaScope, photo: SkImage, { cropQuad, bends, cut
     return { ...common, corners, isWholePhoto: !cutOut, mesh: { columns: 2, from: [a, b, d, c], to }, size };
   }
   const corners = scaleQuad(cropQuad, frame);
-  const trims = rimOf(scope, photo, corners, bends);
-  return { ...common, corners, isWholePhoto: false, ...unbend(corners, bends ?? STRAIGHT, trims, frame) };
-}
-
-export function boundsOf(points: Point[]): SkRect {
-  'worklet';
-  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [x, y] = [Math.min(...xs), Math.min(...ys)];
-  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+  const rim = rimOf(scope, photo, corners, bends);
+  return { ...common, corners, isWholePhoto: false, ...unbend(corners, bends ?? STRAIGHT, rim, frame) };
 }
 
 /** The same sheet, to be drawn quickly and at most that long. */

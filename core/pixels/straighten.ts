@@ -1,12 +1,20 @@
 import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 
-import { capped, startingAt, turnedSize, turnPoint, type Rotation, type Size } from '../base/geometry';
+import {
+  boundsOf,
+  capped,
+  startingAt,
+  turnedSize,
+  turnPoint,
+  type Rotation,
+  type Size,
+} from '../base/geometry';
 import type { Look } from '../base/recipe';
 import { onWhite } from './cut-out/on-white';
 import { LIGHT_LONG_SIDE, measureLight, type Light, type LitSheet } from './light/measure';
 import { cellsOf, drawMesh, overhanging, type Cell } from './mesh';
 import { linearSampler, quickShader, resample, warp, type Sampler } from './resample';
-import { boundsOf, smallCopy, type Sheet } from './sheet';
+import { smallCopy, type Sheet } from './sheet';
 import { BLEND, FILTER, fromPixels, MIPMAP, paint, sizeOf, TILE, type Pixels, type SkiaScope } from './skia';
 
 /** A map of the light is laid on the photo this much finer than it is, which keeps a hard shadow's edge. */

@@ -9,7 +9,7 @@ import { forFinder } from './finder/for-finder';
 import { withoutMetadata } from './jpeg';
 import { JPEG_QUALITY, renderSmall, type Rendered } from './render';
 import { shrink } from './resample';
-import { traceSides } from './sides/trace-sides';
+import { traceBetween, traceSides } from './sides/trace-sides';
 import {
   decode,
   decodeToSrgb,
@@ -97,7 +97,6 @@ export function findBends(skia: SkiaApi, input: { photo: Uint8Array; cropQuad: Q
   'worklet';
   return withScope(skia, (scope) => {
     const photo = decode(scope, input.photo);
-    return traceSides(scope, photo, fromPixels(scope, forFinder(scope, photo, 'still')), input.cropQuad)
-      .bends;
+    return traceBetween(scope, photo, fromPixels(scope, forFinder(scope, photo, 'still')), input.cropQuad);
   });
 }

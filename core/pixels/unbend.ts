@@ -1,7 +1,8 @@
 import { BEND_STEPS, bendAt, type Bend, type Bends } from '../base/bends';
-import { project, squareToQuad, type Point, type Quad, type Size } from '../base/geometry';
+import { project, squareToQuad, WHOLE_PHOTO, type Point, type Quad, type Size } from '../base/geometry';
 import type { Mesh } from './mesh';
 import { sheetSize, viewpointOf } from './proportions';
+import type { Rim } from './rim';
 
 /** Paper rises no more steeply than this. A sharper step in the outline is a tear. */
 const MAX_SLOPE = 0.9;
@@ -46,29 +47,27 @@ function unroll(
 
 /**
  * The mesh from a photo's pixels to fractions of the flat sheet, and that sheet's size. It is a Coons patch in the
- * plane of the corners. `trims` are the shares of the sheet to leave out at each side.
+ * plane of the corners.
  */
-export function unbend(
-  corners: Quad,
-  bends: Bends,
-  trims: number[],
-  photo: Size,
-): { mesh: Mesh; size: Size } {
+export function unbend(corners: Quad, bends: Bends, rim: Rim, photo: Size): { mesh: Mesh; size: Size } {
   'worklet';
   const [top, right, bottom, left] = bends;
   const { foot, widths, heights } = viewpointOf(corners, photo);
-  const across = unroll([top, bottom], [trims[3], 1 - trims[1]], { along: foot.x, above: widths });
-  const down = unroll([right, left], [trims[0], 1 - trims[2]], { along: foot.y, above: heights });
+  const across = unroll([top, bottom], [rim.sides[3], 1 - rim.sides[1]], { along: foot.x, above: widths });
+  const down = unroll([right, left], [rim.sides[0], 1 - rim.sides[2]], { along: foot.y, above: heights });
 
   const toPhoto = squareToQuad(corners);
-  const from: Point[] = down.seen.flatMap((y) =>
-    across.seen.map((x) =>
-      project(toPhoto, {
-        x: x + x * bendAt(right, y) - (1 - x) * bendAt(left, 1 - y),
-        y: y + y * bendAt(bottom, 1 - x) - (1 - y) * bendAt(top, x),
-      }),
-    ),
-  );
+  const seenAt = (x: number, y: number): Point =>
+    project(toPhoto, {
+      x: x + x * bendAt(right, y) - (1 - x) * bendAt(left, 1 - y),
+      y: y + y * bendAt(bottom, 1 - x) - (1 - y) * bendAt(top, x),
+    });
+  const from = down.seen.flatMap((y) => across.seen.map((x) => seenAt(x, y)));
+  WHOLE_PHOTO.forEach(({ x, y }, corner) => {
+    const inside = (end: number, { seen }: Lines): number =>
+      end ? Math.min(seen[BEND_STEPS], 1 - rim.corners[corner]) : Math.max(seen[0], rim.corners[corner]);
+    from[BEND_STEPS * (x + y * (BEND_STEPS + 1))] = seenAt(inside(x, across), inside(y, down));
+  });
   const to = down.flat.flatMap((y) => across.flat.map((x) => ({ x, y })));
   const { width, height } = sheetSize(corners, photo);
   return {

@@ -84,7 +84,7 @@ test.each(FAULTS)('a fault (%s) at any step of the rewrite leaves the piece turn
   }),
 );
 
-test('Brighten paper reaches the picture, and can be taken back', async () => {
+test('a choice of colour reaches the picture, and can be taken back', async () => {
   const { pegline } = await libraryWithCard(card({ ground: 'rgb(245,226,184)' }));
   const before = await imageOf(pegline);
   const withBrighten = async (brighten) => {

@@ -9,7 +9,7 @@ import { photographOnTable } from '@/dev/art/table-photo';
 
 import { testFolder } from '../support/library';
 import { card, cardStoredAs, expectCard } from '../support/photo-files';
-import { decodePixels, jpegOf } from '../support/pictures';
+import { colourAt, decodePixels, drawn, jpegOf } from '../support/pictures';
 
 async function scan(...args) {
   const { stdout } = await promisify(execFile)(process.execPath, [
@@ -68,4 +68,22 @@ test('scan answers for two photos of one name, and doesn’t write the same pict
     join(other, 'cat.jpg'),
   ]);
   expect(readdirSync(out)).toEqual(['cat.jpg']);
+});
+
+const FRAME = { width: 480, height: 640 };
+
+test.each([
+  [[], { cropped: true, white: true }],
+  [['--as-shot'], { cropped: true, white: false }],
+  [['--no-crop'], { cropped: false, white: false }],
+  [['--no-crop', '--brighten'], { cropped: false, white: true }],
+])('scan %j gives %j', async (flags, expected) => {
+  const lamplit = drawn(FRAME, '#5A3A22', (context) => {
+    Object.assign(context, { fillStyle: '#C9C0B0' }).fillRect(40, 40, 400, 560);
+    Object.assign(context, { fillStyle: '#303030', font: '150px sans-serif' }).fillText('Zoë', 110, 280);
+  });
+  const out = testFolder();
+  const answers = await scan(folderWith({ 'a.jpg': jpegOf(lamplit) }), '--out', out, ...flags);
+  const paper = colourAt(await decodePixels(readFileSync(join(out, 'a.jpg'))), 0.5, 0.7);
+  expect({ cropped: !!answers['a.jpg'].corners, white: Math.min(...paper) > 240 }).toEqual(expected);
 });

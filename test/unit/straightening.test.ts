@@ -213,6 +213,15 @@ describe('the rim', () => {
     },
   );
 
+  test('shows no table at rounded corners', async () => {
+    const sheet = blank('#6F4A31', (context) => {
+      context.fillStyle = 'white';
+      context.roundRect(0, 0, 500, 700, 16);
+      context.fill();
+    });
+    expectRim(await rendered(onTable(sheet, SLANTED), { cropQuad: SLANTED }), [255, 255, 255]);
+  });
+
   test('keeps a thin border that was drawn at the very edge', async () => {
     const sheet = blank('white', (context) =>
       Object.assign(context, { strokeStyle: 'blue', lineWidth: 14 }).strokeRect(0, 0, 500, 700),

@@ -12,11 +12,11 @@ import type { Recipe } from '@/core/base/recipe';
 import { reachOf, turnOutline, turnQuad, withBend, type Outline } from '@/core/scanning/corners';
 
 import { Measured } from '../measured';
-import { QuadOverlay } from '../quad-overlay';
 import { BEND_GRIPS, CORNER_GRIPS, DIRECTIONS, directionsOf, moveGrip, type Grip } from './grips';
 import { Handle } from './handle';
 import { Magnifier } from './magnifier';
 import { OriginalPhoto } from './original-photo';
+import { OutlineOverlay } from './outline-overlay';
 import { onStage, stageFor, type Stage } from './stage';
 
 interface BoardProps {
@@ -48,7 +48,7 @@ function Board({ recipe, stage, grips, selected, onSelect, onMove }: BoardProps)
         <View style={[styles.photo, { left: origin.x, top: origin.y }]}>
           <OriginalPhoto recipe={recipe} size={stage.photo} />
         </View>
-        <QuadOverlay quad={edgeOnStage} size={stage} />
+        <OutlineOverlay outline={edgeOnStage} size={stage} />
         {grips.map((grip) => (
           <Handle
             key={grip.name}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { pickColour } from '@/components/colour/colour-sheet';
 import { ButtonRow } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { Tool, Tools } from '@/components/ui/tools';
 import { useAction } from '@/components/use-action';
@@ -11,6 +10,7 @@ import { isWholePhoto, turned } from '@/core/base/geometry';
 import { UNCROPPED, type Crop, type Look, type Recipe } from '@/core/base/recipe';
 import { changesTo } from '@/core/scanning/recrop';
 
+import { PreviewChip } from '../preview-chip';
 import { CornerEditor } from './corner-editor';
 import { CropPreview } from './crop-preview';
 import { useCropping } from './use-cropping';
@@ -56,15 +56,7 @@ export function CropEditor({ start, found, title, subtitle, doneLabel, onKeep, o
       fill
       title={title}
       subtitle={subtitle}
-      actions={
-        <Chip
-          role="checkbox"
-          label="Preview"
-          icon="eye-outline"
-          selected={previewing}
-          onPress={() => setPreviewing(!previewing)}
-        />
-      }
+      actions={<PreviewChip on={previewing} onChange={setPreviewing} />}
       footer={
         <>
           <View style={styles.tools}>

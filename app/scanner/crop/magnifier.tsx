@@ -11,8 +11,8 @@ import type { Point } from '@/core/base/geometry';
 import type { Recipe } from '@/core/base/recipe';
 import { themedStyles } from '@/hooks/theme';
 
-import { QuadOverlay } from '../quad-overlay';
 import { OriginalPhoto } from './original-photo';
+import { OutlineOverlay } from './outline-overlay';
 import { onStage, type Stage } from './stage';
 
 const ZOOM = 3;
@@ -61,7 +61,7 @@ export function Magnifier({ recipe, edge, held, stage }: Props): ReactNode {
       <Animated.View style={[styles.photo, pan]}>
         <OriginalPhoto recipe={recipe} size={enlarged} />
       </Animated.View>
-      <QuadOverlay quad={underGlass} size={GLASS} color="success" />
+      <OutlineOverlay outline={underGlass} size={GLASS} color="success" />
     </Animated.View>
   );
 }

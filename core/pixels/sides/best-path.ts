@@ -4,6 +4,8 @@ import { UNSEEN } from './edge-scores';
 const UNSEEN_SCORE = 0.2;
 /** The most rows that a path moves from one station to the next. */
 const MAX_MOVE = 3;
+/** A turn inwards by this many rows within this many stations is sharper than paper curls. */
+const SHARP_TURN = { rows: 4, stations: 3 };
 
 export interface PathCosts {
   /** For each row that an end lies from the band's middle. */
@@ -44,4 +46,23 @@ export function bestPath(scores: Float32Array, stations: number, costs: PathCost
   for (let station = stations - 1; station > 0; station--)
     path.unshift(cameFrom[path[0] * stations + station]);
   return path;
+}
+
+/** Bridges a dent between two sharp turns. That is a thumb, a clip or a tear, and to follow it would bend the art. */
+export function withoutDents(path: number[]): number[] {
+  'worklet';
+  const { rows, stations } = SHARP_TURN;
+  const turns = path.flatMap((row, at) =>
+    2 * row - path[at - stations] - path[at + stations] >= rows ? [at] : [],
+  );
+  const bridged = path.slice();
+  for (let turn = 1; turn < turns.length; turn++) {
+    const [from, to] = [turns[turn - 1], turns[turn]];
+    for (let at = from + 1; at < to; at++)
+      bridged[at] = Math.max(
+        path[at],
+        Math.round(path[from] + ((path[to] - path[from]) * (at - from)) / (to - from)),
+      );
+  }
+  return bridged;
 }

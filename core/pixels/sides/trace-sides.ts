@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { bendFrom, bendsFrom } from '../../base/bends';
+import { bendFrom, bendsFrom, type Bends } from '../../base/bends';
 import {
   distance,
   isConvex,
@@ -13,7 +13,7 @@ import {
 import type { Crop } from '../../base/recipe';
 import { sizeOf, type Pixels, type SkiaScope } from '../skia';
 import { depthOf, liesOnFrame, readBand, type Curve } from './band';
-import { bestPath, type PathCosts } from './best-path';
+import { bestPath, withoutDents, type PathCosts } from './best-path';
 import { contrastsIn, edgeScores, UNSEEN } from './edge-scores';
 import { smoothCurve } from './smooth-curve';
 
@@ -48,7 +48,7 @@ const PLAIN_EDGE = { contrast: 0.25, share: 0.75 };
 /** What it takes to move a corner far, and the share of the side that may then leave the nearest edge. */
 const SURE_EDGE = { contrast: 0.4, share: 0.85 };
 const MAX_APART = 0.7;
-/** A corner that moves further, as a share of the photo, had put its sides' bands in the wrong place. */
+/** A corner that moves further, as a share of the photo, was not the paper's. */
 const FAR = 0.02;
 /** Corners are often rounded, torn or dog-eared, so this share of a side at each end counts for little. */
 const CORNER = { share: 0.02, weight: 0.1 };
@@ -109,7 +109,7 @@ function roughEdge(scores: Float32Array, contrasts: Float32Array): Curve {
   const isBetter = apart.length <= MAX_APART * WIDE.stations && isEdge(apart, SURE_EDGE) && !losesArt;
   const path = isBetter ? free : near;
   const seen = metOn(path, contrasts).filter((contrast) => contrast !== UNSEEN);
-  return isEdge(seen, PLAIN_EDGE) ? curveAlong(path, contrasts, WIDE) : straight;
+  return isEdge(seen, PLAIN_EDGE) ? curveAlong(withoutDents(path), contrasts, WIDE) : straight;
 }
 
 /** Moves each side outwards by a curve. The corners go to where the sides then meet. */
@@ -154,4 +154,12 @@ export function traceSides(scope: SkiaScope, photo: SkImage, small: SkImage, qua
     eachSide((side) => curveAlong(bestPath(close[side], CLOSE.stations, CLOSE.costs), close[side], CLOSE)),
   );
   return { cropQuad: exact.quad, bends: bendsFrom(exact.curves.map(bendFrom)), cutOut: null };
+}
+
+/** How the sides bend between corners that must stay. Away from the paper's own corners they stay straight. */
+export function traceBetween(scope: SkiaScope, photo: SkImage, small: SkImage, quad: Quad): Bends | null {
+  'worklet';
+  const { cropQuad, bends } = traceSides(scope, photo, small, quad);
+  const isNear = quad.map((corner, index) => distance(corner, cropQuad[index]) <= FAR);
+  return bends && bendsFrom(bends.map((bend, side) => (isNear[side] && isNear[(side + 1) % 4] ? bend : [])));
 }

@@ -19,19 +19,19 @@ function trace(outline: Point[], { width, height }: Size): string {
 
 interface Props {
   /** In fractions of `size`. */
-  quad: Pick<DerivedValue<Point[]>, 'get'>;
+  outline: Pick<DerivedValue<Point[]>, 'get'>;
   size: Size;
   color?: ColorName;
 }
 
 /** Outlines a sheet on the photo beneath it, and dims what would be cut away. */
-export function QuadOverlay({ quad, size, color = 'text' }: Props): ReactNode {
+export function OutlineOverlay({ outline, size, color = 'text' }: Props): ReactNode {
   const outside = useAnimatedProps(() => ({
-    d: `M0 0H${size.width}V${size.height}H0Z${trace(quad.get(), size)}`,
+    d: `M0 0H${size.width}V${size.height}H0Z${trace(outline.get(), size)}`,
   }));
-  const edge = useAnimatedProps(() => ({ d: trace(quad.get(), size) }));
+  const edge = useAnimatedProps(() => ({ d: trace(outline.get(), size) }));
   // A dark line under the light one shows it on pale paper too.
-  const shadow = useAnimatedProps(() => ({ d: trace(quad.get(), size) }));
+  const shadow = useAnimatedProps(() => ({ d: trace(outline.get(), size) }));
   return (
     <View aria-hidden style={styles.overlay}>
       <Svg width={size.width} height={size.height}>
