@@ -1,4 +1,4 @@
-import type { SkCanvas, SkShader } from '@shopify/react-native-skia';
+import type { SkCanvas, SkColorFilter, SkShader } from '@shopify/react-native-skia';
 
 import type { Point } from '../base/geometry';
 import { BLEND, brushOf, type SkiaScope } from './skia';
@@ -40,11 +40,12 @@ export function drawMesh(
   canvas: SkCanvas,
   shader: SkShader,
   mesh: Mesh,
-  only?: Cell[],
+  options?: { cells: Cell[]; filter: SkColorFilter | null },
 ): void {
   'worklet';
   const brush = brushOf(scope, shader, BLEND.replace);
-  const triangles = (only ?? cellsOf(mesh)).flatMap((cell) => [
+  if (options?.filter) brush.setColorFilter(options.filter);
+  const triangles = (options?.cells ?? cellsOf(mesh)).flatMap((cell) => [
     cell[0],
     cell[1],
     cell[2],

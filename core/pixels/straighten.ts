@@ -70,7 +70,9 @@ function flatten(scope: SkiaScope, sheet: Sheet, { rotation, longSide, light }: 
   const beyond = beyondPhoto(sheet);
   const isInView = (cell: Cell): boolean => !cell.some((point) => beyond[point]);
   const dodge = light?.dodge && laidOnSheet(scope, light.dodge, sheet);
-  const lift = light?.lift && scope.own(scope.skia.Shader.MakeColor(Float32Array.of(...light.lift, 1)));
+  const lift = light?.lift
+    ? scope.own(scope.skia.ColorFilter.MakeBlend(Float32Array.of(...light.lift, 1), BLEND.screen))
+    : null;
   const blank = light && beyond.includes(true) ? laidOnSheet(scope, light.blank, sheet) : null;
   const blend = (mode: number, base: SkShader, layer: SkShader | null | undefined): SkShader =>
     layer ? scope.skia.Shader.MakeBlend(mode, scope.own(base), layer) : base;
@@ -89,8 +91,7 @@ function flatten(scope: SkiaScope, sheet: Sheet, { rotation, longSide, light }: 
       const cells = cellsOf(mesh).filter((cell) => isInView(cell) === inView);
       if (cells.length === 0) return;
       const seen = inView ? sample(source) : blend(BLEND.under, withinPhoto(sample(source)), blank);
-      const corrected = blend(BLEND.screen, blend(BLEND.dodge, seen, dodge), lift);
-      drawMesh(scope, canvas, corrected, { ...mesh, to }, cells);
+      drawMesh(scope, canvas, blend(BLEND.dodge, seen, dodge), { ...mesh, to }, { cells, filter: lift });
     });
   };
   return source === photo

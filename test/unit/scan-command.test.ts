@@ -5,8 +5,10 @@ import { promisify } from 'node:util';
 
 import { expect, test } from 'vitest';
 
+import { photographInKitchen } from '@/dev/art/kitchen';
 import { photographOnTable } from '@/dev/art/table-photo';
 
+import { FOUR_CENTRES, photoOfFour } from '../support/batch';
 import { testFolder } from '../support/library';
 import { card, cardStoredAs, expectCard } from '../support/photo-files';
 import { colourAt, decodePixels, drawn, jpegOf } from '../support/pictures';
@@ -86,4 +88,26 @@ test.each([
   const answers = await scan(folderWith({ 'a.jpg': jpegOf(lamplit) }), '--out', out, ...flags);
   const paper = colourAt(await decodePixels(readFileSync(join(out, 'a.jpg'))), 0.5, 0.7);
   expect({ cropped: !!answers['a.jpg'].corners, white: Math.min(...paper) > 240 }).toEqual(expected);
+});
+
+test('scan writes each of several pieces, and cuts out a craft', async () => {
+  const craft = jpegOf(photographInKitchen(0, FRAME, { kind: 'craft' }).photo);
+  const out = testFolder();
+  const answers = await scan(
+    folderWith({ 'four.jpg': photoOfFour(), 'craft.jpg': craft }),
+    '--out',
+    out,
+    '--cut-out',
+  );
+
+  const { pieces, corners, outline } = answers['four.jpg'];
+  const centres = pieces.map(({ corners: [a, , c] }) => ({ x: (a[0] + c[0]) / 2, y: (a[1] + c[1]) / 2 }));
+  expect(centres).toEqual(
+    FOUR_CENTRES.map(({ x, y }) => ({ x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) })),
+  );
+  expect(pieces.map((piece) => piece.corners)).toContainEqual(corners);
+  expect(readdirSync(out).sort()).toEqual(['craft.jpg', ...pieces.map(({ file }) => file), 'four.jpg']);
+  expect(outline).toBeNull();
+  expect(answers['craft.jpg'].corners).toBeNull();
+  expect(answers['craft.jpg'].outline.length).toBeGreaterThan(12);
 });
