@@ -58,7 +58,7 @@ function EditorHeader({ plan, onReorder }: { plan: BookPlan; onReorder(): void }
             onOpenCover={() => editCover(book.id)}
           />
           <Text variant="small" color="secondary">
-            Tap a piece to retitle, date, turn or recolour it.
+            Tap a piece or the cover to change it.
           </Text>
           <Toolbar
             tools={[

@@ -102,15 +102,7 @@ function Ready({ plan, files }: { plan: BookPlan; files: ExportedFile[] }): Reac
   }));
 
   return (
-    <Screen
-      title="Your book is ready"
-      footer={
-        <>
-          <ButtonRow buttons={shareButtons} />
-          <Button kind="quiet" label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />
-        </>
-      }
-    >
+    <Screen title="Your book is ready">
       <View style={styles.stage}>
         <Appear rise={24} duration={500} style={styles.book}>
           <Front plan={plan} room={{ width: width * 0.7, height: height * (binding ? 0.26 : 0.38) }} />
@@ -124,7 +116,9 @@ function Ready({ plan, files }: { plan: BookPlan; files: ExportedFile[] }): Reac
           </Text>
         )}
       </View>
+      <ButtonRow buttons={shareButtons} />
       {binding && <HowToOrder plan={plan} binding={binding} />}
+      <Button kind="quiet" label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />
     </Screen>
   );
 }

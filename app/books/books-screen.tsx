@@ -47,7 +47,7 @@ function Shelves({ books, offers, header }: Props): ReactNode {
             Ready-made
           </Text>
           <Text variant="small" color="secondary">
-            From your own Library. Tap one to look inside.
+            Tap one to look inside.
           </Text>
         </View>
       )}
