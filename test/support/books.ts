@@ -18,3 +18,10 @@ export async function makeBook(page: Page, { template, paper }: Design = {}) {
 
 /** From the editor or Preview, exports one file. It ends on the ready screen, whose Done leads to the tabs. */
 export const exportPdf = (page: Page) => sharedFile(page, () => button(page, 'Export PDF').click());
+
+export const textbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+export async function exportAs(page, name) {
+  await button(page, /^Export as/).click();
+  await page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+}
