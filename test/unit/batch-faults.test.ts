@@ -10,6 +10,7 @@ import { adjustPiece, rotateAll } from '@/core/scanning/adjustments';
 import { addPhotos, discardBatch, listCardIds, listDrafts, saveBatch } from '@/core/scanning/batch';
 import { setBinned, undoRetake } from '@/core/scanning/bin';
 import { labelsById, startPile } from '@/core/scanning/labels';
+import { joinPieces } from '@/core/scanning/pieces';
 import { pixels } from '@/dev/node/pixels';
 
 import {
@@ -20,6 +21,7 @@ import {
   IMPORT,
   incoming,
   NOT_A_PICTURE,
+  photoOfFour,
   smallPhoto,
   widthOfPhoto,
 } from '../support/batch';
@@ -69,6 +71,14 @@ describe.each(FAULTS)('with a fault (%s) at each step', (fault) => {
         addPhoto(pegline, smallPhoto(7), { replaces: await addPhoto(pegline, smallPhoto(0)) }),
       act: ({ pegline }, retake) => undoRetake(pegline, retake),
       check: ({ records }, { error }) => expect(widthsIn(records)).toEqual([widthOfPhoto(error ? 7 : 0)]),
+    }));
+
+  test('joining pieces leaves all of them or the one, with their photo', () =>
+    atEveryStep(fault, {
+      library,
+      prepare: ({ pegline }) => addPhoto(pegline, photoOfFour()),
+      act: ({ pegline }, id) => joinPieces(pegline, id),
+      check: ({ records }, { error }) => expect(listDrafts(records())).toHaveLength(error ? 4 : 1),
     }));
 
   test('a new pile never moves the date of the cards before it', () =>

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { Screen } from '@/components/ui/screen';
 import { useUnsavedGuard } from '@/components/use-unsaved-guard';
@@ -11,6 +10,7 @@ import { cardOf } from '@/core/scanning/cards';
 import { useAnnouncement } from '@/hooks/announcement';
 import { useRecords } from '@/hooks/pegline';
 
+import { PieceGone } from '../crop/crop-screens';
 import { PieceWithChoices } from './piece-with-choices';
 import { useLabels } from './use-labels';
 import { useTitle } from './use-title';
@@ -50,15 +50,7 @@ export function LabelScreen({ route: { params } }: Props): ReactNode {
   const heading = ids.length > 1 ? `${index + 1} of ${ids.length}` : 'Label';
   useAnnouncement(heading);
 
-  if (!labels) {
-    return (
-      <Screen fill title="Label">
-        <EmptyState title="Nothing to label" message="These pieces are no longer here.">
-          <Button label="Go back" onPress={goBack} />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  if (!labels) return <PieceGone title="Label" />;
   return (
     <Screen
       fill
