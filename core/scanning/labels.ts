@@ -62,6 +62,13 @@ export const labelPieces = (storage: Storage, ids: string[], edit: Partial<Label
     return ids.map((id) => labelPiece(tx, id, labels));
   });
 
+/** Gives other pieces one piece's child and date, as the write finds them. */
+export const passOnLabels = (storage: Storage, from: string, ids: string[]): Promise<Undo> =>
+  withUndo(storage, (tx) => {
+    const labels = pick(labelsById(storage, tx.before, from), 'childId', 'madeOn');
+    return ids.map((id) => labelPiece(tx, id, labels));
+  });
+
 const AS_THE_BATCH = { childId: { ownChild: false, childId: null }, madeOn: { madeOn: null } };
 
 /** Drops every card's own child or date, so that the batch's counts for all. */

@@ -70,11 +70,13 @@ test('a card’s own child and age count over the batch’s, and can be passed o
   ]);
 });
 
-test('ten piles of two children over five years are labelled rightly in under 60 taps', async ({ page }) => {
+test('ten piles of two children over five years are labelled rightly in 38 taps, the shutter aside', async ({
+  page,
+}) => {
   const { taps, saved, truth } = await walkBox(page, 1, async (until) => {
     await button(page, 'Take photo').click();
     await expect(counter(page, until)).toBeVisible();
   });
   expect(saved).toEqual(truth);
-  expect(taps).toBeLessThan(60);
+  expect(taps).toBe(38);
 });

@@ -10,7 +10,8 @@ async function scanScenes(page, scenes) {
     await arrange(page, scene);
     const before = (await draftsIn(page)).length;
     await button(page, 'Take photo').click();
-    await expect.poll(async () => (await draftsIn(page)).length).toBeGreaterThan(before);
+    await expect(button(page, new RegExp(`^Piece ${before + 1}`))).toBeAttached();
+    await draftsIn(page);
   }
   await button(page, 'Done').click();
 }

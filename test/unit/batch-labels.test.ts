@@ -4,7 +4,14 @@ import { deleteChild } from '@/core/library/children';
 import { discardBatch, saveBatch } from '@/core/scanning/batch';
 import { setBinned } from '@/core/scanning/bin';
 import { choicesOf, chooseForBatch } from '@/core/scanning/choices';
-import { followBatch, labelPieces, labelsById, startAdding, startPile } from '@/core/scanning/labels';
+import {
+  followBatch,
+  labelPieces,
+  labelsById,
+  passOnLabels,
+  startAdding,
+  startPile,
+} from '@/core/scanning/labels';
 
 import { addPhoto, fillBatch, heldLibrary, IMPORT, incoming, smallPhoto } from '../support/batch';
 import { openLibrary } from '../support/library';
@@ -89,6 +96,17 @@ test('labelling cards and saved pieces together is undone for each, and leaves a
   await labelPieces(pegline, ids, { title: 'Whale' });
   await undo();
   expect(labels()).toMatchObject(before);
+});
+
+test('a child and date are passed on though they have not reached the disk yet', async () => {
+  const library = await openFamily();
+  const { pegline, soren } = library;
+  const [first, ...rest] = await fillBatch(pegline, 2);
+  await Promise.all([
+    labelPieces(pegline, [first], { childId: soren, madeOn: '2020' }),
+    passOnLabels(pegline, first, rest),
+  ]);
+  expect(await savedLabels(library)).toEqual(Array(2).fill([soren, '2020']));
 });
 
 describe('piles', () => {

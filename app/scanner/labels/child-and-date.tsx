@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { openChildForm } from '@/components/pickers/child-form';
 import { DatePicker } from '@/components/pickers/date-picker';
@@ -11,20 +11,30 @@ import { usePegline, useRecords } from '@/hooks/pegline';
 
 interface Props {
   value: ChildAndDate;
-  onChange(change: Partial<ChildAndDate>): void;
+  /** Resolves once `value` has followed, or the failure has been reported. */
+  onChange(change: Partial<ChildAndDate>): Promise<unknown>;
   /** More chips, beside the date's. */
   children?: ReactNode;
 }
 
 /** Every child and every age laid out, so that each is one tap. */
-export function ChildAndDateChoices({ value: { childId, madeOn }, onChange, children }: Props): ReactNode {
+export function ChildAndDateChoices({ value, onChange, children }: Props): ReactNode {
   const pegline = usePegline();
   const { run } = useAction();
   const family = useRecords(listChildren);
+  // On a slow disk, the ages must not be the last child's when the next tap comes.
+  const [tapped, setTapped] = useState<Pick<ChildAndDate, 'childId'>>();
+  const { childId, madeOn } = { ...value, ...tapped };
+  const chooseChild = async (id: string | null): Promise<void> => {
+    const choice = { childId: id };
+    setTapped(choice);
+    await onChange(choice);
+    setTapped((latest) => (latest === choice ? undefined : latest));
+  };
   const child = family.find(({ id }) => id === childId);
   const addChild = async (): Promise<void> => {
     const added = await openChildForm(pegline);
-    if (added) onChange({ childId: added });
+    if (added) await chooseChild(added);
   };
   return (
     <>
@@ -36,10 +46,10 @@ export function ChildAndDateChoices({ value: { childId, madeOn }, onChange, chil
             label={name}
             dot={colour}
             selected={id === childId}
-            onPress={() => onChange({ childId: id })}
+            onPress={() => chooseChild(id)}
           />
         ))}
-        <Chip role="radio" label="No child" selected={!child} onPress={() => onChange({ childId: null })} />
+        <Chip role="radio" label="No child" selected={!child} onPress={() => chooseChild(null)} />
         {(!child || family.length === 1) && (
           <Chip label="Add child" icon="add" onPress={() => run(addChild)} />
         )}

@@ -1,4 +1,3 @@
-import pick from 'lodash/pick';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { Chip, Chips } from '@/components/ui/chip';
 import { useReportError } from '@/components/use-action';
 import { COLUMN_WIDTH, GAP, GUTTER, RADIUS } from '@/constants/theme';
 import { counted } from '@/core/base/words';
-import { labelPieces, type ChildAndDate, type Labels } from '@/core/scanning/labels';
+import { labelPieces, passOnLabels, type ChildAndDate, type Labels } from '@/core/scanning/labels';
 import { usePegline } from '@/hooks/pegline';
 import { themedStyles } from '@/hooks/theme';
 
@@ -36,10 +35,10 @@ export function PieceWithChoices({ id, labels, rest }: Props): ReactNode {
   const [height, setHeight] = useState(0);
   const room = height / Math.max(1, useWindowDimensions().fontScale);
 
-  const change = (edit: Partial<ChildAndDate>): void =>
-    void labelPieces(pegline, [id], edit).catch(reportError);
+  const change = (edit: Partial<ChildAndDate>): Promise<unknown> =>
+    labelPieces(pegline, [id], edit).catch(reportError);
   const passOn = async (): Promise<void> => {
-    const undo = await labelPieces(pegline, rest, pick(labels, 'childId', 'madeOn'));
+    const undo = await passOnLabels(pegline, id, rest);
     offerUndo(`Child and date set for ${counted(rest.length, 'more piece')}`, undo);
   };
   const sameForRest = rest.length > 0 && (
@@ -56,7 +55,7 @@ export function PieceWithChoices({ id, labels, rest }: Props): ReactNode {
   function choices(): ReactNode {
     if (room >= HEIGHT_FOR.choices) {
       return (
-        <ChildAndDateChoices value={labels} onChange={change}>
+        <ChildAndDateChoices key={id} value={labels} onChange={change}>
           {sameForRest}
         </ChildAndDateChoices>
       );

@@ -16,9 +16,9 @@ function PileSheet({ close }: { close(): void }): ReactNode {
   const pegline = usePegline();
   const reportError = useReportError();
   const details = useBatchDetails();
-  const change = (next: Partial<ChildAndDate>): void => {
-    startPile(pegline, next).catch(reportError);
+  const change = (next: Partial<ChildAndDate>): Promise<void> => {
     if (next.madeOn) close();
+    return startPile(pegline, next).catch(reportError);
   };
   return (
     <Sheet title="The next pieces" onClose={close} footer={<Button label="Carry on" onPress={close} />}>
