@@ -31,7 +31,7 @@ import type { CraftWeights } from './choose';
 export const CRAFT_WEIGHTS: CraftWeights = `;
 
 const BATCHES = 12;
-const ROUNDS = 4;
+const ROUNDS = 3;
 const STEPS = { borders: 1200, patches: 3000, trust: 1000 };
 /** Cutting into a craft counts for this many other mistakes. */
 const CUTTING_HARM = 3;

@@ -11,14 +11,15 @@ const at = (x: number, y: number): Point => ({ x: x / MASK_PHOTO.width, y: y / M
 export const ON_MASK = { ear: at(200, 110), cheek: at(260, 320), eye: at(300, 210) };
 export const OFF_MASK = { pot: at(610, 450), table: at(60, 420) };
 
-function photoOf(draw: (context: SKRSContext2D) => void) {
-  const canvas = createCanvas(MASK_PHOTO.width, MASK_PHOTO.height);
+function photoOf(draw: (context: SKRSContext2D) => void, scale = 1) {
+  const canvas = createCanvas(scale * MASK_PHOTO.width, scale * MASK_PHOTO.height);
+  canvas.getContext('2d').scale(scale, scale);
   draw(canvas.getContext('2d'));
   return new Uint8Array(canvas.encodeSync('jpeg', 95));
 }
 
 /** A paper-plate mask with a red ear and an eye hole, on a table with a pot in its corner. */
-export function maskPhoto({ table = '#7a5a3c' } = {}) {
+export function maskPhoto({ table = '#7a5a3c', scale = 1 } = {}) {
   return photoOf((context) => {
     const disc = (colour: string, ...circles: number[][]) => {
       context.beginPath();
@@ -37,7 +38,7 @@ export function maskPhoto({ table = '#7a5a3c' } = {}) {
     context.shadowColor = 'transparent';
     disc('#222', [380, 210, 18]);
     disc('#e9a23b', [340, 290, 24]);
-  });
+  }, scale);
 }
 
 /** A patterned rug, with nothing on it. */

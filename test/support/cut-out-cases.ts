@@ -1,5 +1,7 @@
 import { partOf, WHOLE_PHOTO } from '@/core/base/geometry';
 
+import { maskPhoto } from './crafts';
+
 /** A triangle with a hole in it. */
 export const SOME_CUT_OUT = {
   rings: [
@@ -8,11 +10,16 @@ export const SOME_CUT_OUT = {
   ],
 };
 
+/** Small, since these also run in a slow interpreter. */
+const photo = maskPhoto({ scale: 0.2 });
 const PART = partOf(WHOLE_PHOTO, { left: 0.02, top: 0.02, right: 0.4, bottom: 0.3 });
 
 /** Inputs that take each cut-out job through all that it calls. */
-export const cutOutCases = (photo: Uint8Array) => ({
-  findCraft: [{ photo }, { photo, sheet: PART }, { photo, crop: PART }],
+export const cutOutCases = () => ({
+  findCraft: [
+    { photo, sheet: PART },
+    { photo, crop: PART },
+  ],
   findTapped: [true, false].map((keep) => ({
     photo,
     kept: SOME_CUT_OUT,

@@ -17,8 +17,10 @@ const GENEROSITY_COST = 0.04;
 /** A gap inside a craft is cut out only if its chance is lower than this. */
 const SURELY_A_HOLE = 0.12;
 /** A separate part must have this chance, and this share of the largest part's area. */
-const SURELY_A_PART = 0.75;
+const LIKELY_A_PART = 0.6;
 const LEAST_PART = 0.01;
+/** A thing that runs along the frame for more than this share of its own width is half out of the photo. */
+const MOST_ON_FRAME = 0.4;
 
 function sumOver(group: number[], value: (patch: number) => number): number {
   'worklet';
@@ -35,14 +37,15 @@ export function chosenBy(patches: Patches, chances: Float32Array, least: number)
     isPart: chosen[members[0]] === 1,
     size: sumOver(members, (patch) => area[patch]),
     weight: sumOver(members, (patch) => area[patch] * chances[patch]),
-    isOnFrame: members.some((patch) => onFrame[patch]),
+    framed: sumOver(members, (patch) => onFrame[patch]),
   }));
   const heaviest = Math.max(0, ...groups.map(({ isPart, weight }) => (isPart ? weight : 0)));
-  for (const { members, isPart, size, weight, isOnFrame } of groups) {
+  for (const { members, isPart, size, weight, framed } of groups) {
     const belongs = isPart
-      ? weight > Math.max(SURELY_A_PART * size, LEAST_PART * heaviest)
+      ? weight > Math.max(LIKELY_A_PART * size, LEAST_PART * heaviest)
       : weight > SURELY_A_HOLE * size;
-    const keep = (isPart && weight === heaviest) || (belongs && !isOnFrame);
+    const isInView = framed <= (isPart ? MOST_ON_FRAME * Math.sqrt(size) : 0);
+    const keep = (isPart && weight === heaviest) || (belongs && isInView);
     for (const patch of members) chosen[patch] = keep ? 1 : 0;
   }
   return chosen;

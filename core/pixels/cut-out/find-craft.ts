@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { cutOutFrom, FRACTIONS, ringsOf, type CutOut } from '../../base/cut-out';
 import {
+  boundsOf,
   capped,
   distance,
   invert,
@@ -36,7 +37,9 @@ interface Search {
   crop?: Quad;
 }
 
-export const LEAST_TRUST = 0.7;
+const LEAST_TRUST = 0.7;
+/** A shape inside a found sheet may be only the picture on it, so it needs more. */
+const LEAST_TRUST_IN_A_SHEET = 0.9;
 /** A thing that overlaps a four-sided shape by more than this may be a sheet. */
 const MOST_SHEET_LIKENESS = 0.88;
 /** As shares: how much of a craft must stick out of a false sheet, or how near it must come to all four sides. */
@@ -63,7 +66,13 @@ function quadAmong(points: Point[]): Quad {
   return best;
 }
 
-function isMistakenForSheet(scope: SkiaScope, { patches }: Study, craft: CutOut, sheet: Quad): boolean {
+function isMistakenForSheet(
+  scope: SkiaScope,
+  { patches }: Study,
+  craft: CutOut,
+  trust: number,
+  sheet: Quad,
+): boolean {
   'worklet';
   const inCraft = sharesInside(scope, patches, craft);
   const areaOf = (share: (patch: number) => number): number =>
@@ -81,10 +90,8 @@ function isMistakenForSheet(scope: SkiaScope, { patches }: Study, craft: CutOut,
   if (against(sheet).both < (1 - LEAST_OVERHANG) * areaOf((patch) => inCraft[patch])) return true;
 
   const toSheet = invert(squareToQuad(sheet));
-  const onSheet = points.map((point) => project(toSheet, point));
-  return [onSheet.map(({ x }) => x), onSheet.map(({ y }) => y)].every(
-    (shares) => Math.min(...shares) < MOST_GAP && Math.max(...shares) > 1 - MOST_GAP,
-  );
+  const { x, y, width, height } = boundsOf(points.map((point) => project(toSheet, point)));
+  return trust >= LEAST_TRUST_IN_A_SHEET && Math.max(x, y, 1 - x - width, 1 - y - height) < MOST_GAP;
 }
 
 function foundInside(scope: SkiaScope, photo: SkImage, crop: Quad): FoundCraft {
@@ -112,7 +119,7 @@ export function findCraft(skia: SkiaApi, { photo: bytes, sheet, crop }: Search):
     if (!crop || isWholePhoto(crop)) {
       const { cutOut, guess } = foundIn(study, chosen, trust);
       return {
-        cutOut: cutOut && (!sheet || isMistakenForSheet(scope, study, cutOut, sheet)) ? cutOut : null,
+        cutOut: cutOut && (!sheet || isMistakenForSheet(scope, study, cutOut, trust, sheet)) ? cutOut : null,
         guess,
       };
     }

@@ -1,7 +1,7 @@
 import type { SkImage, SkPath } from '@shopify/react-native-skia';
 
 import { ringsOf, svgShape, type CutOut } from '../../base/cut-out';
-import { project, WHOLE_PHOTO, type Quad, type Size } from '../../base/geometry';
+import { boundsOf, project, WHOLE_PHOTO, type Quad, type Size } from '../../base/geometry';
 import { quadToSize } from '../resample';
 import { BLEND, brushOf, FILTER, MIPMAP, paint, sizeOf, TILE, type SkiaScope } from '../skia';
 
@@ -24,13 +24,11 @@ export function pathOf({ skia, own }: SkiaScope, svg: string): SkPath {
 /** The upright rectangle that holds a craft and a little room, in whole pixels. It may reach outside the photo. */
 export function roomAround(cutOut: CutOut, photo: Size): Quad {
   'worklet';
-  const points = ringsOf(cutOut, photo).flat();
-  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [left, top, right, bottom] = [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
-  const room = Math.max(LEAST_ROOM, ROOM * Math.max(right - left, bottom - top));
+  const box = boundsOf(ringsOf(cutOut, photo).flat());
+  const room = Math.max(LEAST_ROOM, ROOM * Math.max(box.width, box.height));
   return WHOLE_PHOTO.map(({ x, y }) => ({
-    x: Math.round(x ? right + room : left - room),
-    y: Math.round(y ? bottom + room : top - room),
+    x: Math.round(box.x - room + x * (box.width + 2 * room)),
+    y: Math.round(box.y - room + y * (box.height + 2 * room)),
   })) as Quad;
 }
 

@@ -7,6 +7,8 @@ import { smoothed, traceRings } from './rings';
 /** How many steps a point may move, in or out, and how long a step is in pixels of the patches. */
 const REACH = 5;
 const STEP = 0.32;
+/** The ring ends this many steps outside the edge, so that softening it takes nothing from the craft. */
+const CLEARANCE = 0.8;
 const PLACES = 2 * REACH + 1;
 /** What a pixel's move costs against its neighbour's, and against staying, where the strongest edge in reach earns 1. */
 const BEND_COST = 0.1;
@@ -65,7 +67,8 @@ function snapped(ring: Ring, photo: Pixels, step: number): Ring {
   const moved = ring.slice();
   for (let index = ring.length - 1, place = totals.indexOf(Math.max(...totals)); index >= 0; index--) {
     const { x, y } = outwards[index];
-    moved[index] = { x: ring[index].x + (place - REACH) * x, y: ring[index].y + (place - REACH) * y };
+    const out = place - REACH + CLEARANCE;
+    moved[index] = { x: ring[index].x + out * x, y: ring[index].y + out * y };
     place = cameFrom[index * PLACES + place];
   }
   return moved;
