@@ -12,12 +12,20 @@ interface Opinion {
   say: number;
 }
 
+/** How the judge's three verdicts add up to one. Beyond some point, being a piece says nothing about the edges. */
+const BLEND = { score: 0.85, piece: 0.2, exact: 0.35, mostPiece: 3 };
 /** Keeping the whole photo never loses any art, so it wins close calls. */
-const UNCROPPED_BONUS = 0.3;
-const BLEND = { score: 0.85, piece: 0.2, exact: 0.35 };
+const UNCROPPED_BONUS = 0.7;
 const NEGLIGIBLE = 0.007;
 const ANY_CUT = 0.15;
 const DEEP_CUT = 1.2;
+const SETTLED = { right: 0.87, exact: 1.4 };
+
+/** Whether a choice is so clear that a closer look would add nothing. */
+export function isSettled({ right, exact }: Choice): boolean {
+  'worklet';
+  return right > SETTLED.right && exact > SETTLED.exact;
+}
 
 export function ramp(value: number, from: number, to: number): number {
   'worklet';
@@ -36,7 +44,7 @@ function oddsOf({ finalists, say }: Opinion): { candidate: Candidate; odds: numb
   const scores = finalists.map(
     ({ score, piece, exact, isFrame }) =>
       BLEND.score * score +
-      BLEND.piece * Math.min(piece, 3) +
+      BLEND.piece * Math.min(piece, BLEND.mostPiece) +
       BLEND.exact * exact +
       (isFrame.includes(false) ? 0 : UNCROPPED_BONUS),
   );

@@ -7,9 +7,9 @@ import { findIslands } from './islands';
 import { createJudges } from './judges';
 import type { Verdict } from './network';
 import { isUncropped, searchOutlines, type Outline } from './outlines';
-import { toFractions } from './overlap';
-import { makeSmallPhoto } from './small-photo';
-import { fromWindow, type Window } from './window';
+import { overlapOf, toFractions } from './overlap';
+import { isSearchable, makeSmallPhoto } from './small-photo';
+import { fromWindow, windowAround, type Window } from './window';
 
 /** An outline, with the judge's verdict on it. */
 export interface Candidate extends Verdict {
@@ -27,6 +27,8 @@ export interface Look {
   findIslands(): Quad[];
 }
 
+/** Outlines that overlap by less than this are of different things. */
+export const SAME_PIECE = 0.35;
 /** The whole photo is a safe answer, but seldom one side away from the right one. */
 const POOR_START = 4;
 
@@ -57,5 +59,18 @@ export function lookThrough(pixels: Pixels, window: Window, thoroughness: Thorou
     window,
     pixels,
     thoroughness,
+  );
+}
+
+/** The outlines of one piece that are found from closer. */
+export function closeUp(pixels: Pixels, rough: Quad, thoroughness: Thoroughness): Candidate[] {
+  'worklet';
+  const window = windowAround(rough, pixels);
+  if (!isSearchable(window, thoroughness.smallSide)) return [];
+  const { left, top, width, height } = window;
+  const atBorder = [top === 0, left + width === pixels.width, top + height === pixels.height, left === 0];
+  return lookThrough(pixels, window, thoroughness).finalists.filter(
+    ({ quad, isFrame }) =>
+      overlapOf(quad, rough) > SAME_PIECE && isFrame.every((cut, side) => !cut || atBorder[side]),
   );
 }

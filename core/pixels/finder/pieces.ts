@@ -53,18 +53,23 @@ function withHalo(quad: Quad): Quad {
   return partOf(quad, { left: -HALO, top: -HALO, right: 1 + HALO, bottom: 1 + HALO });
 }
 
+export function haveGap(a: Quad, b: Quad): boolean {
+  'worklet';
+  return sharedArea(withHalo(a), b) === 0;
+}
+
 /** Whether these, which are `separate`, are pieces in their own right and not parts of one of the candidates. */
 export function areSeveral(pieces: Candidate[], candidates: Candidate[]): boolean {
   'worklet';
   if (pieces.length < 2) return false;
   const [first, second] = pieces;
   const halos = [withHalo(first.quad), withHalo(second.quad)];
-  const haveGap = sharedArea(halos[0], second.quad) === 0;
+  const isOpen = haveGap(first.quad, second.quad);
   const covered = pieces.reduce((sum, { quad }) => sum + areaInView(quad), 0);
   const doubtAbout = ({ quad, isFrame }: Candidate): number => {
     // Panels fill most of their sheet.
     if (!isFrame.includes(false)) return covered < SPARSE.share ? SPARSE.doubt : 0;
-    return haveGap && halos.every((halo) => sharedArea(halo, quad) < (1 - HALO / 2) * areaInView(halo))
+    return isOpen && halos.every((halo) => sharedArea(halo, quad) < (1 - HALO / 2) * areaInView(halo))
       ? LINED_UP_DOUBT
       : 0;
   };

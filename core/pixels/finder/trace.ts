@@ -4,21 +4,18 @@ import type { Pixels } from '../skia';
 const STATIONS = 36;
 /** How far from a side its real edge may be, as a share of the sheet's diagonal: because it is bent, or has moved. */
 const REACH = { bent: 0.028, moved: 0.05 };
-/** A stronger edge beside a bent side is its cover or its shadow, so it counts for no more than the side's own. */
-const OWN_CONTRAST = 0.5;
-const CAP = 1;
-/** What an edge counts for that darkens where the side itself lightens, or the other way round. */
-const WRONG_WAY = 0.4;
+/** A stronger edge beside a bent side is its cover or its shadow, so it counts for little more than the side's own. */
+const MOST_OVER_OWN = 1.2;
 /** What a path pays for leaving the straight side by the whole reach. Inwards risks the art, and costs more. */
-const INWARD_COST = 0.4;
-const OUTWARD_COST = 0.35;
+const INWARD_COST = 0.7;
+const OUTWARD_COST = 0.25;
 const BEND_COST = 0.7;
 /** The share of a side that places the corner at its end. */
 const END_SHARE = 0.3;
 /** Beyond the photo there is no evidence either way. */
 const UNSEEN = 0.3;
 
-/** The contrast across a side at each station, from `reach` pixels inside it to `reach` outside. Darkening is negative. */
+/** The contrast across a side at each station, from `reach` pixels inside it to `reach` outside. */
 function readContrasts({ data, width, height }: Pixels, from: Point, to: Point, reach: number): Float32Array {
   'worklet';
   const length = distance(from, to);
@@ -26,19 +23,19 @@ function readContrasts({ data, width, height }: Pixels, from: Point, to: Point, 
   const outY = (from.x - to.x) / length;
   const besideX = Math.round(-2 * outY);
   const besideY = Math.round(2 * outX);
-  const beside = 4 * (besideY * width + besideX);
+  const beside = (4 * (besideY * width + besideX)) | 0;
   const [marginX, marginY] = [Math.abs(besideX), Math.abs(besideY)];
   const span = 2 * reach + 1;
-  const contrasts = new Float32Array(STATIONS * span).fill(NaN);
+  const contrasts = new Float32Array(STATIONS * span).fill(-1);
   const colours = new Int16Array(3 * (span + 2));
+  const [right, bottom] = [width - marginX, height - marginY];
   for (let station = 0; station < STATIONS; station++) {
     const share = (station + 0.5) / STATIONS;
     let x = from.x + (to.x - from.x) * share - outX * (reach + 1);
     let y = from.y + (to.y - from.y) * share - outY * (reach + 1);
-    for (let step = 0, inView = 0; step < span + 2; step++, x += outX, y += outY) {
-      inView = x < marginX || y < marginY || x >= width - marginX || y >= height - marginY ? 0 : inView + 1;
+    for (let step = 0, slot = 0, inView = 0; step < span + 2; step++, slot += 3, x += outX, y += outY) {
+      inView = x < marginX || y < marginY || x >= right || y >= bottom ? 0 : inView + 1;
       if (inView === 0) continue;
-      const slot = 3 * step;
       for (let channel = 0, at = 4 * ((y | 0) * width + (x | 0)); channel < 3; channel++, at++)
         colours[slot + channel] = data[at - beside] + data[at] + data[at + beside];
       if (inView < 3) continue;
@@ -46,31 +43,23 @@ function readContrasts({ data, width, height }: Pixels, from: Point, to: Point, 
       const green = colours[slot + 1] - colours[slot - 5];
       const blue = colours[slot + 2] - colours[slot - 4];
       const change = Math.abs(red + green + blue) / 3 + Math.abs(red - green) + Math.abs(green - blue);
-      contrasts[station * span + step - 2] = (red + green + blue < 0 ? -change : change) / (change + 90);
+      contrasts[station * span + step - 2] = change / (change + 90);
     }
   }
   return contrasts;
 }
 
-/** How much each contrast looks like the side's own edge. */
-function asOwnEdge(contrasts: Float32Array, reach: number): Float32Array {
+/** Holds every contrast down to about what is usual on the side itself. */
+function capContrasts(contrasts: Float32Array, reach: number): void {
   'worklet';
-  const onSide: number[] = [];
-  for (let at = reach; at < contrasts.length; at += 2 * reach + 1) {
-    let strongest = contrasts[at];
-    for (let near = at - 2; near <= at + 2; near++)
-      if (Math.abs(contrasts[near]) > Math.abs(strongest)) strongest = contrasts[near];
-    if (!Number.isNaN(strongest)) onSide.push(strongest);
-  }
-  const strengths = onSide.map(Math.abs).sort((a, b) => a - b);
-  const most = CAP * (strengths[Math.floor(OWN_CONTRAST * strengths.length)] ?? 1);
-  const way =
-    onSide.reduce((sum, contrast) => sum + contrast, 0) /
-    strengths.reduce((sum, strength) => sum + strength, 1e-6);
-  const discount = 1 - (1 - WRONG_WAY) * way * way;
-  for (let at = 0; at < contrasts.length; at++)
-    contrasts[at] = Math.min(most, Math.abs(contrasts[at])) * (contrasts[at] * way < 0 ? discount : 1);
-  return contrasts;
+  const own: number[] = [];
+  for (let at = reach; at < contrasts.length; at += 2 * reach + 1)
+    if (contrasts[at] >= 0)
+      own.push(
+        Math.max(contrasts[at - 2], contrasts[at - 1], contrasts[at], contrasts[at + 1], contrasts[at + 2]),
+      );
+  const most = MOST_OVER_OWN * (own.sort((a, b) => a - b)[own.length >> 1] ?? 1);
+  for (let at = 0; at < contrasts.length; at++) if (contrasts[at] > most) contrasts[at] = most;
 }
 
 /** The smooth path with the most contrast, by dynamic programming: its place at each station. */
@@ -80,11 +69,11 @@ function bestPath(contrasts: Float32Array, reach: number, stationGap: number): n
   const jump = Math.max(1, Math.round(0.2 * stationGap));
   const totals = new Float32Array((STATIONS + 1) * span);
   const cameFrom = new Int16Array(STATIONS * span);
-  for (let at = 0; at < contrasts.length; at++) {
-    const place = at % span;
+  const bend = BEND_COST / stationGap;
+  for (let at = 0, place = 0; at < contrasts.length; at++, place = place + 1 < span ? place + 1 : 0) {
     let best = -Infinity;
     for (let move = place < jump ? -place : -jump; move <= jump && place + move < span; move++) {
-      const total = totals[at + move] - (BEND_COST * (move < 0 ? -move : move)) / stationGap;
+      const total = totals[at + move] - bend * (move < 0 ? -move : move);
       if (total <= best) continue;
       best = total;
       cameFrom[at] = place + move;
@@ -129,11 +118,13 @@ function offsetAtEnd(offsets: number[], weights: number[], end: number, reach: n
 function traceSide(pixels: Pixels, from: Point, to: Point, reach: number, why: keyof typeof REACH): Point[] {
   'worklet';
   const length = distance(from, to);
-  const signed = readContrasts(pixels, from, to, reach);
-  const contrasts = why === 'bent' ? asOwnEdge(signed, reach) : signed.map(Math.abs);
+  const contrasts = readContrasts(pixels, from, to, reach);
+  if (why === 'bent') capContrasts(contrasts, reach);
   const path = bestPath(contrasts, reach, length / STATIONS);
   const offsets = path.map((place) => place - reach);
-  const weights = path.map((place, station) => 0.03 + (contrasts[station * (2 * reach + 1) + place] || 0));
+  const weights = path.map(
+    (place, station) => 0.03 + Math.max(0, contrasts[station * (2 * reach + 1) + place]),
+  );
   return [0, 1].map((end) => {
     const out = offsetAtEnd(offsets, weights, end, reach) / length;
     return { x: (to.y - from.y) * out, y: (from.x - to.x) * out };
