@@ -6,12 +6,13 @@ import {
   capped,
   invert,
   project,
+  quadArea,
   scaleQuad,
   squareToQuad,
   WHOLE_PHOTO,
   type Quad,
 } from '@/core/base/geometry';
-import { areaInView, areaOf } from '@/core/pixels/finder/overlap';
+import { areaInView } from '@/core/pixels/finder/overlap';
 import type { Pixels } from '@/core/pixels/skia';
 
 import { createRandom } from '../art/random';
@@ -34,7 +35,7 @@ const PAPER_SHAPES = [1, 1.2, 1.29, 1.33, 1.41, 1.41, 1.41, 1.5, 1.7];
 const WHOLE_ENOUGH = 0.85;
 const BY_SHARE = KIND_NAMES.flatMap((name) => Array<KindName>(KINDS[name].share).fill(name));
 
-export const isInView = (piece: Quad): boolean => areaInView(piece) > WHOLE_ENOUGH * areaOf(piece);
+export const isInView = (piece: Quad): boolean => areaInView(piece) > WHOLE_ENOUGH * quadArea(piece);
 
 /** A generated photo with a known answer. Everything is painted on the sheet's plane, which is then photographed. */
 export async function makeScene(seed: string, only?: KindName): Promise<Scene> {

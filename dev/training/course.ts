@@ -55,12 +55,7 @@ const WARM_UPS = [
 ];
 const LAST_ROUND = { batches: 36, scoutEpochs: 8, judgeEpochs: 12 };
 
-export function lessonBatch(
-  folder: string,
-  round: number,
-  batch: number,
-  scout: Weights | null,
-): Promise<Lesson[]> {
+function lessonBatch(folder: string, round: number, batch: number, scout: Weights | null): Promise<Lesson[]> {
   return kept(join(folder, `lessons ${round} ${batch}`), async () => {
     const random = createRandom(`lessons ${round} ${batch}`);
     const network = scout && toNetwork(scout);
@@ -94,7 +89,7 @@ async function lessonsOf(
   return lessons;
 }
 
-export async function warmUp(folder: string): Promise<Weights | null> {
+async function warmUp(folder: string): Promise<Weights | null> {
   let scout: Weights | null = null;
   for (const [round, { batches, epochs }] of WARM_UPS.entries())
     scout = await kept(join(folder, `scout ${round}`), async (): Promise<Weights> =>

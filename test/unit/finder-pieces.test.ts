@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import { describe, expect, test } from 'vitest';
 
-import { findSheet } from '@/core/pixels/finder/find-sheet';
+import { FINDER_LONG_SIDE, findSheet } from '@/core/pixels/finder/find-sheet';
 import { inReadingOrder } from '@/core/pixels/finder/pieces';
+import { photographInKitchen } from '@/dev/art/kitchen';
 import { compare } from '@/dev/scenes/accuracy';
+import { pixelsOf } from '@/dev/scenes/scene';
 
 import { isIn, picture, rectangle, sheetsOnTable } from '../support/plain-sheets';
 
@@ -67,6 +69,26 @@ test("a comic's panels are no pieces, whether or not its sheet's edges show", ()
   const sheet = rectangle(0.1, 0.1, 0.9, 0.9);
   expectOutlines(findSheet(comicOn(sheet), 'still').pieces, [sheet]);
   expect(findSheet(comicOn(rectangle(0, 0, 1, 1)), 'still').pieces).toEqual([]);
+});
+
+describe.each([0, 1, 2])('on a grained table in kitchen light (%i)', (seed) => {
+  async function findIn(kind, effort) {
+    const { photo, crops } = photographInKitchen(seed, { width: 480, height: 640 }, { kind });
+    const { pieces } = findSheet(
+      await pixelsOf(photo.encodeSync('jpeg', 80), FINDER_LONG_SIDE[effort]),
+      effort,
+    );
+    return { pieces, sheets: crops.map(({ cropQuad }) => cropQuad) };
+  }
+
+  test.each(['live', 'still'])('no %s outline takes in a strip of grain', async (effort) => {
+    const { pieces, sheets } = await findIn('several', effort);
+    expectOutlines(pieces, sheets, 0.92);
+  });
+
+  test('a craft has no sheet, not even one that trims a sliver', async () => {
+    expect((await findIn('craft', 'still')).pieces).toEqual([]);
+  });
 });
 
 test('reading order holds when the rows slant', () => {

@@ -1,7 +1,7 @@
 import type { Evidence } from './evidence';
 import { crossing } from './guesses';
 import type { Judges } from './judges';
-import type { Line } from './lines';
+import { supportBetween, type Line } from './lines';
 import { outlineOf, type Outline } from './outlines';
 import { overlapOf, toFractions } from './overlap';
 import { findSegments, type Segment } from './segments';
@@ -40,14 +40,6 @@ interface Upright {
   bottom: number;
   height: number;
   merit: number;
-}
-
-function supportBetween({ support }: Line, from: number, to: number): number {
-  'worklet';
-  const cuts = support.length - 1;
-  const first = from < 0 ? 0 : (from + 1) >> 1;
-  const last = to < 2 * cuts - 1 ? (to + 1) >> 1 : cuts;
-  return last > first ? (support[last] - support[first]) / (last - first) : 0;
 }
 
 /** A side should be seen all along, however faintly, and should stop at its corners. */

@@ -17,6 +17,7 @@ const BLEND = { score: 0.85, piece: 0.2, exact: 0.35, mostPiece: 3 };
 /** Keeping the whole photo never loses any art, so it wins close calls. */
 const UNCROPPED_BONUS = 0.7;
 const NEGLIGIBLE = 0.007;
+const NEARLY_ALL = 0.96;
 const ANY_CUT = 0.15;
 const DEEP_CUT = 1.2;
 const SETTLED = { right: 0.87, exact: 1.4 };
@@ -79,8 +80,12 @@ export function chooseOutline(opinions: Opinion[]): Choice {
       other.cuts += (one.odds / total) * costOfKeeping(shared / one.area);
     }
   });
-  const { candidate, right } = finalists.reduce((best, next) =>
-    next.right - next.cuts > best.right - best.cuts ? next : best,
+  const best = finalists.reduce((most, next) =>
+    next.right - next.cuts > most.right - most.cuts ? next : most,
   );
+  const favourite = finalists.reduce((most, next) => (next.odds > most.odds ? next : most));
+  // A compromise between the whole photo and its rivals would trim a sliver, and so claim to have found a sheet.
+  const { candidate, right } =
+    best.area > NEARLY_ALL && !favourite.candidate.isFrame.includes(false) ? favourite : best;
   return { ...candidate, right };
 }

@@ -24,7 +24,7 @@ export interface Finding {
 export const FINDER_LONG_SIDE: Record<Effort, number> = { live: 320, still: 640 };
 
 const SURE = 0.8;
-const NOTHING_TO_CROP = 0.99;
+const NOTHING_TO_CROP = 0.98;
 
 /** Finds the sheets in a photo. `previous` is the last live frame's pieces. docs/edge-finder.md describes the stages. */
 export function findSheet(pixels: Pixels, effort: Effort, previous: Quad[] = []): Finding {

@@ -178,6 +178,15 @@ function bestCourses(edges: Edges, wanted: number): Course[] {
   return kept.sort((a, b) => b.merit - a.merit).slice(0, wanted);
 }
 
+/** The mean support between two places along a line. */
+export function supportBetween({ support }: Line, from: number, to: number): number {
+  'worklet';
+  const cuts = support.length - 1;
+  const first = from < 0 ? 0 : (from + 1) >> 1;
+  const last = to < 2 * cuts - 1 ? (to + 1) >> 1 : cuts;
+  return last > first ? (support[last] - support[first]) / (last - first) : 0;
+}
+
 export function toLine(edges: Edges, { offset, slope }: Course, isFrame: boolean): Line {
   'worklet';
   const { length, cuts, breadth, nearest, slope: slopes, weight } = edges;

@@ -4,10 +4,10 @@ import { chooseOutline, type Choice } from './choose';
 import { THOROUGHNESS } from './efforts';
 import { gatherEvidence, withLines, type Evidence } from './evidence';
 import { createJudges, type Judges } from './judges';
-import { settle, toLine, type Line } from './lines';
+import { settle, supportBetween, toLine, type Line } from './lines';
 import { lookAt, type Candidate } from './look';
-import { outlineOf } from './outlines';
-import { overlapOf, toFractions } from './overlap';
+import { outlineOf, type Outline } from './outlines';
+import { areaInView, grown, overlapOf, toFractions } from './overlap';
 import { areSeveral, mayHaveCompany, separate } from './pieces';
 import { makeSmallPhoto } from './small-photo';
 import { traceOutline } from './trace';
@@ -16,10 +16,12 @@ import { wholeWindow } from './window';
 /** The verdicts that keep a tracked outline. Otherwise the frame is searched afresh. */
 const STILL_A_PIECE = -0.5;
 const STILL_EXACT = 0.5;
+/** An outline that is still this exact hasn't moved. */
+const UNMOVED = 2;
 const SAME_OUTLINE = 0.9;
+const LOOSE = { area: 0.2, strip: 0.06, strongEdges: 8 };
 /** A side this near the photo's border at both ends is that border. */
 const ON_BORDER = 0.004;
-const SURE_VERDICT = 2;
 
 function onBorders(quad: Quad): boolean[] {
   'worklet';
@@ -46,26 +48,42 @@ function linesUnder({ small, axes }: Evidence, quad: Quad, isFrame: boolean[]): 
   });
 }
 
-const withChance = (candidate: Candidate): Choice => {
+/** With no rivals to weigh it against, its chance comes from its own verdict. The trace will better those odds. */
+function withChance(candidate: Candidate): Choice {
   'worklet';
   return { ...candidate, right: 1 / (1 + Math.exp(-candidate.exact - 1)) };
-};
+}
 
-/** The last frame's piece, where it is now. Null if no piece is near. */
-function follow(pixels: Pixels, evidence: Evidence, { judge }: Judges, last: Quad): Candidate | null {
+function weakestSide({ lines, corners }: Outline): number {
+  'worklet';
+  const supports = lines.map((line, side) => {
+    const ends = [corners[side], corners[(side + 1) % 4]].map(({ x, y }) => (side % 2 ? y : x));
+    return supportBetween(line, Math.min(...ends), Math.max(...ends));
+  });
+  return Math.min(...supports);
+}
+
+/** The outline of a piece that is somewhere near this one, if there is one. */
+function follow(pixels: Pixels, evidence: Evidence, { judge }: Judges, last: Quad): Candidate | undefined {
   'worklet';
   const isFrame = onBorders(last);
-  const settledOn = (rough: Quad): Candidate | null => {
+  // A small piece is easily outlined with a strip of table. A start from further in finds its own, stronger edge.
+  const mayBeLoose = areaInView(last) < LOOSE.area && !isFrame.includes(true);
+  const settledOn = (rough: Quad): (Candidate & { fit: number })[] => {
     const outline = outlineOf(linesUnder(evidence, rough, isFrame));
     const quad = toFractions(outline.corners, evidence.small);
-    return isConvex(quad) && overlapOf(quad, rough) > SAME_OUTLINE
-      ? { ...judge(outline), quad, isFrame }
-      : null;
+    if (!isConvex(quad) || !(overlapOf(quad, rough) > SAME_OUTLINE)) return [];
+    const verdict = judge(outline);
+    const fit = verdict.score + (mayBeLoose ? LOOSE.strongEdges * weakestSide(outline) : 0);
+    return [{ ...verdict, quad, isFrame, fit }];
   };
   const stayed = settledOn(last);
-  if (stayed && stayed.exact > SURE_VERDICT) return stayed;
-  const moved = settledOn(traceOutline(pixels, last, isFrame, 'moved'));
-  return moved && (!stayed || moved.score > stayed.score) ? moved : stayed;
+  if (stayed[0]?.exact > UNMOVED) return stayed[0];
+  const starts = mayBeLoose ? [last, grown(last, -LOOSE.strip)] : [last];
+  const moved = starts.flatMap((start) =>
+    settledOn(traceOutline(pixels, start, isFrame, mayBeLoose ? 'loose' : 'moved')),
+  );
+  return stayed.concat(moved).sort((a, b) => b.fit - a.fit)[0];
 }
 
 /** Follows every piece, or none if any of them is lost. */
@@ -75,7 +93,7 @@ function track(pixels: Pixels, evidence: Evidence, previous: Quad[]): Choice[] {
   const judges = createJudges(previous.length > 1 ? withLines(evidence, THOROUGHNESS.live.lines) : evidence);
   const tracked: Candidate[] = [];
   for (const last of previous) {
-    const now = follow(pixels, evidence, judges, last);
+    const now = isConvex(last) && follow(pixels, evidence, judges, last);
     if (!now || now.piece < STILL_A_PIECE) return [];
     tracked.push(now);
   }
@@ -97,5 +115,11 @@ export function searchLive(pixels: Pixels, previous: Quad[]): Choice[] {
   if (!mayHaveCompany(choice, look)) return [choice];
   const candidates = look.finalists.concat(look.findBoxes());
   const pieces = separate(candidates.filter(({ piece }) => piece > 0));
-  return areSeveral(pieces, candidates) ? pieces.map(withChance) : [choice];
+  if (!areSeveral(pieces, candidates)) return [choice];
+  const fitted = track(
+    pixels,
+    evidence,
+    pieces.map(({ quad }) => quad),
+  );
+  return fitted.length > 0 ? fitted : pieces.map(withChance);
 }

@@ -1,4 +1,4 @@
-import { WHOLE_PHOTO, type Point, type Quad, type Size } from '../../base/geometry';
+import { partOf, WHOLE_PHOTO, type Point, type Quad, type Size } from '../../base/geometry';
 
 /** SmallPhoto pixels → fractions of the photo. */
 export function toFractions(corners: Quad, { width, height }: Size): Quad {
@@ -30,7 +30,7 @@ function clip(polygon: Point[], outline: Quad): Point[] {
   return points;
 }
 
-export function areaOf(polygon: Point[]): number {
+function areaOf(polygon: Point[]): number {
   'worklet';
   return polygon.reduce((sum, { x, y }, index) => {
     const next = polygon[(index + 1) % polygon.length];
@@ -62,4 +62,10 @@ export function centreOf(quad: Quad): Point {
     x: (quad[0].x + quad[1].x + quad[2].x + quad[3].x) / 4,
     y: (quad[0].y + quad[1].y + quad[2].y + quad[3].y) / 4,
   };
+}
+
+/** With every side moved out by a share of the sheet. */
+export function grown(quad: Quad, share: number): Quad {
+  'worklet';
+  return partOf(quad, { left: -share, top: -share, right: 1 + share, bottom: 1 + share });
 }

@@ -1,6 +1,6 @@
-import { partOf, type Quad } from '../../base/geometry';
+import type { Quad } from '../../base/geometry';
 import type { Candidate, Look } from './look';
-import { areaInView, centreOf, sharedArea } from './overlap';
+import { areaInView, centreOf, grown, sharedArea } from './overlap';
 
 export const MOST_PIECES = 8;
 /** Shares of the photo: of a piece that may have others beside it, and of an island that may be one of them. */
@@ -48,14 +48,9 @@ export function separate<Piece extends Candidate>(candidates: Piece[]): Piece[] 
   return pieces.filter(({ quad }) => areaInView(quad) > LEAST_SHARE * largest);
 }
 
-function withHalo(quad: Quad): Quad {
-  'worklet';
-  return partOf(quad, { left: -HALO, top: -HALO, right: 1 + HALO, bottom: 1 + HALO });
-}
-
 export function haveGap(a: Quad, b: Quad): boolean {
   'worklet';
-  return sharedArea(withHalo(a), b) === 0;
+  return sharedArea(grown(a, HALO), b) === 0;
 }
 
 /** Whether these, which are `separate`, are pieces in their own right and not parts of one of the candidates. */
@@ -63,7 +58,7 @@ export function areSeveral(pieces: Candidate[], candidates: Candidate[]): boolea
   'worklet';
   if (pieces.length < 2) return false;
   const [first, second] = pieces;
-  const halos = [withHalo(first.quad), withHalo(second.quad)];
+  const halos = [grown(first.quad, HALO), grown(second.quad, HALO)];
   const isOpen = haveGap(first.quad, second.quad);
   const covered = pieces.reduce((sum, { quad }) => sum + areaInView(quad), 0);
   const doubtAbout = ({ quad, isFrame }: Candidate): number => {

@@ -2,8 +2,8 @@ import { distance, scaleQuad, type Point, type Quad } from '../../base/geometry'
 import type { Pixels } from '../skia';
 
 const STATIONS = 36;
-/** How far from a side its real edge may be, as a share of the sheet's diagonal: because it is bent, or has moved. */
-const REACH = { bent: 0.028, moved: 0.05 };
+/** How far from a side its real edge may be, as a share of the sheet's diagonal: it is bent, has moved or was a loose fit. */
+const REACH = { bent: 0.028, moved: 0.05, loose: 0.11 };
 /** A stronger edge beside a bent side is its cover or its shadow, so it counts for little more than the side's own. */
 const MOST_OVER_OWN = 1.2;
 /** What a path pays for leaving the straight side by the whole reach. Inwards risks the art, and costs more. */
