@@ -1,4 +1,5 @@
 import meanBy from 'lodash/meanBy';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -52,18 +53,9 @@ test.each(['folded model', 'round piece'])('no part of a %s is taken for a sheet
 });
 
 test('answers marked doubtful are wrong far more often than the rest', () => {
-  expect(
-    share(
-      all().filter(({ doubtful }) => !doubtful),
-      'right',
-    ),
-  ).toBeGreaterThan(0.9);
-  expect(
-    share(
-      all().filter(({ doubtful }) => doubtful),
-      'right',
-    ),
-  ).toBeLessThan(0.75);
+  const [marked, rest] = partition(all(), 'doubtful').map((list) => 1 - share(list, 'right'));
+  expect(rest).toBeLessThan(0.08);
+  expect(marked).toBeGreaterThan(3 * rest);
 });
 
 test('a seed always gives the same scene', async () => {
