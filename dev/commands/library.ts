@@ -1,5 +1,5 @@
 import { mkdirSync, rmSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import sortBy from 'lodash/sortBy';
@@ -18,6 +18,7 @@ import { openPegline, resumeWork, type Pegline } from '@/core/pegline';
 import { nodeFolder } from '../node/picked-folder';
 import { createNodeServices } from '../node/services';
 import { command } from './command';
+import { fromCaller } from './photos';
 
 const USAGE = 'usage: npm run -s library -- FOLDER [--restore DIR] [--recover] [--back-up DIR]';
 
@@ -55,7 +56,6 @@ command(async () => {
     options: { restore: { type: 'string' }, recover: { type: 'boolean' }, 'back-up': { type: 'string' } },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
-  const fromCaller = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
   const folder = fromCaller(positionals[0]);
   mkdirSync(folder, { recursive: true });
   // This build of SQLite locks with a folder, which outlasts a killed process as no phone's lock does.
