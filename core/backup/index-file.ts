@@ -90,7 +90,7 @@ export function parseIndex(fileName: string, text: string): BackupIndex {
     }),
     entries: Object.entries(records).flatMap(([table, rows]) =>
       rows.map((record, position) => {
-        const entry = readEntry({ table, record }, version);
+        const entry = readEntry({ table, record }, version, { children: records.children });
         return entry && holdsRecord(entry) ? entry : refuse(['records', table, position]);
       }),
     ),

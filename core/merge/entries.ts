@@ -1,7 +1,7 @@
 import { SYNCED_TABLES, type SyncedTable, type Tombstone } from '../storage/records';
 import { filesOf, hasSoundPaths, itemId, linkedId, linksFrom } from '../storage/relations';
 import { isPurged, type RecordEntry, type Rows } from '../storage/tables';
-import { upgradeRow } from '../storage/upgrade';
+import { upgradeRow, type Surroundings } from '../storage/upgrade';
 
 /** One version of a record, as it travels to another device or into a backup. */
 export type Entry = RecordEntry | { table: SyncedTable; record: Tombstone };
@@ -27,9 +27,13 @@ function hasRightId({ table, record }: RecordEntry): boolean {
 }
 
 /** An entry from the cloud or a backup, as a current one. Null for anything that Pegline would not have written. */
-export function readEntry(unchecked: { table?: unknown; record?: unknown }, version: number): Entry | null {
+export function readEntry(
+  unchecked: { table?: unknown; record?: unknown },
+  version: number,
+  around?: Surroundings,
+): Entry | null {
   const table = SYNCED_TABLES.find((name) => name === unchecked.table);
-  const record = table && upgradeRow(table, unchecked.record, version);
+  const record = table && upgradeRow(table, unchecked.record, version, around);
   const entry = { table, record } as Entry;
   return record && (!holdsRecord(entry) || (hasSoundPaths(record) && hasRightId(entry))) ? entry : null;
 }

@@ -4,7 +4,7 @@ import { UserError } from '../base/errors';
 import type { Database, SqlValue } from '../services';
 import { createTable, eraseLog, inTransaction, selectAll, upsert } from './sql';
 import { TABLES, type Row, type Table } from './tables';
-import { FORMAT_VERSION, upgradeRow } from './upgrade';
+import { FORMAT_VERSION, upgradeRow, type Surroundings } from './upgrade';
 
 class UnreadableRecordError extends Error {}
 
@@ -29,10 +29,15 @@ async function selectColumns(database: Database, table: Table): Promise<unknown[
   return rows.map((row) => mapValues(row, read));
 }
 
-async function readOlder(database: Database, table: Table, version: number): Promise<Row[]> {
+async function readOlder(
+  database: Database,
+  table: Table,
+  version: number,
+  around: Surroundings,
+): Promise<Row[]> {
   const rows = await (version === 1 ? selectColumns(database, table) : selectAll(database, table));
   return rows.map((older) => {
-    const row = upgradeRow(table, older, version);
+    const row = upgradeRow(table, older, version, around);
     if (!row) throw new UnreadableRecordError(`A record in ${table} can’t be read.`);
     return row;
   });
@@ -52,13 +57,15 @@ export async function migrate(database: Database): Promise<void> {
     "SELECT name FROM sqlite_master WHERE type = 'table'",
   );
   await inTransaction(database, async () => {
+    const upgraded: Partial<Record<Table, Row[]>> = {};
     for (const table of TABLES) {
       const rows = existing.some(({ name }) => name === table)
-        ? await readOlder(database, table, version)
+        ? await readOlder(database, table, version, upgraded)
         : [];
       await database.exec(`DROP TABLE IF EXISTS ${table}`);
       await createTable(database, table);
       await upsert(database, table, rows);
+      upgraded[table] = rows;
     }
     await database.exec(`PRAGMA user_version = ${FORMAT_VERSION}`);
   });

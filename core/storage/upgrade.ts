@@ -1,17 +1,31 @@
+import some from 'lodash/some';
+
 import { tombstoneSchema } from './records';
 import { isPurged, isSynced, schemas, type Row, type Table } from './tables';
 
 type Loose = Record<string, unknown>;
 
-/** "Name, Name & Name · 2022–2025", or the years alone. */
-const SUGGESTED_SUBTITLE = /^(\S+((, \S+)* & \S+)? · )?\d{4}(–\d{4})?$/;
+/** What is known of the library that a record comes from. A record from the cloud comes alone. */
+export interface Surroundings {
+  children?: unknown[];
+}
 
-/** Version 1 stored the subtitle that it suggested as if it had been typed. When unsure, the words stay. */
-const hasUntypedSubtitle = ({ subtitle, createdAt, updatedAt }: Loose): boolean =>
-  SUGGESTED_SUBTITLE.test(String(subtitle)) ||
-  (updatedAt === createdAt && /^$| · \d{4}(–\d{4})?$/.test(String(subtitle)));
+/**
+ * Version 1 stored the subtitle that it suggested, "Name & Name · 2022–2025", as if it had been typed. When unsure,
+ * the words stay.
+ */
+function hasUntypedSubtitle(
+  { subtitle, createdAt, updatedAt }: Loose,
+  { children = [] }: Surroundings,
+): boolean {
+  const [isCredit, makers] = /^(?:(.+) · )?\d{4}(?:–\d{4})?$/.exec(String(subtitle)) ?? [];
+  if (updatedAt === createdAt) return !!isCredit || subtitle === '';
+  // Hardly anyone types the long dash.
+  if (!makers) return !!isCredit?.includes('–');
+  return makers.split(/, | & /).every((name) => some(children, { name }));
+}
 
-function fromVersion1(table: Table, { deleted, brighten, ...row }: Loose): Loose {
+function fromVersion1(table: Table, { deleted, brighten, ...row }: Loose, around: Surroundings): Loose {
   if (deleted === true) {
     const { id, updatedAt, updatedBy } = row;
     return { id, updatedAt, updatedBy, purged: true, file: row.originalPath ?? row.filePath ?? null };
@@ -24,7 +38,7 @@ function fromVersion1(table: Table, { deleted, brighten, ...row }: Loose): Loose
         .replace(/ false$/, '')
         .replace(/ true$/, ' colour="auto"'),
     };
-  if (table === 'books' && hasUntypedSubtitle(row)) return { ...row, subtitle: null };
+  if (table === 'books' && hasUntypedSubtitle(row, around)) return { ...row, subtitle: null };
   return brighten === true ? { ...row, colour: 'auto' } : row;
 }
 
@@ -35,9 +49,14 @@ const STEPS = [fromVersion1];
 export const FORMAT_VERSION = STEPS.length + 1;
 
 /** A record of any version up to this one, as a current one. Null if Pegline would not have written it. */
-export function upgradeRow<T extends Table>(table: T, row: unknown, version: number): Row<T> | null {
+export function upgradeRow<T extends Table>(
+  table: T,
+  row: unknown,
+  version: number,
+  around: Surroundings = {},
+): Row<T> | null {
   if (typeof row !== 'object' || row === null) return null;
-  const current = STEPS.slice(version - 1).reduce((older, step) => step(table, older), row as Loose);
+  const current = STEPS.slice(version - 1).reduce((older, step) => step(table, older, around), row as Loose);
   const schema = isSynced(table) && isPurged(current) ? tombstoneSchema : schemas[table];
   return (schema.safeParse(current).data as Row<T> | undefined) ?? null;
 }

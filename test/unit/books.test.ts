@@ -86,6 +86,8 @@ test.each([
   ['Al, Bo & Zoë · 2024', null],
   ['2021–2024', null],
   ['For Grandma · 2024', 'For Grandma · 2024'],
+  ['Christmas · 2024', 'Christmas · 2024'],
+  ['Anna Lena · 2024', null],
   ['Christmas 2024', 'Christmas 2024'],
   ['', ''],
 ])('a version 1 book with the subtitle %j stays as it was, with %j', (typed, subtitle) => {
@@ -98,7 +100,8 @@ test.each([
     paper: 'a4',
     showCaptions: true,
   };
-  expect(upgradeRow('books', book, 1)).toMatchObject({ ...PLAIN, subtitle });
+  const children = ['Zoë', 'Al', 'Bo', 'Anna Lena'].map((name) => ({ name }));
+  expect(upgradeRow('books', book, 1, { children })).toMatchObject({ ...PLAIN, subtitle });
 });
 
 test('a piece’s own caption choice follows it, and outlasts a change to the book’s', async () => {

@@ -87,7 +87,7 @@ const CASES = {
   drawCaptionCard: [{ picture: photo, caption: photo, ground: '#F5F0EB' }],
   previewColours: [{ ...UNTOUCHED, original: photo, cropQuad: scene.corners, rotation: 90 }],
   looksDim: [{ thumb: photo }],
-  ...cutOutCases(photo),
+  ...cutOutCases(),
   ...importCases(),
   checkJpeg: [{ bytes: photo }],
   drawVoiceCard: [null],
