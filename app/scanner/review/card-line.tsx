@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { choose } from '@/components/ui/dialogs';
-import { useAction } from '@/components/use-action';
+import { useReportError } from '@/components/use-action';
 import { marksOf } from '@/core/scanning/marks';
 import type { Draft } from '@/core/storage/local-records';
 import { useRecords } from '@/hooks/pegline';
@@ -18,7 +18,9 @@ const MOST_IN_LINE = 2;
 
 /** The one line under a card's picture: what to look at, and what else can be made of the photo. */
 export function CardLine({ draft }: { draft: Draft }): ReactNode {
-  const { run } = useAction();
+  const reportError = useReportError();
+  // Not `useAction`: the next offer shows while the last one is still being written, and its tap must count.
+  const run = (work: () => Promise<unknown>): void => void work().catch(reportError);
   const marks = useRecords((records) => marksOf(records, draft.id));
   const offers = useOffers(draft);
   const inLine = offers
