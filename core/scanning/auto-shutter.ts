@@ -38,7 +38,7 @@ export interface AutoShutter {
 /** `scannedBefore` gives the pieces that may still be lying under the camera when it starts. */
 export function createAutoShutter(scannedBefore: () => Fingerprinted[] = () => []): AutoShutter {
   let run: SteadyRun | null = null;
-  let latest: Seen[] = [];
+  let latest: Sighting | null = null;
   let follower: Follower | null = null;
   let followsShot = false;
   /** The same pieces were seen before the last shot and after it. Otherwise only its card can tell what it was of. */
@@ -52,8 +52,8 @@ export function createAutoShutter(scannedBefore: () => Fingerprinted[] = () => [
   return {
     see(sighting, at) {
       const { pieces } = sighting;
-      const letGo = isHeld(latest) && !isHeld(pieces);
-      latest = pieces;
+      const letGo = !!latest && isHeld(latest.pieces) && !isHeld(pieces);
+      latest = sighting;
       const whereabouts = follower?.(sighting, at);
       if (whereabouts === 'gone') follower = null;
       if (whereabouts === 'there' || whereabouts === 'touched') {
@@ -70,16 +70,16 @@ export function createAutoShutter(scannedBefore: () => Fingerprinted[] = () => [
       if (isHeld(pieces)) return 'fingers';
       run.provedNew ||= !wereScannedBefore(pieces);
       if (run.provedNew) return 'steady';
-      follower = followPieces(pieces);
+      follower = followPieces(sighting);
       followsShot = false;
       return 'known';
     },
     noteShot() {
       sawShot = false;
-      followsShot = latest.length > 0;
-      follower = followsShot ? followPieces(latest) : null;
+      follower = latest?.pieces.length ? followPieces(latest) : null;
+      followsShot = !!follower;
       run = null;
-      return latest;
+      return latest?.pieces ?? [];
     },
   };
 }

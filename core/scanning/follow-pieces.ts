@@ -32,10 +32,15 @@ function middleOf(pieces: Seen[]): Point {
 const inSamePlace = ({ quad: a }: Seen, { quad: b }: Seen): boolean =>
   sharedArea(a, b) > SAME_PLACE * Math.max(areaInView(a), areaInView(b));
 
+const anyRoughlyAlike = (these: Seen[], those: Seen[]): boolean =>
+  these.some((a) => those.some((b) => roughlyAlike(a.fingerprint, b.fingerprint)));
+
 /** Follows the pieces of one frame through the frames after it. */
-export function followPieces(first: Seen[]): Follower {
+export function followPieces(start: Sighting): Follower {
+  const first = start.pieces;
   let otherOutlines: Seen[] = [];
-  let place = middleOf(first);
+  /** The latest frame that showed them clear. */
+  let last = start;
   let touched = false;
   /** A hand came since they were last seen clear. */
   let handled = false;
@@ -53,24 +58,31 @@ export function followPieces(first: Seen[]): Follower {
     return true;
   }
 
-  return ({ pieces, lost }, at) => {
+  return (sighting, at) => {
+    const { pieces, lost, group } = sighting;
     const everything = [...pieces, ...lost];
     const held = isHeld(everything);
     if (held) handled = touched = true;
-    if (handled && pieces.length === first.length && distance(place, middleOf(pieces)) > CARRIED_OFF)
+    if (
+      handled &&
+      pieces.length === first.length &&
+      distance(middleOf(last.pieces), middleOf(pieces)) > CARRIED_OFF
+    )
       return 'gone';
 
-    if (pieces.length > 0 && pieces.every((piece) => isFollowed(piece) || isOutlinedAnew(piece, lost))) {
+    const seemsOld = (piece: Seen): boolean =>
+      anyRoughlyAlike([...first, ...last.pieces], [piece, ...lost.filter((old) => inSamePlace(old, piece))]);
+    const sameGroup = !!group && pieces.every(seemsOld) && !!findAlike(group, [{ fingerprint: last.group }]);
+    const isOld = (piece: Seen): boolean => isFollowed(piece) || isOutlinedAnew(piece, lost);
+    if (sameGroup || (pieces.length > 0 && pieces.every(isOld))) {
       missingSince = Infinity;
       proofsNeeded = Math.max(0, proofsNeeded - 1);
       if (proofsNeeded > 0) return 'unseen';
-      if (!held) place = middleOf(pieces);
+      if (!held) last = sighting;
       handled = held;
       return touched ? 'touched' : 'there';
     }
-    const partlyThere = everything.some((seen) =>
-      first.some(({ fingerprint }) => roughlyAlike(fingerprint, seen.fingerprint)),
-    );
+    const partlyThere = anyRoughlyAlike(first, everything);
     if (!partlyThere || proofsNeeded > 0) proofsNeeded = PROOFS;
     missingSince = partlyThere || held || pieces.length > 0 ? Infinity : Math.min(missingSince, at);
     return at - missingSince >= GONE_MS[handled ? 'afterHand' : 'alone'] ? 'gone' : 'unseen';

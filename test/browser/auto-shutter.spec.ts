@@ -77,3 +77,12 @@ test('a blurred shot is retaken, and a repeat deleted, without leaving the batch
   await button(page, 'Delete piece 2').click();
   await expect(counter(page, 1)).toBeVisible();
 });
+
+test('four pieces in view are all outlined, and one shot counts them all', async ({ page }) => {
+  await scanTable(page, { kind: 'several' });
+  await expectHint(page, '4 pieces · Ready');
+  await expect(page.getByTestId('outline')).toHaveAttribute('d', /^(M[^M]+Z){4}$/);
+  await turnAutoOn(page);
+  await expect(counter(page, 4)).toBeVisible();
+  await expect(button(page, /^Piece \d/)).toHaveCount(4);
+});

@@ -68,6 +68,14 @@ test.each([0, 15, 21])('a hand on the corner of sheet %i is waited out, and may 
   expect(shotsIn(aims)).toEqual([8]);
 });
 
+test('four small pieces make one shot, also under a shadow, and another when one of them is swapped', async () => {
+  const several = { kind: 'several' };
+  const swapped = viewOf(0, several);
+  swapped.getContext('2d').drawImage(viewOf(1, several), 0, 0, 240, 320, 0, 0, 240, 320);
+  const aims = await aimsAt(show(0, several), show(0, { ...several, shadow: 0.4 }), framesOf(swapped, 10));
+  expect([aims.slice(0, 10), aims.slice(10)].map((part) => shotsIn(part).length)).toEqual([1, 1]);
+});
+
 test('a torn corner is not taken for a hand', async () => {
   const { photo, crops } = photographInKitchen(3, FILM_FRAME);
   const { x, y } = crops[0].cropQuad[2];

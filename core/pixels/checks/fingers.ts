@@ -17,6 +17,7 @@ const UNBROKEN = { tint: 1.06, light: 1.18 };
 const ALIKE = { tint: 1.11, light: 1.35 };
 
 const FINGERTIP_CELLS = 8;
+const ROUGH_FINGER_CELLS = 30;
 /** A finger has paper within this many cells on both sides of it. */
 const FINGER_REACH = 4;
 const HAND_REACH = 12;
@@ -111,8 +112,9 @@ function shareLike(glance: Glance, colour: number, cells: number[]): number {
 /**
  * Whether a hand lies on the piece: skin that runs over its edge unbroken, where paint would stop. Wood has the
  * colours of skin and shows in a torn corner, so the skin must differ from the table, or be shaped like fingers.
+ * Within a `rough` outline a strip of table has that shape too.
  */
-export function hasFingers(glance: Glance): boolean {
+export function hasFingers(glance: Glance, { rough }: { rough: boolean }): boolean {
   'worklet';
   const [paper, inside, outside, beyond] = [CURL + 1, JUST_INSIDE, JUST_OUTSIDE, ON_TABLE].map(ring);
   const table = beyond.map((at, place) => (isSeen(glance, at) ? at : outside[place]));
@@ -128,7 +130,9 @@ export function hasFingers(glance: Glance): boolean {
     blot = spread(glance, place);
     const reachesIn = deeperThan(blot, 0).length >= FINGERTIP_CELLS && deeperThan(blot, CURL - 1).length > 0;
     if (!blot.leadsAway || !reachesIn || shareLike(glance, at, paper) > HAND_SHARE) return false;
-    if (shareLike(glance, at, table) < HAND_SHARE) return true;
+    const unlikeTable = shareLike(glance, at, table) < HAND_SHARE;
+    if (rough) return unlikeTable && deeperThan(blot, CURL).length >= ROUGH_FINGER_CELLS;
+    if (unlikeTable) return true;
     for (const cell of deeperThan(blot, CURL - 1)) if (isNarrow(glance, cell)) narrow.add(cell);
     return narrow.size >= FINGERTIP_CELLS;
   });
