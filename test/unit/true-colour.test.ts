@@ -26,6 +26,7 @@ describe('Auto', () => {
   test.each([
     ['felt-tip', 'dim', 'none'],
     ['felt-tip', 'hard shadow', 'wood'],
+    ['felt-tip', 'fold', 'pale'],
     ['pale yellow crayon', 'warm lamp', 'none'],
     ['pale yellow crayon', 'phone’s shadow', 'wood'],
     ['faint pencil', 'blue shade', 'wood'],

@@ -142,9 +142,16 @@ export function litPaper(cells: Cells, paper: number[]): Tones {
   }
 
   const lit = newTones(seen.length);
-  for (let cell = 0; cell < seen.length; cell++) {
-    const terms = termsAt(cells, cell);
-    for (let part = 0; part < 3; part++) lit[part][cell] = valueOf(surfaces[part], terms);
-  }
+  surfaces.forEach((surface, part) => {
+    // Along a row a surface is a parabola, so its first three values give the rest.
+    for (let first = 0; first < seen.length; first += columns) {
+      const [start, second, third] = [0, 1, 2].map((column) =>
+        valueOf(surface, termsAt(cells, first + column)),
+      );
+      const bend = third - 2 * second + start;
+      for (let column = 0; column < columns; column++)
+        lit[part][first + column] = start + column * (second - start + ((column - 1) * bend) / 2);
+    }
+  });
   return lit;
 }

@@ -23,29 +23,39 @@ const FRINGE = { cells: 10, fading: 0.002 };
 /** A mark of fewer cells has no fringe worth following. */
 const SMALLEST_WASH = 20;
 
+// The evidence that light may show, in the shares that `Evidence` describes.
+const COLOURED_LIGHT = { crisp: 0.2, clean: 0.3, table: 0.7 };
+const SHADOW = { grainy: 0.3, crisp: 0.35, crispIfWide: 0.5, stops: 0.45 };
+const PROVEN_SHADOW = { carriesOn: 0.75, clean: 0.4, crisp: 0.9 };
+const ALONG_FOLD = 0.35;
+/** A shadow's dark middle parts from the rim below this share of its depth, and has this share of its area. */
+const MIDDLE = { depth: 0.4, area: 0.3 };
+
 /** Colour is paint, unless the table has it too, or it is a faint glow from the side. */
 function isColouredLight(evidence: Evidence): boolean {
   'worklet';
   const { clean, crisp, places, carriesOn, stops, strongestTint, meanDepth } = evidence;
-  if (crisp > 0.2 || clean < 0.3 || places < FEWEST_PLACES) return false;
+  if (crisp > COLOURED_LIGHT.crisp || clean < COLOURED_LIGHT.clean || places < FEWEST_PLACES) return false;
   const isFaint = strongestTint < Math.max(BOUNCED_TINT.lit, BOUNCED_TINT.shaded * meanDepth);
-  return carriesOn > 0.7 || (isFaint && stops < 0.7);
+  return carriesOn > COLOURED_LIGHT.table || (isFaint && stops < COLOURED_LIGHT.table);
 }
 
 function liesAlongFold({ creased, places }: Evidence): boolean {
   'worklet';
-  return creased > 0.6 && places > 0;
+  return creased > ALONG_FOLD && places > 0;
 }
 
 /** Grey may be shadow if it is soft and smooth, and the table doesn't show that it stops with the sheet. */
 function isShadow(evidence: Evidence, depth: number, cockle: number): boolean {
   'worklet';
   const { area, meanDepth, clean, grainy, crisp, places, carriesOn, stops } = evidence;
-  if (grainy > 0.3 + clean) return false;
-  if ((carriesOn > 0.75 && clean > 0.4 && crisp < 0.9) || liesAlongFold(evidence)) return true;
-  if (crisp > (places > WIDE_CONTACT ? 0.5 : 0.35)) return false;
+  if (grainy > SHADOW.grainy + clean) return false;
+  const isProven =
+    carriesOn > PROVEN_SHADOW.carriesOn && clean > PROVEN_SHADOW.clean && crisp < PROVEN_SHADOW.crisp;
+  if (isProven || liesAlongFold(evidence)) return true;
+  if (crisp > (places > WIDE_CONTACT ? SHADOW.crispIfWide : SHADOW.crisp)) return false;
   const isBroad = depth > 0.45 * meanDepth && area > CURL_WIDTH * PLACE_WIDTH * places;
-  return !(stops > 0.45 && isBroad && meanDepth > 1.4 * cockle);
+  return !(stops > SHADOW.stops && isBroad && meanDepth > 1.4 * cockle);
 }
 
 /** Takes in the fading rim of each soft mark, which would otherwise pass for shaded paper. */
@@ -109,11 +119,12 @@ export function findPaint(shade: Shade, votes: Votes, paper: number[]): Uint8Arr
       // middle of a phone's shadow, which is darker than the arm's that leads to it.
       const standsAlone = places < FEWEST_PLACES && !inMiddle[region[0]] && !liesAlongFold(evidence);
       const standsOut = deepest - (depth > cockle ? depth : 0) > cockle;
-      const isMiddle = depth > cockle && depth > 0.4 * deepest && area > 0.3 * shadowArea[region[0]];
+      const isMiddle =
+        depth > cockle && depth > MIDDLE.depth * deepest && area > MIDDLE.area * shadowArea[region[0]];
       if (standsAlone && standsOut && !isMiddle) mark(region, evidence);
       else if (!isShadow(evidence, depth, cockle)) mark(region, evidence);
       for (let at = 0; at < region.length; at++) {
-        if (depth < 0.4 * deepest) shadowArea[region[at]] = area;
+        if (depth < MIDDLE.depth * deepest) shadowArea[region[at]] = area;
         if (standsAlone && isMiddle) inMiddle[region[at]] = 1;
       }
     }
@@ -125,7 +136,7 @@ export function findPaint(shade: Shade, votes: Votes, paper: number[]): Uint8Arr
   const brighter = cellsWhere(shade, (cell) => !paint[cell] && level[cell] < -cockle && !isPaper[cell]);
   for (const region of regionsOf(shade, brighter, smooth)) {
     const evidence = evidenceOf(region);
-    if (evidence.carriesOn < 0.75 && !liesAlongFold(evidence)) mark(region, evidence);
+    if (evidence.carriesOn < PROVEN_SHADOW.carriesOn && !liesAlongFold(evidence)) mark(region, evidence);
   }
   return paint;
 }

@@ -10,7 +10,7 @@ export interface Verdict {
   unsure: boolean;
 }
 
-/** Nothing drawn is brighter than white paper. Glare and glitter are, by this much, on at most this share of it. */
+/** Nothing drawn is brighter than white paper. Glare and glitter are, by this much, on at most these shares of it. */
 const OUTSHONE = { by: 0.16, patches: 0.03, strokes: 0.008 };
 
 /** The casts that a camera leaves on white paper in bright light, commonly, and at worst. */
@@ -22,6 +22,12 @@ const LAMP = { warmth: 0.38, red: 200, perStep: 0.007 };
 /** Mean brightness. Cameras expose white paper above `dim`, and a pastel that is above `pastel` is in good light. */
 const BRIGHTNESS = { darkest: 95, dim: 130, pastel: 208, bright: 228 };
 
+/** A table is pale if its level is within this of the paper's. */
+const PALE_TABLE = 0.35;
+const PLAIN_GREY: Tone = [0, 0.03, 0];
+/** A stroke of chalk is within this many cells of the paper. */
+const STROKE_REACH = 3;
+
 /** By a broad patch, or by strokes such as chalk's, which have the paper on both sides. */
 function isOutshone(survey: Survey): boolean {
   'worklet';
@@ -31,7 +37,7 @@ function isOutshone(survey: Survey): boolean {
   const isPaper = (cell: number): boolean => Math.abs(level[cell] - usual) < OUTSHONE.by / 2;
   const patches = cellsWhere(survey, (cell) => level[cell] > blank[0][cell] + OUTSHONE.by);
   const strokes = cellsWhere(survey, (cell) => level[cell] > usual + 1.5 * OUTSHONE.by).filter((cell) =>
-    [3, 3 * columns].some((step) => isPaper(cell - step) && isPaper(cell + step)),
+    [STROKE_REACH, STROKE_REACH * columns].some((step) => isPaper(cell - step) && isPaper(cell + step)),
   );
   return patches.length > OUTSHONE.patches * level.length || strokes.length > OUTSHONE.strokes * level.length;
 }
@@ -74,13 +80,17 @@ export function judgePaper(survey: Survey, hint: LightHint | null): Verdict {
   if (isUsual && brightness > BRIGHTNESS.dim && (tone[1] > SLIGHT_CAST.cool || showing === 'some'))
     return answer(true, false);
 
-  if (hint) return answer(sameHue(tone, toneOf(hint)) && toneOf(hint)[0] < tone[0] + OUTSHONE.by, false);
+  if (hint) {
+    const isLikeNeighbours = sameHue(tone, toneOf(hint)) && toneOf(hint)[0] < tone[0] + OUTSHONE.by;
+    // Only the table shows that the light hasn't changed since they were shot.
+    return answer(isLikeNeighbours, !isLikeNeighbours && !table);
+  }
   // A stretch of pale blue is more often a sky than paper in the shade.
   if (showing === 'some' && (tone[1] < 0 || mottleOf(survey) > MOTTLE.smooth)) return answer(false, true);
   // A cast falls on the table too. Brown is no proof of that, since wood and kraft share it.
-  const paleTable = table && table[0] > tone[0] - 0.35 ? table : null;
+  const paleTable = table && table[0] > tone[0] - PALE_TABLE ? table : null;
   if (paleTable && sameHue(tone, paleTable) && tone[1] < LAMP.warmth)
     return answer(true, brightness < BRIGHTNESS.dim || tone[1] > SLIGHT_CAST.warm);
-  if (paleTable && !isUsual && sameHue(paleTable, [0, 0.03, 0])) return answer(false, true);
+  if (paleTable && !isUsual && sameHue(paleTable, PLAIN_GREY)) return answer(false, true);
   return answer(leansWhite(colour, brightness), true);
 }
