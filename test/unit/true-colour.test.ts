@@ -11,7 +11,7 @@ const SIZE = { width: 300, height: 400 };
 
 async function corrected(original, look = {}) {
   const { image, light } = await pixels.run('render', { ...UNTOUCHED, original, colour: 'auto', ...look });
-  return { picture: await decodePixels(image.bytes), light };
+  return { picture: await decodePixels(image.bytes), light: light?.report };
 }
 
 const withLine = (paper, ink = '#333333') =>
@@ -56,7 +56,7 @@ describe('Auto', () => {
     expect(Math.max(paper, marks)).toBeLessThan(7);
   });
 
-  test('leaves a picture that is right already byte for byte', async () => {
+  test('leaves a picture that is right already as it is', async () => {
     const { photo } = photograph({ sheet: 'soft colour washes', light: 'even', table: 'none' });
     const { picture } = await corrected(photo);
     expect(Buffer.compare(picture.data, (await decodePixels(photo)).data)).toBe(0);
