@@ -16,6 +16,7 @@ interface Opinion {
 const BLEND = { score: 0.85, piece: 0.2, exact: 0.35, mostPiece: 3 };
 /** Keeping the whole photo never loses any art, so it wins close calls. */
 const UNCROPPED_BONUS = 0.7;
+/** Odds, against the best of a look, that aren't worth weighing. */
 const NEGLIGIBLE = 0.007;
 const NEARLY_ALL = 0.96;
 const ANY_CUT = 0.15;

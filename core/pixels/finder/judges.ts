@@ -6,7 +6,7 @@ import { createRunner, toNetwork, type Verdict } from './network';
 import type { Outline } from './outlines';
 import { WEIGHTS } from './weights';
 
-/** The scout is small, and steers the search. The judge is larger, reads more, and sees only the scout's favourites. */
+/** The scout is small enough to try many outlines quickly. The judge is larger, reads more and has the last word. */
 export type Judges = Record<'scout' | 'judge', (outline: Outline) => Verdict>;
 
 const SCOUT = toNetwork(WEIGHTS.scout);

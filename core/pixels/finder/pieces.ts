@@ -17,6 +17,7 @@ const TOUCHING = 0.2;
 const HALO = 0.03;
 /** Pieces in a neat line make a larger outline, but one with gaps in its sides and no margin. */
 const LINED_UP_DOUBT = 4;
+/** The whole photo is less likely to be one piece where its parts cover so little of it. */
 const SPARSE = { share: 0.25, doubt: 1.5 };
 
 export function isSmall(quad: Quad): boolean {
@@ -62,7 +63,6 @@ export function areSeveral(pieces: Candidate[], candidates: Candidate[]): boolea
   const isOpen = haveGap(first.quad, second.quad);
   const covered = pieces.reduce((sum, { quad }) => sum + areaInView(quad), 0);
   const doubtAbout = ({ quad, isFrame }: Candidate): number => {
-    // Panels fill most of their sheet.
     if (!isFrame.includes(false)) return covered < SPARSE.share ? SPARSE.doubt : 0;
     return isOpen && halos.every((halo) => sharedArea(halo, quad) < (1 - HALO / 2) * areaInView(halo))
       ? LINED_UP_DOUBT
