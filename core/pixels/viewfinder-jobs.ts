@@ -9,7 +9,7 @@ import { open, sizeOf, withScope, type SkiaApi } from './skia';
 
 const OVERVIEW = { width: 12, height: 12 };
 /** An outline whose corners all stay this near, as a fraction of the frame, has only wavered. */
-const WAVER = 0.025;
+const WAVER = 0.015;
 
 /** What lies within an outline. */
 export interface Seen {
