@@ -40,10 +40,15 @@ function newHints({ drafts, pictures }: Snapshot): { id: string; lightHint: Ligh
   return measured.flatMap(({ draft, report }, index) => {
     if (draft.lightHint || draft.colourChosen) return [];
     const near = measured.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
-    const lightHint = hintFrom(
-      report,
-      near.flatMap((other) => (other.draft === draft ? [] : other.report)),
-    );
+    // Pieces from one photo share their light, whatever lies round each.
+    const neighbours = near
+      .filter((other) => other.draft !== draft)
+      .map((other) =>
+        other.draft.originalPath === draft.originalPath
+          ? { ...other.report, table: report.table }
+          : other.report,
+      );
+    const lightHint = hintFrom(report, neighbours);
     return lightHint ? { id: draft.id, lightHint } : [];
   });
 }

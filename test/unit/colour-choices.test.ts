@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { describeChoice } from '@/components/colour/choices';
 import { UNTOUCHED } from '@/core/base/recipe';
 import { needsColourCheck, setColour, setColours, sharedColour } from '@/core/pictures/colour';
-import { hintFrom } from '@/core/pictures/colour-batch';
+import { hintFrom, shareLight } from '@/core/pictures/colour-batch';
 import { dimPieces } from '@/core/pictures/colour-dim';
 import { saveBatch } from '@/core/scanning/batch';
 import { photograph } from '@/dev/light/scene';
@@ -34,6 +34,15 @@ test('a white sheet settles the doubt about the one shot before it', async () =>
     .poll(() => records().pictures.get(ids[0])?.light, { timeout: 20_000 })
     .toMatchObject({ unsure: false, white: null });
   expect(records().drafts.get(ids[1])?.lightHint).toBeNull();
+});
+
+test('pieces from one photo share their light, though different things lie round them', async () => {
+  const { pegline, ids, records } = await batchOf(['pale blue paper', 'even'], ['felt-tip', 'dim']);
+  expect(records().drafts.get(ids[0])?.lightHint).toBeNull();
+  const { originalPath } = records().drafts.get(ids[1])!;
+  await pegline.store.write((tx) => tx.update('drafts', ids[0], { originalPath }));
+  await shareLight(pegline);
+  expect(records().drafts.get(ids[0])?.lightHint).toHaveLength(3);
 });
 
 test('light is shared only across one table, and doubtful neighbours must agree', () => {
