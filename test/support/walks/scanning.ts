@@ -16,7 +16,7 @@ export const SCANNING_WALKS = {
       await look('review', 'Save 3 pieces');
       await tap(/^Label:/);
       await type('Title', 'Our cat');
-      await look('label', 'Title');
+      await look('label', /^\d of 3$/);
       await tap('Back');
       await tap('More for this photo');
       await look('card-menu', 'This photo');
