@@ -33,6 +33,8 @@ test('a deep link to a deleted piece shows the Library with a notice', async ({ 
   await artCells(page).first().click();
   await button(page, /^Delete/).click();
   await button(sheet(page), /^Delete/).click();
+  await expect(title(page)).toHaveValue('Rocket to the moon');
+  await button(page, 'Back').click();
   await openTab(page, 'Books');
   for (const follow of [() => tapWidget(page, ids[0]), () => page.reload()]) {
     await follow();
