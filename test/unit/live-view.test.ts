@@ -1,4 +1,3 @@
-import range from 'lodash/range';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { distance } from '@/core/base/geometry';
