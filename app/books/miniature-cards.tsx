@@ -42,7 +42,11 @@ export function MiniatureCards<Value extends string>({
   const columns = room / values.length - SPACING >= NARROWEST * fontScale ? values.length : 2;
   const width = Math.floor(room / columns - SPACING);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.cards}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.cards, columns < values.length && styles.wrapped]}
+    >
       {values.map((option) => {
         const { name, detail, icon } = options[option];
         const page = pageOf(option);
@@ -86,8 +90,10 @@ export function MiniatureCards<Value extends string>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING },
+  cards: { flexDirection: 'row', gap: SPACING },
+  wrapped: { flexWrap: 'wrap' },
   card: {
+    flexShrink: 1,
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: 2,
